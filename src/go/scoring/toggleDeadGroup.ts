@@ -1,0 +1,20 @@
+import type { Board, Point } from '../../types/board';
+import { isSamePoint } from '../board';
+import { getGroup } from '../rules';
+
+/**
+ * Marks the chain at `point` dead, or alive when `point` is already dead.
+ * A point without a stone changes nothing.
+ */
+export function toggleDeadGroup(
+  board: Board,
+  deadStones: readonly Point[],
+  point: Point,
+): Point[] {
+  const group = board[point.y][point.x] === null ? [] : getGroup(board, point);
+  const otherStones = deadStones.filter(
+    stone => !group.some(member => isSamePoint(member, stone)),
+  );
+  const wasDead = deadStones.some(stone => isSamePoint(stone, point));
+  return wasDead ? otherStones : [...otherStones, ...group];
+}
