@@ -1,0 +1,144 @@
+import {
+  getColumnLabel,
+  getRowLabel,
+  listStarPoints,
+} from '../../../src/go/coordinates';
+import { createPlane, getPixelsPerCell, projectPoint } from '../camera';
+import { BLACK, scaleColor } from '../raster/canvas';
+import {
+  drawDisc,
+  drawLine,
+  drawPolyline,
+  fillPolygon,
+  fillRectangle,
+  listVertices,
+  type Rectangle,
+  type Surface,
+} from '../raster/shapes';
+import { drawText } from '../raster/text';
+import { createShader } from './materials';
+import type { Stage } from './stones';
+import type { BoardStyle } from './style';
+
+const COORDINATE_DISTANCE = 0.7;
+const COORDINATE_HEIGHT = 0.34;
+const FRAME_DISTANCE = 0.25;
+
+/** The grid's outline, grown by `margin` on every side. */
+export function getOutline(
+  style: BoardStyle,
+  size: number,
+  margin = style.margin,
+): Rectangle {
+  return {
+    left: -margin,
+    top: -margin,
+    right: size - 1 + margin,
+    bottom: (size - 1) * style.cellHeight + margin,
+  };
+}
+
+function drawBody(stage: Stage, style: BoardStyle, outline: Rectangle): void {
+  const { canvas, camera, lighting } = stage;
+  const { thickness, material } = style;
+  const { direction } = lighting;
+  const vertices = listVertices(outline);
+  const shadowLength = (0.6 * thickness) / direction.z;
+  fillPolygon(canvas, {
+    vertices: vertices.map(({ x, y }) =>
+      projectPoint(camera, {
+        x: x - direction.x * shadowLength,
+        y: y - direction.y * shadowLength,
+        z: -thickness,
+      }),
+    ),
+    color: BLACK,
+    opacity: lighting.directness,
+    softness:
+      1 + 0.6 * thickness * getPixelsPerCell(camera, { x: 0, y: 0, z: 0 }),
+  });
+  vertices.forEach((from, index) => {
+    const to = vertices[(index + 1) % vertices.length];
+    const isFacingCamera =
+      (to.y - from.y) * (camera.position.x - from.x) >
+      (to.x - from.x) * (camera.position.y - from.y);
+    if (isFacingCamera) {
+      fillPolygon(canvas, {
+        vertices: [
+          { ...from, z: 0 },
+          { ...to, z: 0 },
+          { ...to, z: -thickness },
+          { ...from, z: -thickness },
+        ].map(vertex => projectPoint(camera, vertex)),
+        color: scaleColor(material.accentColor, index % 2 ? 0.58 : 0.7),
+      });
+    }
+  });
+  fillRectangle(createPlane(canvas, camera), outline, {
+    color: material.color,
+    getColor: createShader(material, camera, 0),
+  });
+}
+
+function drawGridLines(plane: Surface, style: BoardStyle, size: number): void {
+  const { line, cellHeight, edgeLineWidth, starRadius } = style;
+  const { right, bottom } = getOutline(style, size, 0);
+  for (let index = 0; index < size; index++) {
+    const isEdge = index === 0 || index === size - 1;
+    const pen = isEdge ? { ...line, width: edgeLineWidth } : line;
+    const y = index * cellHeight;
+    drawLine(plane, { x: index, y: 0 }, { x: index, y: bottom }, pen);
+    drawLine(plane, { x: 0, y }, { x: right, y }, pen);
+  }
+  for (const { x, y } of listStarPoints(size)) {
+    const center = { x, y: y * cellHeight };
+    drawDisc(plane, { ...line, center, radius: starRadius });
+  }
+}
+
+function drawCoordinates(
+  plane: Surface,
+  style: BoardStyle,
+  size: number,
+): void {
+  const { left, top, right, bottom } = getOutline(
+    style,
+    size,
+    COORDINATE_DISTANCE,
+  );
+  const textStyle = { ...style.line, height: COORDINATE_HEIGHT };
+  for (let index = 0; index < size; index++) {
+    const y = index * style.cellHeight;
+    drawText(plane, getColumnLabel(index), { x: index, y: top }, textStyle);
+    drawText(plane, getColumnLabel(index), { x: index, y: bottom }, textStyle);
+    drawText(plane, getRowLabel(index, size), { x: left, y }, textStyle);
+    drawText(plane, getRowLabel(index, size), { x: right, y }, textStyle);
+  }
+}
+
+/** Draws the empty board: its shadow, sides, top and everything printed on it. */
+export function drawSlab(stage: Stage, style: BoardStyle, size: number): void {
+  const outline = getOutline(style, size);
+  const plane = createPlane(stage.canvas, stage.camera);
+  drawBody(stage, style, outline);
+  drawGridLines(plane, style, size);
+  if (style.hasCoordinates) {
+    drawCoordinates(plane, style, size);
+  }
+  if (style.hasFrame) {
+    const frame = listVertices(getOutline(style, size, FRAME_DISTANCE));
+    drawPolyline(plane, [...frame, frame[0]], style.line);
+  }
+  if (style.seam) {
+    const { axis, offset, width } = style.seam;
+    const { left, top, right, bottom } = outline;
+    const x = (left + right) / 2 + offset;
+    const y = (top + bottom) / 2 + offset;
+    drawLine(
+      plane,
+      axis === 'x' ? { x, y: top } : { x: left, y },
+      axis === 'x' ? { x, y: bottom } : { x: right, y },
+      { ...style.line, width },
+    );
+  }
+}

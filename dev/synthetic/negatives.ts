@@ -1,0 +1,123 @@
+import type { RgbaImage } from '../../src/types/image';
+import { createTableMaterial } from './board/materials';
+import { drawTable } from './board/surroundings';
+import { createCamera, createPlane, type Camera } from './camera';
+import { createRandom, type Random } from './random';
+import {
+  createCanvas,
+  createRandomColor,
+  jitterColor,
+  type Rgb,
+  type Size,
+} from './raster/canvas';
+import { CLEAN_PHOTO_STYLE, photographCanvas } from './raster/photograph';
+import { drawLine, fillRectangle, type Surface } from './raster/shapes';
+import { createRandomText, drawText } from './raster/text';
+
+export const NEGATIVE_KINDS = [
+  'noise',
+  'flat',
+  'table',
+  'graphPaper',
+  'chessBoard',
+  'textPage',
+] as const;
+export type NegativeKind = (typeof NEGATIVE_KINDS)[number];
+
+interface NegativeStage extends Surface {
+  camera: Camera;
+  random: Random;
+}
+
+/** The camera frames a square of this side. */
+const VIEW_SIZE = 24;
+const PAGE = { left: -8, top: -8, right: 32, bottom: 32 };
+const PAPER_COLOR: Rgb = [238, 236, 228];
+const CHESS_SQUARE_COUNT = 8;
+
+function drawNoise({ canvas, random }: NegativeStage): void {
+  canvas.data.forEach((_, offset) => {
+    canvas.data[offset] = random.getFloat(0, 255);
+  });
+}
+
+function drawBareTable(stage: NegativeStage): void {
+  drawTable(stage, createTableMaterial(stage.random), 0);
+}
+
+function drawGraphPaper(stage: NegativeStage): void {
+  const { random } = stage;
+  const spacing = random.getFloat(0.5, 1.2);
+  const color = jitterColor(random, [110, 140, 170], 0.3);
+  const pen = { color, width: random.getFloat(0.03, 0.07) };
+  const { left: start, right: end } = PAGE;
+  fillRectangle(stage, PAGE, { color: PAPER_COLOR });
+  for (let offset = start; offset <= end; offset += spacing) {
+    drawLine(stage, { x: offset, y: start }, { x: offset, y: end }, pen);
+    drawLine(stage, { x: start, y: offset }, { x: end, y: offset }, pen);
+  }
+}
+
+function drawChessBoard(stage: NegativeStage): void {
+  const { random } = stage;
+  const colors = [
+    jitterColor(random, [232, 214, 180], 0.08),
+    jitterColor(random, [90, 66, 44], 0.5),
+  ];
+  const side = VIEW_SIZE / CHESS_SQUARE_COUNT;
+  drawBareTable(stage);
+  for (let row = 0; row < CHESS_SQUARE_COUNT; row++) {
+    for (let column = 0; column < CHESS_SQUARE_COUNT; column++) {
+      const left = column * side;
+      const top = row * side;
+      fillRectangle(
+        stage,
+        { left, top, right: left + side, bottom: top + side },
+        { color: colors[(row + column) % 2] },
+      );
+    }
+  }
+}
+
+function drawTextPage(stage: NegativeStage): void {
+  const { random } = stage;
+  const height = random.getFloat(0.35, 0.8);
+  const style = { color: [30, 30, 30] as const, width: height / 8, height };
+  fillRectangle(stage, PAGE, { color: PAPER_COLOR });
+  for (let y = 0; y < VIEW_SIZE; y += height * 2) {
+    const text = createRandomText(random, Math.floor(VIEW_SIZE / height));
+    drawText(stage, text, { x: VIEW_SIZE / 2, y }, style);
+  }
+}
+
+const PAINTERS: Record<NegativeKind, ((stage: NegativeStage) => void) | null> =
+  {
+    noise: drawNoise,
+    flat: null,
+    table: drawBareTable,
+    graphPaper: drawGraphPaper,
+    chessBoard: drawChessBoard,
+    textPage: drawTextPage,
+  };
+
+/** Renders an image that holds no Go board. */
+export function renderNegativeScene(
+  options: Size & { kind: NegativeKind; seed: number },
+): RgbaImage {
+  const random = createRandom(options.seed);
+  const canvas = createCanvas(options, createRandomColor(random));
+  const camera = createCamera(
+    { left: 0, top: 0, right: VIEW_SIZE, bottom: VIEW_SIZE },
+    {
+      tilt: random.getFloat(0, 0.4),
+      azimuth: random.getGaussian(0.08),
+      roll: 0,
+      distance: 2.5,
+      fill: random.getFloat(0.85, 1),
+      offset: { x: 0, y: 0 },
+    },
+    options,
+  );
+  PAINTERS[options.kind]?.({ ...createPlane(canvas, camera), camera, random });
+  return photographCanvas(canvas, CLEAN_PHOTO_STYLE);
+}
