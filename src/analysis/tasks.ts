@@ -1,3 +1,3 @@
 // Each task takes one argument and exchanges only plain data and typed arrays,
 // because its input and output are copied between runtimes.
-export {};
+export { analyzeLiveFrame } from '../live/frameAnalysis';

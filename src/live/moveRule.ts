@@ -1,0 +1,48 @@
+import { isSamePoint } from '../go/board';
+import { playMove } from '../go/rules';
+import type { Board, Color, Point, PointChange } from '../types/board';
+
+export type MoveRuleResult =
+  | { status: 'unchanged' }
+  | { status: 'move'; point: Point; captured: Point[]; board: Board }
+  | { status: 'unclear' };
+
+export function includesChange(
+  changes: readonly PointChange[],
+  { point, state }: PointChange,
+): boolean {
+  return changes.some(
+    change => change.state === state && isSamePoint(change.point, point),
+  );
+}
+
+/**
+ * Decides whether `changes` to `board` are exactly one new stone of `color`
+ * and removals that this stone captures.
+ */
+export function applyMoveRule(
+  board: Board,
+  color: Color,
+  changes: readonly PointChange[],
+): MoveRuleResult {
+  if (changes.length === 0) {
+    return { status: 'unchanged' };
+  }
+  const additions = changes.filter(({ state }) => state !== null);
+  if (additions.length !== 1 || additions[0].state !== color) {
+    return { status: 'unclear' };
+  }
+  const { point } = additions[0];
+  const result = playMove(board, color, point);
+  if (result.status === 'illegal') {
+    return { status: 'unclear' };
+  }
+  const areRemovalsLegal = changes.every(
+    change =>
+      change.state !== null ||
+      result.captured.some(stone => isSamePoint(stone, change.point)),
+  );
+  return areRemovalsLegal
+    ? { status: 'move', point, captured: result.captured, board: result.board }
+    : { status: 'unclear' };
+}

@@ -1,0 +1,105 @@
+import type { Board, PointChange } from '../types/board';
+import { CLASS_COUNT, type BoardObservation } from '../vision/tracking/types';
+import {
+  decodeState,
+  encodeBoard,
+  encodeState,
+  HIDDEN,
+  listSurroundingIndices,
+  toPoint,
+} from './cells';
+
+/** The weight of a point that is read with certainty. */
+export const MAX_WEIGHT = 8;
+/** From this weight on, a point counts toward the move rule. */
+export const CONFIDENT_WEIGHT = 4;
+
+const CERTAIN_PROBABILITY = 0.9;
+const UNINFORMATIVE_PROBABILITY = 0.5;
+/** A single hidden point is more often a classifier error than a hand. */
+const MIN_HAND_POINT_COUNT = 2;
+/** Fingertips resemble white stones, and their shadows black ones. */
+const MAX_WEIGHT_BESIDE_HAND = 3;
+const MAX_WEIGHT_IN_OBSTRUCTED_FRAME = 6;
+
+/** The state of every point in one frame, in row-major order. */
+export interface Reading {
+  /** `EMPTY`, `BLACK`, `WHITE` or `HIDDEN`. */
+  states: Uint8Array;
+  /** The cost of contradicting each state, from 0 to `MAX_WEIGHT`. */
+  weights: Uint8Array;
+  /** True when the frame shows a hand or motion. */
+  isObstructed: boolean;
+}
+
+function getWeight(probability: number): number {
+  const certainty =
+    (probability - UNINFORMATIVE_PROBABILITY) /
+    (CERTAIN_PROBABILITY - UNINFORMATIVE_PROBABILITY);
+  return Math.max(1, Math.round(MAX_WEIGHT * Math.min(1, certainty)));
+}
+
+export function createReading(observation: BoardObservation): Reading {
+  const { probabilities, grid, hasMoved } = observation;
+  const states = new Uint8Array(probabilities.length / CLASS_COUNT);
+  const weights = new Uint8Array(states.length);
+  const hiddenIndices: number[] = [];
+  for (let index = 0; index < states.length; index++) {
+    const offset = index * CLASS_COUNT;
+    let state = 0;
+    for (let code = 1; code < CLASS_COUNT; code++) {
+      if (probabilities[offset + code] > probabilities[offset + state]) {
+        state = code;
+      }
+    }
+    states[index] = state;
+    if (state === HIDDEN) {
+      hiddenIndices.push(index);
+    } else {
+      weights[index] = getWeight(probabilities[offset + state]);
+    }
+  }
+
+  const hasHand = hiddenIndices.length >= MIN_HAND_POINT_COUNT;
+  if (!hasHand && !hasMoved) {
+    return { states, weights, isObstructed: false };
+  }
+  for (const hiddenIndex of hiddenIndices) {
+    for (const index of listSurroundingIndices(hiddenIndex, grid.columnCount)) {
+      weights[index] = Math.min(weights[index], MAX_WEIGHT_BESIDE_HAND);
+    }
+  }
+  return {
+    states,
+    weights: weights.map(weight =>
+      Math.min(weight, MAX_WEIGHT_IN_OBSTRUCTED_FRAME),
+    ),
+    isObstructed: true,
+  };
+}
+
+/** The reading of a frame that shows exactly `board`. */
+export function createCertainReading(board: Board): Reading {
+  const states = encodeBoard(board);
+  const weights = new Uint8Array(states.length).fill(MAX_WEIGHT);
+  return { states, weights, isObstructed: false };
+}
+
+/** Lists the confidently read points that differ from `board`. */
+export function listDifferences(board: Board, reading: Reading): PointChange[] {
+  const differences: PointChange[] = [];
+  const size = board.length;
+  for (let index = 0; index < reading.states.length; index++) {
+    const state = board[Math.floor(index / size)][index % size];
+    if (
+      reading.weights[index] >= CONFIDENT_WEIGHT &&
+      reading.states[index] !== encodeState(state)
+    ) {
+      differences.push({
+        point: toPoint(index, size),
+        state: decodeState(reading.states[index]),
+      });
+    }
+  }
+  return differences;
+}

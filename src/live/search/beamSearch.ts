@@ -1,0 +1,145 @@
+import { HIDDEN } from '../cells';
+import { CONFIDENT_WEIGHT } from '../reading';
+import { getToleratedState, STATE_MASK } from './position';
+import { findDiscrepancies, listSuccessors } from './successors';
+import { getMismatchCost } from './transitions';
+import type { FrameEvidence, Hypothesis, KeyFrame } from './types';
+
+const MAX_BEAM_WIDTH = 16;
+/** Hypotheses that cost this much more than the best are dropped. */
+const MAX_COST_GAP = 14;
+/** The beam narrows so that one step tries about this many moves. */
+const MAX_SUCCESSOR_COUNT = 120;
+/** The most moves that can be inferred between two key frames. */
+const MAX_STEP_COUNT = 80;
+/** Steps tried after the last one that lowered the best cost. */
+const MAX_UNPRODUCTIVE_STEP_COUNT = 3;
+
+function collectEvidence(
+  frames: readonly KeyFrame[],
+  size: number,
+): FrameEvidence[] {
+  const evidence: FrameEvidence[] = [];
+  let laterStates = new Uint8Array(size * size);
+  for (let frameIndex = frames.length - 1; frameIndex >= 0; frameIndex--) {
+    const { reading, repeatCount } = frames[frameIndex];
+    const { states, weights } = reading;
+    const upcomingStates = laterStates.slice();
+    for (let index = 0; index < states.length; index++) {
+      if (weights[index] >= CONFIDENT_WEIGHT) {
+        upcomingStates[index] = 1 << states[index];
+      } else if (states[index] !== HIDDEN) {
+        upcomingStates[index] |= 1 << states[index];
+      }
+    }
+    evidence.unshift({
+      size,
+      frameIndex,
+      states,
+      weights,
+      repeatCount,
+      upcomingStates,
+    });
+    laterStates = upcomingStates;
+  }
+  return evidence;
+}
+
+/** Keeps the cheapest distinct hypotheses, best first. */
+function pruneBeam(hypotheses: Hypothesis[], width: number): Hypothesis[] {
+  hypotheses.sort((first, second) => first.cost - second.cost);
+  const beam: Hypothesis[] = [];
+  for (const hypothesis of hypotheses) {
+    if (
+      beam.length === width ||
+      hypothesis.cost > hypotheses[0].cost + MAX_COST_GAP
+    ) {
+      break;
+    }
+    const isDuplicate = beam.some(
+      ({ hash, turn, lastMove }) =>
+        hash === hypothesis.hash &&
+        turn === hypothesis.turn &&
+        lastMove?.index === hypothesis.lastMove?.index,
+    );
+    if (!isDuplicate) {
+      beam.push(hypothesis);
+    }
+  }
+  return beam;
+}
+
+function enterFrame(previous: Hypothesis, evidence: FrameEvidence): Hypothesis {
+  const { cells } = previous;
+  const { states } = evidence;
+  let { cost } = previous;
+  for (let index = 0; index < cells.length; index++) {
+    if (cells[index] !== states[index]) {
+      cost += getMismatchCost(cells[index], index, evidence);
+    }
+  }
+  return { ...previous, cost, previous };
+}
+
+/** Stops tolerating the readings that this frame no longer shows. */
+function leaveFrame(
+  hypothesis: Hypothesis,
+  { states, weights }: FrameEvidence,
+): Hypothesis {
+  const cells = hypothesis.cells.slice();
+  for (let index = 0; index < cells.length; index++) {
+    if (
+      cells[index] > STATE_MASK &&
+      weights[index] >= CONFIDENT_WEIGHT &&
+      states[index] !== getToleratedState(cells[index])
+    ) {
+      cells[index] &= STATE_MASK;
+    }
+  }
+  return { ...hypothesis, cells };
+}
+
+function explainFrame(
+  previousBeam: readonly Hypothesis[],
+  evidence: FrameEvidence,
+): Hypothesis[] {
+  const discrepancies = findDiscrepancies(previousBeam, evidence);
+  const stepWidth = Math.min(
+    MAX_BEAM_WIDTH,
+    Math.ceil(MAX_SUCCESSOR_COUNT / (discrepancies.newStones.length + 1)),
+  );
+  let frontier = previousBeam.map(previous => enterFrame(previous, evidence));
+  let beam = pruneBeam([...frontier], MAX_BEAM_WIDTH);
+  let lastProductiveStep = 0;
+  for (
+    let step = 1;
+    frontier.length > 0 &&
+    step <=
+      Math.min(
+        MAX_STEP_COUNT,
+        lastProductiveStep + MAX_UNPRODUCTIVE_STEP_COUNT,
+      );
+    step++
+  ) {
+    frontier = pruneBeam(
+      frontier.flatMap(hypothesis =>
+        listSuccessors(hypothesis, discrepancies, evidence),
+      ),
+      stepWidth,
+    ).filter(({ cost }) => cost <= beam[0].cost + 2 * MAX_COST_GAP);
+    if (frontier.length > 0 && frontier[0].cost < beam[0].cost) {
+      lastProductiveStep = step;
+    }
+    beam = pruneBeam([...beam, ...frontier], MAX_BEAM_WIDTH);
+  }
+  return beam.map(hypothesis => leaveFrame(hypothesis, evidence));
+}
+
+/** Finds the continuation of `start` that explains `frames` at the lowest cost. */
+export function findBestHypothesis(
+  start: Hypothesis,
+  frames: readonly KeyFrame[],
+  size: number,
+): Hypothesis {
+  return collectEvidence(frames, size).reduce(explainFrame, [start])[0];
+}

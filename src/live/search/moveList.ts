@@ -1,0 +1,103 @@
+import { createMove } from '../../go/moveEditing';
+import type { Move } from '../../types/record';
+import { decodeColor, encodeState, HIDDEN, toIndex, toPoint } from '../cells';
+import { CONFIDENT_WEIGHT } from '../reading';
+import {
+  PASS,
+  type Hypothesis,
+  type KeyFrame,
+  type MoveNode,
+  type SearchWindow,
+} from './types';
+
+/** The hypothesis that nothing has happened since the start of `window`. */
+export function createStartHypothesis(window: SearchWindow): Hypothesis {
+  const { cells, turn, recentMoves, size } = window;
+  const lastMove = recentMoves.reduce<MoveNode | null>(
+    (previous, move) => ({
+      color: encodeState(move.color),
+      index: move.point === null ? PASS : toIndex(move.point, size),
+      captured: move.captured.map(point => toIndex(point, size)),
+      frameIndex: -1,
+      settledMove: move,
+      previous,
+    }),
+    null,
+  );
+  return { cells, hash: 0, turn, lastMove, cost: 0, previous: null };
+}
+
+export function listMoveNodes({ lastMove }: Hypothesis): MoveNode[] {
+  const nodes: MoveNode[] = [];
+  for (let node = lastMove; node !== null; node = node.previous) {
+    nodes.unshift(node);
+  }
+  return nodes;
+}
+
+/** The first frame that shows the stone of `node`, if it was seen at all. */
+function findFirstFrame(
+  { index, color, frameIndex }: MoveNode,
+  frames: readonly KeyFrame[],
+): KeyFrame | undefined {
+  const frame = frames
+    .slice(frameIndex)
+    .find(
+      ({ reading: { states, weights } }) =>
+        states[index] === color || weights[index] >= CONFIDENT_WEIGHT,
+    );
+  return frame?.reading.states[index] === color ? frame : undefined;
+}
+
+/** True when a frame from `timestamp` on shows the point of `node` still without it. */
+function isAbsentSince(
+  { index, color, frameIndex }: MoveNode,
+  timestamp: string,
+  frames: readonly KeyFrame[],
+): boolean {
+  return frames
+    .slice(0, frameIndex)
+    .some(
+      ({ reading: { states }, lastTimestamp }) =>
+        lastTimestamp >= timestamp &&
+        states[index] !== color &&
+        states[index] !== HIDDEN,
+    );
+}
+
+/** Lists the moves of `hypothesis`, from `window.startIndex` on. */
+export function listMoves(
+  hypothesis: Hypothesis,
+  { frames, size, startIndex }: SearchWindow,
+): Move[] {
+  const moves: Move[] = [];
+  listMoveNodes(hypothesis).forEach((node, offset) => {
+    if (node.settledMove !== null) {
+      moves.push(node.settledMove);
+      return;
+    }
+    const isPass = node.index === PASS;
+    const firstFrame = isPass ? undefined : findFirstFrame(node, frames);
+    // Colors alternate, so only a player's own successive moves can be exchanged.
+    const ownPrevious: Move | undefined = moves[offset - 2];
+    const isExchangeable =
+      !isPass &&
+      Boolean(ownPrevious?.point) &&
+      ownPrevious.timestamp >= frames[0].firstTimestamp &&
+      !isAbsentSince(node, ownPrevious.timestamp, frames);
+    if (isExchangeable) {
+      moves[offset - 2] = { ...ownPrevious, isOrderGuessed: true };
+    }
+    moves.push(
+      createMove({
+        index: startIndex + offset,
+        color: decodeColor(node.color),
+        point: isPass ? null : toPoint(node.index, size),
+        captured: node.captured.map(index => toPoint(index, size)),
+        timestamp: (firstFrame ?? frames[node.frameIndex]).firstTimestamp,
+        isOrderGuessed: isExchangeable || (!isPass && !firstFrame),
+      }),
+    );
+  });
+  return moves;
+}

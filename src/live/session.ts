@@ -1,0 +1,90 @@
+import { diffBoards, listPoints } from '../go/board';
+import { applyMove, countCaptures, getSetupBoard } from '../go/replay';
+import type { LiveSession } from '../types/liveSession';
+import type { GameRecord } from '../types/record';
+import { createSearchWindow } from './search/window';
+import { commitGame, getNextColor, startRecording } from './state';
+import type { LiveState } from './types';
+import { describeUnclear } from './unclear';
+
+export type SessionOptions = Pick<
+  LiveSession,
+  'id' | 'recordId' | 'intervalSec'
+> & { isPaused: boolean };
+
+/** Writes the setup, the committed moves and their captures into `record`. */
+export function applyRecordingToRecord(
+  record: GameRecord,
+  { setup, firstColor, moves, grid }: LiveState,
+): GameRecord {
+  const captures = countCaptures(moves);
+  return {
+    ...record,
+    setupBlack: listPoints(setup, 'B'),
+    setupWhite: listPoints(setup, 'W'),
+    toMove: firstColor,
+    moves,
+    grid,
+    info: {
+      ...record.info,
+      capturesBlack: captures.B,
+      capturesWhite: captures.W,
+    },
+  };
+}
+
+/** Extracts what `resumeRecording` needs besides the record. */
+export function createLiveSession(
+  state: LiveState,
+  { isPaused, ...identity }: SessionOptions,
+): LiveSession {
+  const { proposal } = state;
+  const activeState = state.unclear === null ? 'watching' : 'unclear';
+  return {
+    ...identity,
+    state: isPaused ? 'paused' : activeState,
+    lastStableBoard: state.board.map(row => [...row]),
+    pendingFrames: state.pendingFrames,
+    grid: state.grid,
+    proposal: proposal && {
+      keptMoveCount: proposal.keptMoveCount,
+      moves: proposal.moves,
+    },
+    ignoredReadings: state.ignoredReadings,
+  };
+}
+
+export function resumeRecording(
+  session: LiveSession,
+  record: GameRecord,
+): LiveState {
+  const { grid, proposal, ignoredReadings } = session;
+  const setup = getSetupBoard(record);
+  const committed = commitGame(
+    startRecording({ grid, board: setup, firstColor: record.toMove }),
+    {
+      moves: record.moves,
+      board: record.moves.reduce(applyMove, setup),
+      ignoredReadings,
+    },
+  );
+  // A crash between two writes can leave a proposal that the record already holds.
+  if (proposal === null || !isProposalCurrent(session, committed)) {
+    return committed;
+  }
+  const moves = record.moves
+    .slice(0, proposal.keptMoveCount)
+    .concat(proposal.moves);
+  const board = moves.reduce(applyMove, setup);
+  const nextColor = getNextColor({ ...committed, moves });
+  const state: LiveState = {
+    ...committed,
+    proposal: { ...proposal, board },
+    search: createSearchWindow({ board, moves, nextColor, ignoredReadings }),
+  };
+  return { ...state, status: 'unclear', unclear: describeUnclear(state) };
+}
+
+function isProposalCurrent(session: LiveSession, state: LiveState): boolean {
+  return diffBoards(session.lastStableBoard, state.board).length === 0;
+}
