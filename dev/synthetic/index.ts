@@ -12,3 +12,7 @@ export {
 export { createRandomPosition } from './positions';
 export { createRandom, type Random } from './random';
 export type { Difficulty } from './scene';
+export {
+  renderDiagramScene,
+  type DiagramScene,
+} from './diagram/renderDiagramScene';

@@ -59,6 +59,7 @@ const WOOD_COLORS: Rgb[] = [
   [176, 126, 62],
   [190, 148, 122],
   [140, 92, 52],
+  [156, 78, 48],
 ];
 const SHEET_COLORS: Rgb[] = [
   [232, 230, 222],
@@ -67,6 +68,14 @@ const SHEET_COLORS: Rgb[] = [
   [222, 190, 40],
   [226, 200, 130],
   [170, 180, 150],
+];
+
+const PAINTED_COLORS: Rgb[] = [
+  [60, 110, 80],
+  [70, 100, 150],
+  [130, 52, 44],
+  [84, 60, 44],
+  [150, 180, 205],
 ];
 
 export const CLEAN_BOARD_MATERIAL: Material = {
@@ -101,8 +110,9 @@ export function createBoardMaterial(random: Random): Material {
     'speckle',
   ]);
   const isSheet = pattern === 'speckle';
+  const palette = random.getBoolean(0.3) ? PAINTED_COLORS : SHEET_COLORS;
   const color = isSheet
-    ? jitterColor(random, random.pickItem(SHEET_COLORS), 0.04)
+    ? jitterColor(random, random.pickItem(palette), 0.04)
     : pickWoodColor(random);
   const contrast = random.getFloat(0.15, isSheet ? 0.3 : 0.65) ** 2;
   return {

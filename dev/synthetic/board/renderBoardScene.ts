@@ -10,6 +10,7 @@ import {
 import { createRandom } from '../random';
 import { createCanvas, scaleColor, type Rgb } from '../raster/canvas';
 import { photographCanvas, type PhotoStyle } from '../raster/photograph';
+import type { Rectangle } from '../raster/shapes';
 import { locateGrid, type SceneOptions } from '../scene';
 import { drawHand, isCovered, type Hand } from './hand';
 import { drawSlab, getOutline } from './slab';
@@ -39,6 +40,8 @@ export interface BoardSceneOptions extends SceneOptions {
   /** Multiplies the gain of each channel. */
   whiteBalance?: Rgb;
   noiseSeed?: number;
+  /** What the camera frames, in cells from the top-left point. Defaults to the whole board. */
+  subject?: Rectangle;
   /** Replaces parts of the seeded viewpoint. */
   viewpoint?: Partial<Viewpoint>;
   /** Replaces parts of the seeded style. */
@@ -54,10 +57,14 @@ export interface BoardScene {
 
 const STYLE_STREAM = 1;
 const SURROUNDINGS_STREAM = 2;
-const FIRST_STONE_STREAM = 3;
+const PRISONERS_STREAM = 3;
+const FIRST_STONE_STREAM = 4;
 const MAX_STONE_OFFSET = 1 / 3;
 /** A hand that comes within this many cells of a point hides it. */
 const OCCLUSION_RADIUS = 0.25;
+
+/** The frames of a game share their table and empty board, which take half the time. */
+let lastBackground: { key: string; data: Float32Array } | null = null;
 
 /** Each point has its own random stream, so a stone stays put as the game goes on. */
 function createStones(
@@ -138,7 +145,11 @@ export function renderBoardScene(options: BoardSceneOptions): BoardScene {
   const outline = getOutline(style, board.length);
   const canvas = createCanvas(options);
   const viewpoint = { ...style.viewpoint, ...options.viewpoint };
-  const tableCamera = createCamera(outline, viewpoint, options);
+  const tableCamera = createCamera(
+    options.subject ?? outline,
+    viewpoint,
+    options,
+  );
   const camera = followObject(tableCamera, {
     pivot: {
       x: (outline.left + outline.right) / 2,
@@ -149,14 +160,33 @@ export function renderBoardScene(options: BoardSceneOptions): BoardScene {
   });
   const tableStage = { canvas, camera: tableCamera, lighting };
   const stage = { canvas, camera, lighting };
-  const layout = { outline, random: createRandom(seed, SURROUNDINGS_STREAM) };
 
-  drawTable(tableStage, style.table, -style.thickness);
-  drawSurroundings(tableStage, style, layout);
-  drawSlab(stage, style, board.length);
+  const backgroundKey = JSON.stringify([
+    seed,
+    style,
+    tableCamera,
+    camera,
+    outline,
+    canvas.width,
+    canvas.height,
+  ]);
+  if (lastBackground?.key === backgroundKey) {
+    canvas.data.set(lastBackground.data);
+  } else {
+    drawTable(tableStage, style.table, -style.thickness);
+    drawSurroundings(tableStage, style, {
+      outline,
+      random: createRandom(seed, SURROUNDINGS_STREAM),
+    });
+    drawSlab(stage, style, board.length);
+    lastBackground = { key: backgroundKey, data: canvas.data.slice() };
+  }
   drawEllipsoids(stage, [
     ...createStones(board, style, seed),
-    ...createPrisoners(style, layout),
+    ...createPrisoners(style, {
+      outline,
+      random: createRandom(seed, PRISONERS_STREAM),
+    }),
   ]);
   const occludedPoints = hand
     ? addHand(stage, hand, { board, cellHeight })

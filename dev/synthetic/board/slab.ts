@@ -22,7 +22,6 @@ import type { BoardStyle } from './style';
 
 const COORDINATE_DISTANCE = 0.7;
 const COORDINATE_HEIGHT = 0.34;
-const FRAME_DISTANCE = 0.25;
 
 /** The grid's outline, grown by `margin` on every side. */
 export function getOutline(
@@ -125,8 +124,14 @@ export function drawSlab(stage: Stage, style: BoardStyle, size: number): void {
   if (style.hasCoordinates) {
     drawCoordinates(plane, style, size);
   }
-  if (style.hasFrame) {
-    const frame = listVertices(getOutline(style, size, FRAME_DISTANCE));
+  drawText(
+    plane,
+    style.logo,
+    { x: outline.right / 4, y: outline.bottom - style.margin / 3 },
+    { ...style.line, height: style.margin / 3 },
+  );
+  if (style.frameDistance !== null) {
+    const frame = listVertices(getOutline(style, size, style.frameDistance));
     drawPolyline(plane, [...frame, frame[0]], style.line);
   }
   if (style.seam) {

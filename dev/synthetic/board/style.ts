@@ -8,6 +8,7 @@ import {
   type PhotoStyle,
 } from '../raster/photograph';
 import type { Pen } from '../raster/shapes';
+import { createRandomText } from '../raster/text';
 import {
   CLEAN_BOARD_MATERIAL,
   CLEAN_TABLE_MATERIAL,
@@ -50,8 +51,10 @@ export interface BoardStyle {
   edgeLineWidth: number;
   starRadius: number;
   hasCoordinates: boolean;
-  /** A second, decorative line around the grid. */
-  hasFrame: boolean;
+  /** Distance from the grid to a second, decorative line around it. */
+  frameDistance: number | null;
+  /** Text in the margin. */
+  logo: string;
   seam: { axis: 'x' | 'y'; offset: number; width: number } | null;
   stones: StoneStyle;
   lighting: Lighting;
@@ -61,6 +64,9 @@ export interface BoardStyle {
   viewpoint: Viewpoint;
   photo: PhotoStyle;
 }
+
+/** A board with less green than this is dark enough for light lines. */
+const MAX_DARK_BOARD_GREEN = 112;
 
 const WHITE_STONE_COLORS: Rgb[] = [
   [244, 243, 238],
@@ -97,7 +103,8 @@ export function createCleanBoardStyle(random: Random): BoardStyle {
     edgeLineWidth: 0.065,
     starRadius: 0.11,
     hasCoordinates: false,
-    hasFrame: false,
+    frameDistance: null,
+    logo: '',
     seam: null,
     stones: {
       colors: { B: [26, 26, 30], W: [250, 248, 242] },
@@ -172,21 +179,30 @@ export function createVariedBoardStyle(random: Random): BoardStyle {
     offset: random.pickItem([0, 0, 0.08, 0.5]),
     width: random.getFloat(0.03, 0.14),
   };
+  const material = createBoardMaterial(random);
+  const hasLightLines =
+    material.color[1] < MAX_DARK_BOARD_GREEN && random.getBoolean();
   return {
-    material: createBoardMaterial(random),
+    material,
     table: createTableMaterial(random),
     cellHeight: random.getFloat(1, 1.09),
-    margin: random.getFloat(hasCoordinates ? 1 : 0.4, 1.5),
+    margin: random.getFloat(
+      hasCoordinates ? 1 : 0.4,
+      random.pickItem([1.1, 1.1, 1.5, 1.5, 3]),
+    ),
     thickness: random.pickItem([0.05, 0.4, 0.8, 1.5, 3]),
     line: {
-      color: scaleColor([40, 28, 18], random.getFloat(0.3, 2)),
+      color: hasLightLines
+        ? [226, 220, 200]
+        : scaleColor([40, 28, 18], random.getFloat(0.3, 2)),
       width: lineWidth,
       opacity: random.getFloat(0.5, 1),
     },
     edgeLineWidth: lineWidth * random.pickItem([1, 1, 1.5, 2.4]),
     starRadius: random.getFloat(0.06, 0.16),
     hasCoordinates,
-    hasFrame: random.getBoolean(0.1),
+    frameDistance: random.getBoolean(0.15) ? random.getFloat(0.08, 0.35) : null,
+    logo: random.getBoolean(0.2) ? createRandomText(random, 6) : '',
     seam: random.getBoolean(0.3) ? seam : null,
     stones: createStoneStyle(random),
     lighting: {

@@ -23,7 +23,7 @@ export const WHITE: Rgb = [255, 255, 255];
 
 export function createCanvas({ width, height }: Size, color = BLACK): Canvas {
   const data = new Float32Array(width * height * 3);
-  for (let offset = 0; offset < data.length; offset += 3) {
+  for (let offset = 0; color !== BLACK && offset < data.length; offset += 3) {
     data[offset] = color[0];
     data[offset + 1] = color[1];
     data[offset + 2] = color[2];

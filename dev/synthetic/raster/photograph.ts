@@ -92,7 +92,7 @@ function blurAlongAxis(
   }
 }
 
-function blurCanvas({ data, width }: Canvas, passCount: number): void {
+export function blurCanvas({ data, width }: Canvas, passCount: number): void {
   for (let remaining = passCount; remaining > 0; remaining--) {
     const weight = clampToUnit(remaining) / 3;
     blurAlongAxis(data, 3, weight);

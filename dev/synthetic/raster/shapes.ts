@@ -8,7 +8,7 @@ import {
 } from './canvas';
 
 // A global lookup is slow inside Jest's sandbox.
-const { abs, ceil, floor, hypot, max, min, sqrt } = Math;
+const { abs, ceil, floor, hypot, max, min, sign, sqrt } = Math;
 
 /** A flat or curved sheet, measured in grid cells, as it appears on a canvas. */
 export interface Surface {
@@ -161,7 +161,7 @@ export interface Polygon extends Paint {
 /** Rows of [a, b, c] such that ax + by + c is the distance inside an edge. */
 function getEdgeEquations(vertices: readonly Vector2[]): Float64Array {
   const [first, second, third] = vertices;
-  const winding = Math.sign(
+  const winding = sign(
     (second.x - first.x) * (third.y - first.y) -
       (second.y - first.y) * (third.x - first.x),
   );
@@ -176,6 +176,17 @@ function getEdgeEquations(vertices: readonly Vector2[]): Float64Array {
   );
 }
 
+function getInsideDistance(edges: Float64Array, x: number, y: number): number {
+  let distance = Infinity;
+  for (let offset = 0; offset < edges.length; offset += 3) {
+    distance = min(
+      distance,
+      edges[offset] * x + edges[offset + 1] * y + edges[offset + 2],
+    );
+  }
+  return distance;
+}
+
 export function fillPolygon(canvas: Canvas, polygon: Polygon): void {
   const { vertices, color, opacity = 1, softness = 1, getColor } = polygon;
   const edges = getEdgeEquations(vertices);
@@ -185,15 +196,13 @@ export function fillPolygon(canvas: Canvas, polygon: Polygon): void {
   const right = min(canvas.width, ceil(max(...xs) + softness));
   const bottom = min(canvas.height, ceil(max(...ys) + softness));
   for (let y = max(0, floor(min(...ys) - softness)); y < bottom; y++) {
+    let distance = 0;
     for (let x = left; x < right; x++) {
-      let distance = softness;
-      for (let offset = 0; offset < edges.length; offset += 3) {
-        const edgeDistance =
-          edges[offset] * (x + 0.5) +
-          edges[offset + 1] * (y + 0.5) +
-          edges[offset + 2];
-        distance = edgeDistance < distance ? edgeDistance : distance;
-      }
+      // The distance changes by at most 1 per pixel, so far from the rim a bound suffices.
+      distance =
+        abs(distance) > softness + 1
+          ? distance - sign(distance)
+          : getInsideDistance(edges, x + 0.5, y + 0.5);
       const coverage = clampToUnit(distance / softness + 0.5);
       if (coverage > 0) {
         const pixelColor = getColor ? getColor(x + 0.5, y + 0.5) : color;
