@@ -1,0 +1,49 @@
+import { createReader } from 'exifreader/core';
+import { jpeg } from 'exifreader/formats';
+import { Orientation } from 'exifreader/tags/exif';
+import type { Image } from 'react-native-nitro-image';
+import type { TrackResource } from './imageScope';
+
+/** The EXIF segment is at most 64 KB long and lies near the start of the file. */
+const HEADER_BYTES = 128 * 1024;
+
+/** A clockwise rotation, then an optional horizontal mirror. */
+interface Correction {
+  degrees: number;
+  isMirrored: boolean;
+}
+
+const NO_CORRECTION: Correction = { degrees: 0, isMirrored: false };
+const CORRECTIONS_BY_ORIENTATION: Record<number, Correction | undefined> = {
+  2: { degrees: 0, isMirrored: true },
+  3: { degrees: 180, isMirrored: false },
+  4: { degrees: 180, isMirrored: true },
+  5: { degrees: 90, isMirrored: true },
+  6: { degrees: 90, isMirrored: false },
+  7: { degrees: 270, isMirrored: true },
+  8: { degrees: 270, isMirrored: false },
+};
+
+const exifReader = createReader({ formats: [jpeg], tags: [Orientation] });
+
+async function readCorrection(jpegContent: string): Promise<Correction> {
+  const header = new Uint8Array(Math.min(jpegContent.length, HEADER_BYTES));
+  for (let index = 0; index < header.length; index++) {
+    header[index] = jpegContent.charCodeAt(index);
+  }
+  const tags = await exifReader.load(header.buffer);
+  const orientation = Number(tags.exif?.Orientation?.value);
+  return CORRECTIONS_BY_ORIENTATION[orientation] ?? NO_CORRECTION;
+}
+
+/** Turns `source` upright; `jpegContent` is its file, one character for each byte. */
+export async function applyExifOrientation(
+  source: Image,
+  jpegContent: string,
+  track: TrackResource,
+): Promise<Image> {
+  const { degrees, isMirrored } = await readCorrection(jpegContent);
+  const rotated =
+    degrees === 0 ? source : track(await source.rotateAsync(degrees));
+  return isMirrored ? track(await rotated.mirrorHorizontallyAsync()) : rotated;
+}
