@@ -1,3 +1,4 @@
 // Each task takes one argument and exchanges only plain data and typed arrays,
 // because its input and output are copied between runtimes.
 export { analyzeLiveFrame } from '../live/frameAnalysis';
+export { estimateDeadStones } from '../go/deadStones';

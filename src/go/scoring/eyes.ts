@@ -1,12 +1,12 @@
 import { EDGE, EMPTY, STONE, type CellGrid } from './cellGrid';
 
-/** An enclosed space of more points than this is not a single eye. */
-const MAX_SINGLE_EYE_SIZE = 6;
+/** An enclosed space of more points than this always has room for two eyes. */
+export const MAX_NAKADE_SIZE = 6;
 const MAX_FALSE_EYE_SIZE = 2;
 
 /** Whether the opponent of `color` holds enough diagonals to spoil an eye at `index`. */
 export function isFalseEyePoint(
-  { cells, diagonalOffsets }: CellGrid,
+  { cells, diagonalOffsets }: Pick<CellGrid, 'cells' | 'diagonalOffsets'>,
   index: number,
   color: number,
 ): boolean {
@@ -23,8 +23,8 @@ export function isFalseEyePoint(
   return opponentCount + edgeCount >= 2;
 }
 
-function countNeighborsWithin(
-  { offsets }: CellGrid,
+export function countNeighborsWithin(
+  { offsets }: Pick<CellGrid, 'offsets'>,
   index: number,
   space: readonly number[],
 ): number {
@@ -43,7 +43,7 @@ export function countEyes(
   grid: CellGrid,
   { indexes, owner, originalGrid }: EyeSpace,
 ): number {
-  if (indexes.length > MAX_SINGLE_EYE_SIZE) {
+  if (indexes.length > MAX_NAKADE_SIZE) {
     return 2;
   }
   if (indexes.length <= MAX_FALSE_EYE_SIZE) {

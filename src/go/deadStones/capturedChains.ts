@@ -1,0 +1,18 @@
+import { EMPTY, type CellGrid } from '../scoring/cellGrid';
+import { findChains, removeChains, type Chain } from './chains';
+
+/**
+ * Lists the chains that were captured but left on the board. The largest goes
+ * first, because its removal can give liberties to the stone that captured it.
+ */
+export function findCapturedChains(grid: CellGrid): Chain[] {
+  const [largestChain] = findChains(grid)
+    .filter(chain => !chain.hasLiberty)
+    .sort((first, second) => second.indexes.length - first.indexes.length);
+  // A full board gives no hint of which side captured.
+  if (largestChain === undefined || !grid.cells.includes(EMPTY)) {
+    return [];
+  }
+  const remainingGrid = removeChains(grid, [largestChain]);
+  return [largestChain, ...findCapturedChains(remainingGrid)];
+}

@@ -1,0 +1,103 @@
+import { EDGE, EMPTY } from '../../scoring/cellGrid';
+import { isFalseEyePoint } from '../../scoring/eyes';
+import { getSurroundingColor, keepsTwoLiberties } from './liberties';
+import { findVitalPoint } from './nakade';
+import { NO_POINT, type PlayoutBoard } from './PlayoutBoard';
+import type { PlayoutContext } from './types';
+
+/** Takes the vital point of an eye space that `lastMove` opened or touched. */
+export function findNakadeReply(board: PlayoutBoard, lastMove: number): number {
+  const { cells, offsets, capturePoint } = board;
+  let move =
+    capturePoint === NO_POINT ? NO_POINT : findVitalPoint(board, capturePoint);
+  for (let direction = 0; direction < 4 && move === NO_POINT; direction++) {
+    const neighbor = lastMove + offsets[direction];
+    if (cells[neighbor] === EMPTY) {
+      move = findVitalPoint(board, neighbor);
+    }
+  }
+  return move;
+}
+
+function isSolidMove(
+  board: PlayoutBoard,
+  point: number,
+  color: number,
+): boolean {
+  return (
+    getSurroundingColor(board, point) !== color &&
+    keepsTwoLiberties(board, point, color)
+  );
+}
+
+/** Whether a stone of either color at the empty `point` would complete an eye. */
+function isEyePoint(board: PlayoutBoard, point: number): boolean {
+  const { cells, offsets } = board;
+  let completesEye = false;
+  // As an edge, the point counts for whichever color surrounds the rest.
+  cells[point] = EDGE;
+  for (let direction = 0; direction < 4 && !completesEye; direction++) {
+    const neighbor = point + offsets[direction];
+    if (cells[neighbor] === EMPTY) {
+      const color = getSurroundingColor(board, neighbor);
+      completesEye = color !== 0 && !isFalseEyePoint(board, neighbor, color);
+    }
+  }
+  cells[point] = EMPTY;
+  return completesEye;
+}
+
+/** Completes an own eye, or prevents an opponent's, around `lastMove`. */
+export function findEyeReply(
+  { board, getRandomInteger }: PlayoutContext,
+  lastMove: number,
+  color: number,
+): number {
+  const { cells, ringOffsets } = board;
+  const start = getRandomInteger(8);
+  for (let step = 0; step < 8; step++) {
+    const point = lastMove + ringOffsets[(start + step) % 8];
+    if (
+      cells[point] === EMPTY &&
+      isEyePoint(board, point) &&
+      isSolidMove(board, point, color)
+    ) {
+      return point;
+    }
+  }
+  return NO_POINT;
+}
+
+function isNearColor(
+  { cells, ringOffsets }: PlayoutBoard,
+  point: number,
+  color: number,
+): boolean {
+  for (let direction = 0; direction < 8; direction++) {
+    if (cells[point + ringOffsets[direction]] === color) {
+      return true;
+    }
+  }
+  return false;
+}
+
+/** Blocks `lastMove` with a supported stone, which keeps borders where they are. */
+export function findBlockingReply(
+  { board, getRandomInteger }: PlayoutContext,
+  lastMove: number,
+  color: number,
+): number {
+  const { cells, offsets } = board;
+  const start = getRandomInteger(4);
+  for (let step = 0; step < 4; step++) {
+    const point = lastMove + offsets[(start + step) % 4];
+    if (
+      cells[point] === EMPTY &&
+      isNearColor(board, point, color) &&
+      isSolidMove(board, point, color)
+    ) {
+      return point;
+    }
+  }
+  return NO_POINT;
+}

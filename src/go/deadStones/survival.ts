@@ -1,0 +1,107 @@
+import {
+  BLACK,
+  EDGE,
+  EMPTY,
+  STONE,
+  WHITE,
+  findComponents,
+  withCells,
+  type CellGrid,
+} from '../scoring/cellGrid';
+import {
+  findChains,
+  listStones,
+  removeChains,
+  selectChainsAt,
+  type Chain,
+  type RatedChain,
+} from './chains';
+import { getOwner } from './playout/liberties';
+import { createRandomInteger } from './playout/random';
+import { runPlayout } from './playout/runPlayout';
+import { SacrificeHistory } from './playout/SacrificeHistory';
+import type { PlayoutContext } from './playout/types';
+import { createSecuredBoard } from './secureAreas';
+
+const SEED = 1;
+/** Each round runs only if the earlier ones left a chain undecided. */
+const PLAYOUT_COUNTS_BY_ROUND = [8, 8, 16, 32, 64];
+/** A chain is decided when its wins and losses differ by this many standard deviations. */
+const DECISION_Z_SCORE = 2.6;
+
+interface ChainTally extends Chain {
+  playoutCount: number;
+  /** Survivals minus losses; a partly lost chain counts in proportion. */
+  balance: number;
+}
+
+function isDecided({ balance, playoutCount }: ChainTally): boolean {
+  return Math.abs(balance) >= DECISION_Z_SCORE * Math.sqrt(playoutCount);
+}
+
+function recordPlayout({ board }: PlayoutContext, tally: ChainTally): void {
+  const { indexes } = tally;
+  const opponent = tally.color ^ STONE;
+  let lostCount = 0;
+  for (let position = 0; position < indexes.length; position++) {
+    if (getOwner(board, indexes[position]) === opponent) {
+      lostCount++;
+    }
+  }
+  tally.balance += 1 - (2 * lostCount) / indexes.length;
+  tally.playoutCount++;
+}
+
+/** Selects the chains that no living chain separates from an undecided one. */
+function selectContested(
+  grid: CellGrid,
+  tallies: readonly ChainTally[],
+): ChainTally[] {
+  const undecidedStones = new Set(
+    listStones(tallies.filter(tally => !isDecided(tally))),
+  );
+  if (undecidedStones.size === 0) {
+    return [];
+  }
+  const living = tallies.filter(tally => isDecided(tally) && tally.balance > 0);
+  const areas = findComponents(
+    withCells(grid, listStones(living), EDGE),
+    EMPTY | STONE,
+  );
+  const contestedIndexes = areas
+    .filter(area => area.indexes.some(index => undecidedStones.has(index)))
+    .flatMap(area => area.indexes);
+  return selectChainsAt(tallies, contestedIndexes);
+}
+
+/**
+ * Rates every chain by playouts. After each round the clearly dead chains are
+ * removed, which secures their area and confines the next round to the rest.
+ */
+export function rateChains(grid: CellGrid): RatedChain[] {
+  const tallies = findChains(grid).map(
+    (chain): ChainTally => ({ ...chain, playoutCount: 0, balance: 0 }),
+  );
+  const getRandomInteger = createRandomInteger(SEED);
+  const sacrifices = new SacrificeHistory(grid);
+  let contested = tallies;
+  for (const playoutCount of PLAYOUT_COUNTS_BY_ROUND) {
+    if (contested.length === 0) {
+      break;
+    }
+    const deadChains = tallies.filter(
+      tally => tally.balance < 0 && !contested.includes(tally),
+    );
+    const board = createSecuredBoard(removeChains(grid, deadChains));
+    const context = { board, getRandomInteger, sacrifices };
+    for (let playoutIndex = 0; playoutIndex < playoutCount; playoutIndex++) {
+      runPlayout(context, playoutIndex % 2 === 0 ? BLACK : WHITE);
+      contested.forEach(tally => recordPlayout(context, tally));
+    }
+    contested = selectContested(grid, tallies);
+  }
+  return tallies.map(({ balance, playoutCount, ...chain }) => ({
+    ...chain,
+    survivalRate: (1 + balance / playoutCount) / 2,
+  }));
+}
