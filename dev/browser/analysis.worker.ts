@@ -1,0 +1,4 @@
+import { expose } from 'comlink';
+import { runAnalysisTask } from '../../src/analysis';
+
+expose(runAnalysisTask);

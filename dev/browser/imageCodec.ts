@@ -1,0 +1,61 @@
+import { STORED_PHOTO_SIZE, type ImageCodec } from '../../src/services/images';
+import { ServiceError } from '../../src/services/ServiceError';
+import { WORKING_IMAGE_SIZE } from '../../src/vision/types';
+
+const JPEG_QUALITY = 0.88;
+
+function drawReduced(
+  bitmap: ImageBitmap,
+  maxSize: number,
+): OffscreenCanvasRenderingContext2D {
+  const scale = Math.min(1, maxSize / Math.max(bitmap.width, bitmap.height));
+  const width = Math.max(1, Math.round(bitmap.width * scale));
+  const height = Math.max(1, Math.round(bitmap.height * scale));
+  const context = new OffscreenCanvas(width, height).getContext('2d');
+  if (context === null) {
+    throw new Error(`no 2d context for a ${width}×${height} canvas`);
+  }
+  // Transparent screenshots of diagrams read as ink on white paper.
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(bitmap, 0, 0, width, height);
+  return context;
+}
+
+async function writeJpeg(
+  bitmap: ImageBitmap,
+  maxSize: number,
+): Promise<string> {
+  const { canvas } = drawReduced(bitmap, maxSize);
+  return URL.createObjectURL(
+    await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }),
+  );
+}
+
+async function loadBitmap(uri: string): Promise<ImageBitmap> {
+  try {
+    return await createImageBitmap(await (await fetch(uri)).blob());
+  } catch (cause) {
+    throw new ServiceError('imageUnreadable', `cannot decode ${uri}`, {
+      cause,
+    });
+  }
+}
+
+export const browserImageCodec: ImageCodec = {
+  async decodePhoto(uri) {
+    const bitmap = await loadBitmap(uri);
+    const context = drawReduced(bitmap, WORKING_IMAGE_SIZE);
+    const { width, height } = context.canvas;
+    const { data } = context.getImageData(0, 0, width, height);
+    return {
+      uri: await writeJpeg(bitmap, STORED_PHOTO_SIZE),
+      image: { width, height, data },
+    };
+  },
+  async encodeJpeg({ data, width, height }, maxSize) {
+    const imageData = new ImageData(new Uint8ClampedArray(data), width, height);
+    return writeJpeg(await createImageBitmap(imageData), maxSize);
+  },
+};

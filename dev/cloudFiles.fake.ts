@@ -1,0 +1,42 @@
+import type { CloudFiles } from '../src/services/cloudFiles';
+import { ServiceError } from '../src/services/ServiceError';
+import type { TextFile } from '../src/services/sharing';
+
+export const CLOUD_MODES = ['succeed', 'offline', 'refuse', 'cancel'] as const;
+export type CloudMode = (typeof CLOUD_MODES)[number];
+
+export interface FakeCloudFiles extends CloudFiles {
+  files: TextFile[];
+  setMode(mode: CloudMode): void;
+}
+
+/** A cloud store in memory. In `cancel` mode the user abandons the sign-in. */
+export function createFakeCloudFiles(): FakeCloudFiles {
+  const files: TextFile[] = [];
+  let mode: CloudMode = 'succeed';
+
+  function assertAvailable(): void {
+    if (mode === 'offline') {
+      throw new ServiceError('offline', 'cloud mode is offline');
+    }
+    if (mode === 'refuse') {
+      throw new ServiceError('cloudAccessDenied', 'cloud mode is refuse');
+    }
+  }
+
+  return {
+    files,
+    async link() {
+      assertAvailable();
+      return mode === 'cancel' ? 'cancelled' : 'linked';
+    },
+    unlink: async () => undefined,
+    async upload(name, text) {
+      assertAvailable();
+      files.push({ name, text });
+    },
+    setMode(value) {
+      mode = value;
+    },
+  };
+}

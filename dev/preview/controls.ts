@@ -1,0 +1,52 @@
+import { BILLING_MODES } from '../billing.fake';
+import { CLOUD_MODES } from '../cloudFiles.fake';
+import { SCENE_NAMES } from './scenes';
+
+/** Each control is also a URL parameter. Its first option is the default. */
+export const CONTROLS = {
+  scene: { label: 'Camera scene', options: SCENE_NAMES },
+  camera: {
+    label: 'Camera',
+    options: ['granted', 'denied', 'noCamera', 'cameraError'],
+  },
+  network: { label: 'Network', options: ['online', 'offline'] },
+  billing: { label: 'App store', options: BILLING_MODES },
+  cloud: { label: 'Dropbox', options: CLOUD_MODES },
+  disk: { label: 'Disk', options: ['available', 'fullForPhotos', 'full'] },
+  clockOffset: { label: 'Days from now', options: ['0', '200', '366'] },
+  unlock: {
+    label: 'Already bought',
+    options: ['none', 'scoring', 'recording'],
+    isSeed: true,
+  },
+  library: {
+    label: 'Add records',
+    options: ['none', 'sample', 'large', 'damaged'],
+    isSeed: true,
+  },
+} as const;
+
+export type ControlName = keyof typeof CONTROLS;
+export type ControlValues = {
+  [Name in ControlName]: (typeof CONTROLS)[Name]['options'][number];
+};
+
+export const CONTROL_NAMES = Object.keys(CONTROLS) as ControlName[];
+
+export function parseControls(query: URLSearchParams): ControlValues {
+  const entries = CONTROL_NAMES.map(name => {
+    const options: readonly string[] = CONTROLS[name].options;
+    return [
+      name,
+      options.find(option => option === query.get(name)) ?? options[0],
+    ];
+  });
+  return Object.fromEntries(entries);
+}
+
+declare global {
+  interface Window {
+    /** Changes controls of the running app; the panel and the browser tests call it. */
+    setPreviewControls?(changes: Partial<ControlValues>): void;
+  }
+}

@@ -1,0 +1,42 @@
+import { createRoot } from 'react-dom/client';
+import { App } from '../../App';
+import { seedStorage } from '../samples/seedStorage';
+import { createCameraFeed } from './cameraFeed';
+import type { ControlValues } from './controls';
+import { createPreviewServices, type PreviewServices } from './previewServices';
+
+function applyControls(
+  services: PreviewServices,
+  controls: ControlValues,
+): void {
+  const isOnline = controls.network === 'online';
+  services.network.setOnline(isOnline);
+  services.billing.setMode(isOnline ? controls.billing : 'unreachable');
+  services.cloudFiles.setMode(isOnline ? controls.cloud : 'offline');
+  services.clock.setOffsetDays(Number(controls.clockOffset));
+  services.failWrites(operation =>
+    operation === 'setMany'
+      ? controls.disk === 'full'
+      : operation === 'copyToDocuments' && controls.disk !== 'available',
+  );
+}
+
+/** Renders the real app on the preview's services. */
+export async function startApp(
+  container: HTMLElement,
+  initialControls: ControlValues,
+): Promise<void> {
+  const services = await createPreviewServices();
+  await seedStorage(services, initialControls);
+
+  const updateCameraFeed = createCameraFeed(services.camera);
+  let controls = initialControls;
+  window.setPreviewControls = changes => {
+    controls = { ...controls, ...changes };
+    applyControls(services, controls);
+    updateCameraFeed(controls);
+  };
+  window.setPreviewControls({});
+
+  createRoot(container).render(<App services={services} />);
+}

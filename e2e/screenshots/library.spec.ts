@@ -1,0 +1,37 @@
+import { dragBy, openPreview, press, startDrag } from '../support/preview';
+import { captureState } from '../support/screenshots';
+
+captureState('library', page => openPreview(page, { library: 'sample' }), { isMainScreen: true });
+
+captureState('library-empty', page => openPreview(page));
+
+captureState('library-unreadable-record', page => openPreview(page, { library: 'damaged' }));
+
+captureState('library-search', async page => {
+  await openPreview(page, { library: 'sample', unlock: 'recording' });
+  await press(page, 'Search');
+  await page.getByRole('textbox').fill('mina');
+});
+
+captureState('library-no-results', async page => {
+  await openPreview(page, { library: 'sample' });
+  await press(page, 'Search');
+  await page.getByRole('textbox').fill('Shusaku');
+});
+
+captureState('library-selection', async page => {
+  await openPreview(page, { library: 'sample' });
+  await press(page, 'Select');
+  await page.getByRole('checkbox', { name: /^Ada vs Jun/ }).click();
+});
+
+captureState('library-swipe', async page => {
+  await openPreview(page, { library: 'sample' });
+  await startDrag(page.getByText('Ada vs Jun'), -100, 0);
+});
+
+captureState('library-delete', async page => {
+  await openPreview(page, { library: 'sample' });
+  await dragBy(page.getByText('Mina vs Tomas'), -130, 0);
+  await page.getByText('Delete this record?').waitFor();
+});

@@ -1,0 +1,27 @@
+import { memo, useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { LIGHT_BACKDROP_STOPS, useAppearance, usePalette } from '../../theme';
+
+/** Fills its parent with the screen background. */
+export const Backdrop = memo(function Backdrop(): ReactElement {
+  const gradientId = useId();
+  const isLight = useAppearance() === 'light';
+  const backgroundColor = usePalette().background;
+  return (
+    <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>
+      {isLight && (
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+              {LIGHT_BACKDROP_STOPS.map(({ offset, color }) => (
+                <Stop key={offset} offset={offset} stopColor={color} />
+              ))}
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+        </Svg>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,101 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useId, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToastStore } from '../../store';
+import type { ToastMessage } from '../../store/toastStore';
+import {
+  ANIMATION_DURATION_MS,
+  CARD_SHADOW,
+  MIN_TOUCH_SIZE,
+  radius,
+  space,
+  usePalette,
+} from '../../theme';
+import { AppText } from '../AppText';
+
+/** Clears a footer or an action bar. */
+const BOTTOM_OFFSET = 84;
+
+const TOAST_KINDS = {
+  success: {
+    icon: CircleCheck,
+    fill: 'primary',
+    content: 'onPrimary',
+    durationMs: 2500,
+  },
+  error: {
+    icon: CircleAlert,
+    fill: 'destructive',
+    content: 'onDestructive',
+    durationMs: 5000,
+  },
+  offline: {
+    icon: WifiOff,
+    fill: 'destructive',
+    content: 'onDestructive',
+    durationMs: 5000,
+  },
+} as const;
+
+export function ToastHost(): ReactElement | null {
+  const hostId = useId();
+  const addHost = useToastStore(state => state.addHost);
+  const toast = useToastStore(state =>
+    state.hostIds.at(-1) === hostId ? state.toast : null,
+  );
+
+  useEffect(() => addHost(hostId), [addHost, hostId]);
+
+  return toast && <ToastView toast={toast} />;
+}
+
+function ToastView({ toast }: { toast: ToastMessage }): ReactElement {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const hideToast = useToastStore(state => state.hideToast);
+  const { icon: Icon, fill, content, durationMs } = TOAST_KINDS[toast.kind];
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(hideToast, durationMs);
+    return () => clearTimeout(timer);
+  }, [toast, durationMs, hideToast]);
+
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(ANIMATION_DURATION_MS)}
+      role="alert"
+      style={[
+        styles.toast,
+        { bottom: bottom + BOTTOM_OFFSET, backgroundColor: palette[fill] },
+      ]}
+    >
+      <Icon size={18} color={palette[content]} />
+      <AppText variant="label" color={content} style={styles.text}>
+        {toast.text}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '90%',
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 20,
+    paddingVertical: space.md,
+    borderRadius: radius.button,
+    boxShadow: CARD_SHADOW,
+    pointerEvents: 'none',
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,35 @@
+import { useRef, useState } from 'react';
+import { useToast } from './useToast';
+
+interface AsyncAction<Args extends unknown[]> {
+  run(...args: Args): Promise<void>;
+  isRunning: boolean;
+}
+
+/** Ignores calls while `action` runs, such as a double tap, and shows its failure as a toast. */
+export function useAsyncAction<Args extends unknown[]>(
+  action: (...args: Args) => Promise<void>,
+): AsyncAction<Args> {
+  const { showError } = useToast();
+  const [isRunning, setIsRunning] = useState(false);
+  // State updates are deferred, so a second tap in the same frame needs a ref.
+  const isRunningRef = useRef(false);
+
+  async function run(...args: Args): Promise<void> {
+    if (isRunningRef.current) {
+      return;
+    }
+    isRunningRef.current = true;
+    setIsRunning(true);
+    try {
+      await action(...args);
+    } catch (error) {
+      showError(error);
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { run, isRunning };
+}

@@ -1,0 +1,16 @@
+import type { TFunction } from 'i18next';
+import type { GameInfo } from '../types/gameInfo';
+
+/** The players, else the event, else "Untitled". */
+export function getRecordTitle(
+  info: Pick<GameInfo, 'blackName' | 'whiteName' | 'event'>,
+  t: TFunction,
+): string {
+  if (info.blackName === '' && info.whiteName === '') {
+    return info.event || t('common.untitled');
+  }
+  return t('common.versus', {
+    black: info.blackName || t('common.color.B'),
+    white: info.whiteName || t('common.color.W'),
+  });
+}

@@ -1,0 +1,23 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { LibraryScreen } from '../screens/Library/LibraryScreen';
+import { useAppearance } from '../theme';
+import type { RouteParams } from './routes';
+
+const Stack = createNativeStackNavigator<RouteParams>();
+
+export function RootNavigator(): ReactElement {
+  const theme = useAppearance() === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Library" component={LibraryScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

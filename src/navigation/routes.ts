@@ -1,0 +1,31 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Product } from '../types/entitlement';
+
+/** The arguments of `navigate` for a screen that needs an unlock. */
+export type PaidRoute =
+  | [name: 'Scoring', params: { recordId: string }]
+  | [name: 'LiveSetup', params: undefined];
+
+export type RouteParams = {
+  Library: undefined;
+  Capture: undefined;
+  RecordDetail: { recordId: string };
+  EditPosition: { recordId: string };
+  Solution: { recordId: string };
+  GameInfo: { recordId: string };
+  Scoring: { recordId: string };
+  /** `pending` is where the user continues once `product` is unlocked. */
+  Store: { pending: { product: Product; route: PaidRoute } } | undefined;
+  LiveSetup: undefined;
+  LiveRecording: { recordId: string };
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> =
+  NativeStackScreenProps<RouteParams, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Video from 'lucide-react-native/icons/video';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoticeBanner } from '../../components/NoticeBanner';
+import { getRecordTitle } from '../../i18n/recordTitle';
+import { useLibraryStore } from '../../store';
+
+/** Unfinished live recordings and unreadable records. */
+export function LibraryNotices(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const summaries = useLibraryStore(state => state.summaries);
+  const liveRecordIds = useLibraryStore(state => state.liveRecordIds);
+  const unreadableCount = useLibraryStore(state => state.unreadableIds.length);
+  return (
+    <>
+      {summaries
+        .filter(({ id }) => liveRecordIds.includes(id))
+        .map(summary => (
+          <NoticeBanner
+            key={summary.id}
+            tone="result"
+            icon={Video}
+            text={t('library.unfinished', {
+              title: getRecordTitle(summary, t),
+            })}
+            action={{
+              label: t('library.resume'),
+              onPress: () =>
+                navigation.navigate('LiveRecording', { recordId: summary.id }),
+            }}
+          />
+        ))}
+      {unreadableCount > 0 && (
+        <NoticeBanner
+          tone="warning"
+          icon={TriangleAlert}
+          text={t('library.unreadable', { count: unreadableCount })}
+        />
+      )}
+    </>
+  );
+}

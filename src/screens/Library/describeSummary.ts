@@ -1,0 +1,36 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import type { TFunction } from 'i18next';
+import { formatDisplayDate, formatDisplayTime } from '../../i18n/dates';
+import type { RecordSummary } from '../../types/recordSummary';
+
+/** Such as "Game · 19×19 · 87 moves". */
+export function describeContent(
+  { type, boardSize, region, moveCount }: RecordSummary,
+  t: TFunction,
+): string {
+  const size = region
+    ? t('library.cornerSize', { size: `${region.cols}×${region.rows}` })
+    : `${boardSize}×${boardSize}`;
+  const parts = [t(`common.recordType.${type}`), size];
+  if (type === 'game') {
+    parts.push(t('library.moveCount', { count: moveCount }));
+  }
+  return parts.join(' · ');
+}
+
+/** Such as "Today, 19:42", "Yesterday" or "6 Jan 2027". */
+export function describeDate(
+  date: Date,
+  now: Date,
+  language: string,
+  t: TFunction,
+): string {
+  switch (differenceInCalendarDays(now, date)) {
+    case 0:
+      return t('library.today', { time: formatDisplayTime(date, language) });
+    case 1:
+      return t('library.yesterday');
+    default:
+      return formatDisplayDate(date, language);
+  }
+}
