@@ -2,3 +2,5 @@
 // because its input and output are copied between runtimes.
 export { analyzeLiveFrame } from '../live/frameAnalysis';
 export { estimateDeadStones } from '../go/deadStones';
+export { readBoard } from '../vision/readBoard';
+export { recognizeBoard } from '../vision/recognizeBoard';

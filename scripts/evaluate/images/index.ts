@@ -1,0 +1,61 @@
+import path from 'node:path';
+import { formatBoard } from '../../../src/go/board';
+import type { RecognitionResult } from '../../../src/vision/types';
+import { startAnalysisProcess } from '../../support/analysisProcess';
+import { readImageManifest } from '../../support/imageManifest';
+import { loadImage } from '../../support/loadImage';
+import type { Evaluator } from '../types';
+import { compareResult } from './compareResult';
+import { writeOverlay } from './overlay';
+import { printReport, type Outcome } from './report';
+
+function serializeResult(result: RecognitionResult, outcome: Outcome): object {
+  const isRecognized = result.status === 'recognized';
+  return {
+    id: outcome.entry.id,
+    rows: isRecognized ? formatBoard(result.reading.board).split('\n') : null,
+    region: isRecognized ? result.region : null,
+    flaggedPoints: outcome.flaggedPoints.map(({ x, y }) => [x, y]),
+    elapsedMs: outcome.elapsedMs,
+  };
+}
+
+/** The accuracy is the share of entries that are exactly right, with or without a board. */
+export const evaluate: Evaluator = async options => {
+  const entries = readImageManifest(options.manifestPath).filter(entry =>
+    entry.id.includes(options.idFilter),
+  );
+  if (entries.length === 0) {
+    throw new RangeError(
+      `no entry has an id that contains "${options.idFilter}"`,
+    );
+  }
+  const analysis = startAnalysisProcess(options.isJitless);
+  const outcomes: Outcome[] = [];
+  const results: object[] = [];
+  try {
+    for (const entry of entries) {
+      const image = await loadImage(entry.file);
+      const { output: result, ...times } = await analysis.runTask(
+        'recognizeBoard',
+        image,
+      );
+      const comparison = compareResult(entry, result);
+      const outcome = { entry, ...comparison, ...times };
+      outcomes.push(outcome);
+      results.push(serializeResult(result, outcome));
+      if (options.overlayDirectory !== null && !comparison.isExact) {
+        const outputPath = path.join(
+          options.overlayDirectory,
+          `${entry.id}.jpg`,
+        );
+        await writeOverlay(outputPath, { image, result, comparison });
+      }
+    }
+  } finally {
+    analysis.stop();
+  }
+  printReport(outcomes);
+  const exactCount = outcomes.filter(outcome => outcome.isExact).length;
+  return { results, accuracy: exactCount / outcomes.length };
+};

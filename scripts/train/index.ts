@@ -1,0 +1,31 @@
+import { trainPhotoModel } from './photos';
+
+const TRAINERS: Record<string, (manifestPath: string) => Promise<void>> = {
+  locator: manifestPath => trainPhotoModel('locator', manifestPath),
+  classifier: manifestPath => trainPhotoModel('classifier', manifestPath),
+};
+
+const MODEL_NAMES = Object.keys(TRAINERS);
+const USAGE = `usage: npm run train -- <training manifest.json> [${MODEL_NAMES.join(
+  '|',
+)}]...`;
+
+/** Trains the models named on the command line, or all of them. */
+async function main(): Promise<void> {
+  const [manifestPath, ...requestedNames] = process.argv.slice(2);
+  if (
+    manifestPath === undefined ||
+    requestedNames.some(name => !MODEL_NAMES.includes(name))
+  ) {
+    throw new Error(USAGE);
+  }
+  for (const name of requestedNames.length > 0 ? requestedNames : MODEL_NAMES) {
+    console.log(`training ${name}`);
+    await TRAINERS[name](manifestPath);
+  }
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

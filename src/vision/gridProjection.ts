@@ -1,0 +1,36 @@
+import type { Grid, GridCorners, RgbaImage } from '../types/image';
+import {
+  composeHomographies,
+  getGridHomography,
+  listCornerPoints,
+  projectPoint,
+} from './homography';
+import type { GridSize } from './lattice/fitProjection';
+import type { Projection } from './patchSampler';
+
+export type ImageSize = Pick<RgbaImage, 'width' | 'height'>;
+
+/** The map from the coordinates of `grid` to image pixels. */
+export function createPixelProjection(
+  grid: Grid,
+  { width, height }: ImageSize,
+): Projection {
+  const homography = composeHomographies(
+    [width, 0, 0, 0, height, 0, 0, 0, 1],
+    getGridHomography(grid),
+  );
+  return point => projectPoint(homography, point);
+}
+
+/** The inverse of `createPixelProjection`: the grid with the corners that `project` gives. */
+export function createGrid(
+  project: Projection,
+  size: GridSize,
+  image: ImageSize,
+): Grid {
+  const corners = listCornerPoints(size)
+    .map(project)
+    .map(({ x, y }) => ({ x: x / image.width, y: y / image.height }));
+  const { columnCount, rowCount } = size;
+  return { corners: corners as GridCorners, columnCount, rowCount };
+}

@@ -1,0 +1,170 @@
+import type { Point } from '../../types/board';
+import {
+  fitHomography,
+  projectPoint,
+  type Correspondence,
+  type Homography,
+} from '../homography';
+import {
+  getLocalFrame,
+  projectOffset,
+  type LocalFrame,
+  type Projection,
+} from '../patchSampler';
+import { DIRECTIONS, type Locator, type Probe } from './locator';
+
+/** A probed point: `source` is in lattice coordinates, `target` in image pixels. */
+export interface LatticeNode extends Correspondence {
+  probe: Probe;
+  /** Where the probe was centered, in image pixels. */
+  origin: Point;
+  /** Whether the locator found a point of the board near `origin`. */
+  isMatch: boolean;
+}
+
+/** No point of a 19×19 board is further than this from the seed, with a border of 1. */
+const MAX_COORDINATE = 19;
+const KEY_STRIDE = 256;
+const MAX_NODE_COUNT = 700;
+const MAX_MATCH_OFFSET = 0.4;
+
+/** The homography is refitted whenever the matches have grown by this factor. */
+const REFIT_GROWTH = 1.3;
+/** These keep the first fits, on few points, close to the seed's affine frame. */
+const AFFINE_WEIGHT = 1;
+const SEED_WEIGHT = 0.2;
+
+function getKey({ x, y }: Point): number {
+  return y * KEY_STRIDE + x;
+}
+
+export function addPoints(first: Point, second: Point): Point {
+  return { x: first.x + second.x, y: first.y + second.y };
+}
+
+/** Runs the locator in `frame`, the predicted frame of the lattice point `source`. */
+export function probeNode(
+  locate: Locator,
+  source: Point,
+  frame: LocalFrame,
+): LatticeNode {
+  const probe = locate(frame);
+  const { x, y } = probe.offset;
+  return {
+    source,
+    target: projectOffset(frame, probe.offset),
+    probe,
+    origin: frame.origin,
+    isMatch:
+      probe.latticeLogit > 0 &&
+      Math.max(Math.abs(x), Math.abs(y)) < MAX_MATCH_OFFSET,
+  };
+}
+
+/** The points of a board that a flood fill reaches from a seed at (0, 0). */
+export class Lattice {
+  private readonly nodes = new Map<number, LatticeNode>();
+  private homography: Homography;
+
+  constructor(
+    private readonly locate: Locator,
+    private readonly seed: LocalFrame,
+  ) {
+    const { origin, xAxis, yAxis } = seed;
+    this.homography = [
+      ...[xAxis.x, yAxis.x, origin.x],
+      ...[xAxis.y, yAxis.y, origin.y],
+      ...[0, 0, 1],
+    ];
+    this.growFromSeed();
+  }
+
+  get nodeCount(): number {
+    return this.nodes.size;
+  }
+
+  getNode(point: Point): LatticeNode | undefined {
+    return this.nodes.get(getKey(point));
+  }
+
+  listMatches(): LatticeNode[] {
+    return [...this.nodes.values()].filter(node => node.isMatch);
+  }
+
+  /** Probes `point` in `frame`, replacing any earlier result. */
+  probePoint(point: Point, frame: LocalFrame): LatticeNode {
+    const node = probeNode(this.locate, point, frame);
+    this.nodes.set(getKey(point), node);
+    return node;
+  }
+
+  private readonly project: Projection = point =>
+    projectPoint(this.homography, point);
+
+  /** The homography's frame, shifted as the matched neighbors are, which follows curvature. */
+  private predictFrame(point: Point): LocalFrame {
+    const frame = getLocalFrame(this.project, point);
+    const shift = { x: 0, y: 0 };
+    // Starting above 0 shrinks the shift, because one neighbor may be an off-center stone.
+    let weight = 0.5;
+    for (let y = point.y - 1; y <= point.y + 1; y++) {
+      for (let x = point.x - 1; x <= point.x + 1; x++) {
+        const neighbor = this.getNode({ x, y });
+        if (neighbor?.isMatch) {
+          const predicted = this.project(neighbor.source);
+          shift.x += neighbor.target.x - predicted.x;
+          shift.y += neighbor.target.y - predicted.y;
+          weight++;
+        }
+      }
+    }
+    const origin = addPoints(frame.origin, {
+      x: shift.x / weight,
+      y: shift.y / weight,
+    });
+    return { ...frame, origin };
+  }
+
+  private refitHomography(matches: readonly LatticeNode[]): void {
+    const seedPoints = DIRECTIONS.map(source => ({
+      source,
+      target: projectOffset(this.seed, source),
+      weight: SEED_WEIGHT,
+    }));
+    this.homography =
+      fitHomography([...matches, ...seedPoints], AFFINE_WEIGHT) ??
+      this.homography;
+  }
+
+  private isUnvisited(point: Point): boolean {
+    return (
+      Math.max(Math.abs(point.x), Math.abs(point.y)) <= MAX_COORDINATE &&
+      !this.getNode(point)
+    );
+  }
+
+  private growFromSeed(): void {
+    const matches = [this.probePoint({ x: 0, y: 0 }, this.seed)];
+    let fittedCount = DIRECTIONS.length - 1;
+    // `matches` doubles as the queue of a breadth-first search.
+    for (
+      let index = 0;
+      index < matches.length && this.nodeCount < MAX_NODE_COUNT;
+      index++
+    ) {
+      for (const direction of DIRECTIONS) {
+        const point = addPoints(matches[index].source, direction);
+        if (this.isUnvisited(point)) {
+          const node = this.probePoint(point, this.predictFrame(point));
+          if (node.isMatch) {
+            matches.push(node);
+          }
+        }
+      }
+      if (matches.length >= fittedCount * REFIT_GROWTH) {
+        this.refitHomography(matches);
+        fittedCount = matches.length;
+      }
+    }
+  }
+}

@@ -1,0 +1,84 @@
+/** The side of the square signals that this module transforms; a power of 2. */
+export const SIGNAL_SIZE = 64;
+
+const BIT_COUNT = Math.log2(SIGNAL_SIZE);
+const INDICES = Array.from({ length: SIGNAL_SIZE }, (_, index) => index);
+const ANGLES = INDICES.map(index => (2 * Math.PI * index) / SIGNAL_SIZE);
+const COSINES = Float64Array.from(ANGLES, angle => Math.cos(angle));
+const SINES = Float64Array.from(ANGLES, angle => Math.sin(angle));
+const HANN_WINDOW = COSINES.map(cosine => (1 - cosine) / 2);
+const REVERSED_INDICES = Uint8Array.from(INDICES, index => {
+  let reversed = 0;
+  for (let bit = 0; bit < BIT_COUNT; bit++) {
+    reversed = (reversed << 1) | ((index >> bit) & 1);
+  }
+  return reversed;
+});
+
+interface ComplexSignal {
+  real: Float64Array;
+  imaginary: Float64Array;
+}
+
+/** Returns the Fourier transform of each column, as a row. */
+function transformColumns(input: ComplexSignal): ComplexSignal {
+  const real = new Float64Array(input.real.length);
+  const imaginary = new Float64Array(input.real.length);
+  for (let row = 0, index = 0; row < SIGNAL_SIZE; row++) {
+    let target = REVERSED_INDICES[row];
+    for (; target < real.length; target += SIGNAL_SIZE, index++) {
+      real[target] = input.real[index];
+      imaginary[target] = input.imaginary[index];
+    }
+  }
+  for (let half = 1; half < SIGNAL_SIZE; half *= 2) {
+    for (let phase = 0; phase < half; phase++) {
+      const cosine = COSINES[(phase * SIGNAL_SIZE) / (2 * half)];
+      const sine = SINES[(phase * SIGNAL_SIZE) / (2 * half)];
+      for (let even = phase; even < real.length; even += 2 * half) {
+        const odd = even + half;
+        const oddReal = real[odd];
+        const oddImaginary = imaginary[odd];
+        const evenReal = real[even];
+        const evenImaginary = imaginary[even];
+        const turnedReal = oddReal * cosine + oddImaginary * sine;
+        const turnedImaginary = oddImaginary * cosine - oddReal * sine;
+        real[even] = evenReal + turnedReal;
+        imaginary[even] = evenImaginary + turnedImaginary;
+        real[odd] = evenReal - turnedReal;
+        imaginary[odd] = evenImaginary - turnedImaginary;
+      }
+    }
+  }
+  return { real, imaginary };
+}
+
+function transformSignal(real: Float64Array): ComplexSignal {
+  const imaginary = new Float64Array(real.length);
+  return transformColumns(transformColumns({ real, imaginary }));
+}
+
+/** The autocorrelation at an integer lag; 1 at lag 0. */
+export type Autocorrelation = (x: number, y: number) => number;
+
+/** Autocorrelates the row-major, zero-mean `signal`, weighted toward its center. */
+export function computeAutocorrelation(
+  signal: ArrayLike<number>,
+): Autocorrelation {
+  const windowed = new Float64Array(signal.length);
+  for (let y = 0, index = 0; y < SIGNAL_SIZE; y++) {
+    for (let x = 0; x < SIGNAL_SIZE; x++, index++) {
+      windowed[index] = signal[index] * HANN_WINDOW[x] * HANN_WINDOW[y];
+    }
+  }
+  const { real: power, imaginary } = transformSignal(windowed);
+  for (let index = 0; index < power.length; index++) {
+    power[index] =
+      power[index] * power[index] + imaginary[index] * imaginary[index];
+  }
+  // The power spectrum is symmetric, so the forward transform also inverts it.
+  const { real: values } = transformSignal(power);
+  const scale = values[0] > 0 ? 1 / values[0] : 0;
+  const mask = SIGNAL_SIZE - 1;
+  return (x, y) => scale * values[(y & mask) * SIGNAL_SIZE + (x & mask)];
+}

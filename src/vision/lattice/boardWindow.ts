@@ -1,0 +1,97 @@
+import { BOARD_SIZES, type Point } from '../../types/board';
+import type { Lattice } from './Lattice';
+
+/** A square of lattice points that may be the board. */
+export interface BoardWindow {
+  left: number;
+  top: number;
+  size: number;
+}
+
+/** No single probe counts for more than this, because neighboring errors are correlated. */
+const MAX_LOGIT = 4;
+/** The flood fill stops at points that are off the board, but also at hands and glare. */
+const UNPROBED_LOGIT = -1;
+const EDGE_WEIGHT = 0.5;
+
+export function clampLogit(logit: number): number {
+  return Math.max(-MAX_LOGIT, Math.min(MAX_LOGIT, logit));
+}
+
+/** The outermost points of `window` on each side, in the order of `DIRECTIONS`. */
+export function listSides({ left, top, size }: BoardWindow): Point[][] {
+  const steps = Array.from({ length: size }, (_, step) => step);
+  return [
+    steps.map(step => ({ x: left, y: top + step })),
+    steps.map(step => ({ x: left + size - 1, y: top + step })),
+    steps.map(step => ({ x: left + step, y: top })),
+    steps.map(step => ({ x: left + step, y: top + size - 1 })),
+  ];
+}
+
+function scoreEdges(lattice: Lattice, boardWindow: BoardWindow): number {
+  let score = 0;
+  listSides(boardWindow).forEach((points, sideIndex) => {
+    for (const point of points) {
+      const node = lattice.getNode(point);
+      score += node?.isMatch ? clampLogit(node.probe.edgeLogits[sideIndex]) : 0;
+    }
+  });
+  return EDGE_WEIGHT * score;
+}
+
+/** Returns a function that sums the lattice log-odds inside a window, from a summed-area table. */
+function createAreaScorer(
+  lattice: Lattice,
+  { left, top, size }: BoardWindow,
+): (boardWindow: BoardWindow) => number {
+  const stride = size + 1;
+  const sums = new Float64Array(stride * stride);
+  for (let y = 0; y < size; y++) {
+    let rowSum = 0;
+    for (let x = 0; x < size; x++) {
+      const node = lattice.getNode({ x: left + x, y: top + y });
+      rowSum += node ? clampLogit(node.probe.latticeLogit) : UNPROBED_LOGIT;
+      sums[(y + 1) * stride + x + 1] = sums[y * stride + x + 1] + rowSum;
+    }
+  }
+  return boardWindow => {
+    const upper = (boardWindow.top - top) * stride + boardWindow.left - left;
+    const lower = upper + boardWindow.size * stride;
+    const width = boardWindow.size;
+    return (
+      sums[lower + width] - sums[lower] - sums[upper + width] + sums[upper]
+    );
+  };
+}
+
+const FINALIST_COUNT = 6;
+
+/** The most likely window of a standard size that holds the seed, at (0, 0). */
+export function selectWindow(lattice: Lattice): BoardWindow {
+  const reach = Math.max(...BOARD_SIZES) - 1;
+  const scoreArea = createAreaScorer(lattice, {
+    left: -reach,
+    top: -reach,
+    size: 2 * reach + 1,
+  });
+  const candidates = BOARD_SIZES.flatMap(size =>
+    Array.from({ length: size * size }, (_, index) => {
+      const boardWindow = {
+        left: -(index % size),
+        top: -Math.floor(index / size),
+        size,
+      };
+      return { boardWindow, score: scoreArea(boardWindow) };
+    }),
+  );
+  const [best] = candidates
+    .sort((first, second) => second.score - first.score)
+    .slice(0, FINALIST_COUNT)
+    .map(({ boardWindow, score }) => ({
+      boardWindow,
+      score: score + scoreEdges(lattice, boardWindow),
+    }))
+    .sort((first, second) => second.score - first.score);
+  return best.boardWindow;
+}
