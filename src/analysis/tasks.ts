@@ -4,3 +4,5 @@ export { analyzeLiveFrame } from '../live/frameAnalysis';
 export { estimateDeadStones } from '../go/deadStones';
 export { readBoard } from '../vision/readBoard';
 export { recognizeBoard } from '../vision/recognizeBoard';
+export { readDiagram } from '../vision/diagram/readDiagram';
+export { recognizeDiagram } from '../vision/diagram/recognizeDiagram';

@@ -128,14 +128,14 @@ export function drawPageContent(sheet: Sheet, diagram: Diagram): void {
     if (random.getBoolean(direction === 1 ? 0.7 : 0.45)) {
       const y = border + direction * random.getFloat(0.15, 1.2);
       drawParagraph(sheet, { x, y }, { width: width + 2, direction });
-    } else if (random.getBoolean(0.3)) {
+    } else if (style.hasNeighbors) {
       const neighbor = moveSheet(sheet, {
         x: 0,
         y: direction * (height + gap),
       });
       drawDiagram(neighbor, createSimilarDiagram(sheet, diagram));
     }
-    if (random.getBoolean(0.3)) {
+    if (style.hasNeighbors && random.getBoolean(0.7)) {
       const neighbor = moveSheet(sheet, { x: direction * (width + gap), y: 0 });
       drawDiagram(neighbor, createSimilarDiagram(sheet, diagram));
     } else if (random.getBoolean(0.2)) {

@@ -87,13 +87,18 @@ function getEdges({ board, corner, isWholeBoard }: DiagramSceneOptions): Edges {
   };
 }
 
-function createViewpoint(random: Random, medium: Medium): Viewpoint {
+function createViewpoint(
+  random: Random,
+  medium: Medium,
+  { hasNeighbors }: DiagramStyle,
+): Viewpoint {
   const isFlatOn = medium !== 'photo';
   const isDigital = medium === 'ebook' || medium === 'screenshot';
   const fill = random.getBoolean()
     ? random.getFloat(0.85, 1.02)
     : random.getFloat(0.45, 0.85);
-  const maxOffset = fill > 0.7 ? 0.9 : 0.4;
+  // Among neighbors, the diagram must stay the central one.
+  const maxOffset = hasNeighbors ? 0.12 : 0.9;
   return {
     tilt: isFlatOn ? 0 : Math.min(0.7, Math.abs(random.getGaussian(0.3))),
     azimuth: isDigital ? 0 : random.getGaussian(isFlatOn ? 0.015 : 0.08),
@@ -164,7 +169,9 @@ export function renderDiagramScene(options: DiagramSceneOptions): DiagramScene {
     getExtent(diagram, style, style.margin),
     {
       ...canvas,
-      viewpoint: isVaried ? createViewpoint(random, medium) : CLEAN_VIEWPOINT,
+      viewpoint: isVaried
+        ? createViewpoint(random, medium, style)
+        : CLEAN_VIEWPOINT,
       curvature:
         options.curvature ??
         (isCurved ? random.getFloat(-MAX_CURVATURE, MAX_CURVATURE) : 0),

@@ -34,6 +34,8 @@ export interface DiagramStyle {
   stoneShading: number;
   font: Omit<TextStyle, 'color'>;
   hasCoordinates: boolean;
+  /** Whether other diagrams may share the page. */
+  hasNeighbors: boolean;
   /** Shares of the points that carry each annotation. */
   numberedShare: number;
   markedShare: number;
@@ -58,6 +60,7 @@ export const CLEAN_DIAGRAM_STYLE: DiagramStyle = {
   stoneShading: 0,
   font: { height: 0.5, width: 0.06 },
   hasCoordinates: false,
+  hasNeighbors: false,
   numberedShare: 0,
   markedShare: 0,
   labeledShare: 0,
@@ -106,6 +109,7 @@ function createPrintStyle(random: Random, medium: Medium): DiagramStyle {
       slant: pickShare(0.2, 0.25),
     },
     hasCoordinates: random.getBoolean(0.12),
+    hasNeighbors: random.getBoolean(0.35),
     numberedShare: Math.min(1, pickShare(0.55, 1.2)),
     markedShare: pickShare(0.4, 0.3),
     labeledShare: pickShare(0.5, 0.14),

@@ -1,0 +1,89 @@
+import type { Random } from '../../../dev/synthetic';
+import type { Point } from '../../../src/types/board';
+import {
+  composeFrames,
+  encodeFrame,
+  OFF_GRID_CLASS,
+} from '../../../src/vision/diagram/modelInput';
+import { DIRECTIONS, OFFSET_SCALE } from '../../../src/vision/lattice/locator';
+import type { Sample } from '../engine/trainModel';
+import { getSymbol, OFF_BOARD_SYMBOL, pickSymmetry } from '../photos/scenes';
+import type { CornerSceneSet } from './scenes';
+import { POINT_SETTINGS } from './settings';
+import { getNeighborPoint, getSiteFrame, pickSite, type Site } from './sites';
+
+/** In the order of the model's classes. */
+const CLASS_SYMBOLS = ['.', 'X', 'O', OFF_BOARD_SYMBOL];
+const OFF_GRID_TARGETS = POINT_SETTINGS.heads.map((_, index) =>
+  index === 0 ? OFF_GRID_CLASS : NaN,
+);
+
+/** A site with a loss in this range is replayed; above it, the label is often wrong. */
+const MIN_HARD_LOSS = 0.25;
+const MAX_HARD_LOSS = 7;
+const HARD_SITE_CAPACITY = 20_000;
+const HARD_SITE_SHARE = 0.3;
+const MAX_OFFSET = 0.33;
+
+function getTargets(site: Site, offset: Point, steps: Point[]): number[] {
+  const { scene, point } = site;
+  const classIndex = CLASS_SYMBOLS.indexOf(getSymbol(scene, point));
+  if (classIndex === OFF_GRID_CLASS) {
+    return OFF_GRID_TARGETS;
+  }
+  const isLast = (step: Point): boolean =>
+    getSymbol(scene, getNeighborPoint(site, step)) === OFF_BOARD_SYMBOL;
+  const isEdge = (step: Point): boolean =>
+    isLast(step) &&
+    scene.edges[
+      DIRECTIONS.findIndex(({ x, y }) => x === step.x && y === step.y)
+    ];
+  // The labeled corners of real photos are too rough to teach offsets.
+  const offsetScale = scene.kind === 'photo' ? NaN : OFFSET_SCALE;
+  return [
+    classIndex < 0 ? NaN : classIndex,
+    offset.x * offsetScale,
+    offset.y * offsetScale,
+    ...steps.map(step => Number(isEdge(step))),
+    ...steps.map(step => Number(isLast(step))),
+    Number(scene.kind === 'diagram'),
+  ];
+}
+
+export function createPointSampler(
+  scenes: CornerSceneSet,
+): (random: Random) => Sample {
+  const hardSites: Site[] = [];
+  let hardSiteCount = 0;
+
+  return random => {
+    const isReplay = hardSites.length > 0 && random.getBoolean(HARD_SITE_SHARE);
+    const site = isReplay
+      ? random.pickItem(hardSites)
+      : pickSite(random, scenes);
+    const symmetry = pickSymmetry(random);
+    const isRough = site.scene.kind !== 'photo' && random.getBoolean(0.25);
+    const pickOffset = (): number =>
+      isRough
+        ? random.getFloat(-MAX_OFFSET, MAX_OFFSET)
+        : random.getGaussian(0.05);
+    const pickAxisError = (): number =>
+      random.getGaussian(isRough ? 0.06 : 0.025);
+    const offset = { x: pickOffset(), y: pickOffset() };
+    const frame = composeFrames(getSiteFrame(site, symmetry), {
+      origin: { x: -offset.x, y: -offset.y },
+      xAxis: { x: 1 + pickAxisError(), y: pickAxisError() },
+      yAxis: { x: pickAxisError(), y: 1 + pickAxisError() },
+    });
+    const collectHardSite = ([loss]: number[]): void => {
+      if (loss > MIN_HARD_LOSS && loss < MAX_HARD_LOSS) {
+        hardSites[hardSiteCount++ % HARD_SITE_CAPACITY] = site;
+      }
+    };
+    return {
+      input: encodeFrame(site.scene.pyramid, frame, POINT_SETTINGS),
+      targets: [getTargets(site, offset, DIRECTIONS.map(symmetry))],
+      onLoss: isReplay ? undefined : collectHardSite,
+    };
+  };
+}

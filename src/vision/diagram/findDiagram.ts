@@ -1,0 +1,107 @@
+import {
+  MIN_REGION_SIZE,
+  PROBLEM_BOARD_SIZE,
+  type Point,
+} from '../../types/board';
+import type { Grid } from '../../types/image';
+import { createGrid } from '../gridProjection';
+import type { ImagePyramid } from '../imagePyramid';
+import type { GridReading } from '../types';
+import { CurvedLattice, type Bounds } from './CurvedLattice';
+import {
+  clampVote,
+  countLines,
+  growBounds,
+  listSideProbes,
+  SIDES,
+  type Side,
+} from './growBounds';
+import { readProbes } from './readProbes';
+import { findSeeds, listSearchSites } from './seeds';
+
+export interface Diagram {
+  grid: Grid;
+  reading: GridReading;
+  /** Mean log-odds that each side is an edge of the board and not an open side. */
+  edgeScores: Record<Side, number>;
+}
+
+const MIN_MEAN_PRESENCE = 0.8;
+/** Bounds the time spent on images full of things that look like grids. */
+const MAX_PROBED_POINT_COUNT = 400;
+/** The ring around a rejected rectangle is probed too. */
+const MIN_ATTEMPT_COST = 10;
+
+function scoreEdge(lattice: CurvedLattice, bounds: Bounds, side: Side): number {
+  const votes = listSideProbes(lattice, bounds, { side, distance: 0 }).map(
+    ({ edgeLogits }) => clampVote(edgeLogits[SIDES.indexOf(side)]),
+  );
+  return votes.reduce((sum, vote) => sum + vote) / votes.length;
+}
+
+/** Graph paper has neither stones nor a corner. */
+function hasGoFeatures({ reading, edgeScores }: Diagram): boolean {
+  const { left, right, top, bottom } = edgeScores;
+  const hasCorner = Math.max(left, right) > 0 && Math.max(top, bottom) > 0;
+  return (
+    hasCorner || reading.board.some(row => row.some(state => state !== null))
+  );
+}
+
+function readBounds(lattice: CurvedLattice, bounds: Bounds): Diagram | null {
+  const columnCount = countLines(bounds, 'left');
+  const rowCount = countLines(bounds, 'top');
+  if (
+    Math.min(columnCount, rowCount) < MIN_REGION_SIZE ||
+    Math.max(columnCount, rowCount) > PROBLEM_BOARD_SIZE
+  ) {
+    return null;
+  }
+  const toLatticePoint = ({ x, y }: Point): Point => ({
+    x: bounds.left + x,
+    y: bounds.top + y,
+  });
+  const probes = Array.from({ length: rowCount }, (_row, y) =>
+    Array.from({ length: columnCount }, (_column, x) =>
+      lattice.getProbe(toLatticePoint({ x, y }), bounds),
+    ),
+  );
+  const totalPresence = probes
+    .flat()
+    .reduce((sum, { presence }) => sum + presence, 0);
+  if (totalPresence < MIN_MEAN_PRESENCE * columnCount * rowCount) {
+    return null;
+  }
+  const [left, right, top, bottom] = SIDES.map(side =>
+    scoreEdge(lattice, bounds, side),
+  );
+  const diagram = {
+    grid: createGrid(
+      point => lattice.fitFrame(toLatticePoint(point), bounds).origin,
+      { columnCount, rowCount },
+      lattice.pyramid,
+    ),
+    reading: readProbes(lattice.pyramid, probes),
+    edgeScores: { left, right, top, bottom },
+  };
+  return hasGoFeatures(diagram) ? diagram : null;
+}
+
+/** Finds and reads the diagram nearest to the center of the image. */
+export function findDiagram(pyramid: ImagePyramid): Diagram | null {
+  let probedPointCount = 0;
+  for (const site of listSearchSites(pyramid)) {
+    for (const seed of findSeeds(pyramid, site)) {
+      const lattice = new CurvedLattice(pyramid, seed);
+      const bounds = growBounds(lattice);
+      const diagram = readBounds(lattice, bounds);
+      probedPointCount +=
+        MIN_ATTEMPT_COST +
+        countLines(bounds, 'left') * countLines(bounds, 'top');
+      if (diagram || probedPointCount > MAX_PROBED_POINT_COUNT) {
+        return diagram;
+      }
+    }
+  }
+  return null;
+}

@@ -1,0 +1,131 @@
+import type { Point } from '../../types/board';
+import type { ImagePyramid } from '../imagePyramid';
+import { getCellArea, type LocalFrame } from '../patchSampler';
+import { estimateFrame, type FrameEstimate } from './networks';
+
+/** Guesses that share a location and differ in scale or angle. */
+export interface SearchSite {
+  location: Point;
+  guesses: LocalFrame[];
+}
+
+const MIN_CELL_SIZE = 9;
+/** The smallest diagram spans about this many cells. */
+const MIN_CELL_COUNT = 3;
+/** The frame model corrects scale errors of half this step. */
+const SCALE_STEP = 1.5;
+/** Sites form a square of this many steps on each side of the center. */
+const SITE_RADIUS = 3;
+/** As a fraction of the image's width or height. */
+const SITE_SPACING = 0.115;
+/** Guesses closer than this many cells see much the same patch. */
+const MIN_GUESS_DISTANCE = 0.8;
+
+const MIN_GUESS_LOGIT = -1.5;
+const MIN_SEED_LOGIT = 1;
+const MAX_CANDIDATE_COUNT = 2;
+const REFINEMENT_COUNT = 2;
+
+function createGuess(
+  origin: Point,
+  cellSize: number,
+  angle: number,
+): LocalFrame {
+  const x = cellSize * Math.cos(angle);
+  const y = cellSize * Math.sin(angle);
+  return { origin, xAxis: { x, y }, yAxis: { x: -y, y: x } };
+}
+
+function listLocations({ width, height }: ImagePyramid): Point[] {
+  const offsets: Point[] = [];
+  for (let row = -SITE_RADIUS; row <= SITE_RADIUS; row++) {
+    for (let column = -SITE_RADIUS; column <= SITE_RADIUS; column++) {
+      offsets.push({
+        x: column * SITE_SPACING * width,
+        y: row * SITE_SPACING * height,
+      });
+    }
+  }
+  return offsets
+    .sort(
+      (first, second) =>
+        Math.hypot(first.x, first.y) - Math.hypot(second.x, second.y),
+    )
+    .map(({ x, y }) => ({ x: width / 2 + x, y: height / 2 + y }));
+}
+
+/** Lists where to look for a grid, from the center of the image outward. */
+export function listSearchSites(pyramid: ImagePyramid): SearchSite[] {
+  const sites = listLocations(pyramid).map(
+    (location): SearchSite => ({ location, guesses: [] }),
+  );
+  const maxCellSize = Math.min(pyramid.width, pyramid.height) / MIN_CELL_COUNT;
+  for (
+    let size = MIN_CELL_SIZE;
+    size < maxCellSize * SCALE_STEP;
+    size *= SCALE_STEP
+  ) {
+    const visited: Point[] = [];
+    for (const { location, guesses } of sites) {
+      const isNear = ({ x, y }: Point): boolean =>
+        Math.hypot(x - location.x, y - location.y) < MIN_GUESS_DISTANCE * size;
+      if (!visited.some(isNear)) {
+        visited.push(location);
+        guesses.push(createGuess(location, size, 0));
+      }
+    }
+  }
+  // A page held diagonally is rare, so only the center is searched for one.
+  const [{ location, guesses }] = sites;
+  const diagonalGuesses = guesses.map(({ xAxis }) =>
+    createGuess(location, xAxis.x, Math.PI / 4),
+  );
+  return [...sites, { location, guesses: diagonalGuesses }];
+}
+
+/** Turns `frame` by quarter turns until its x axis points to the right. */
+function orientFrame(frame: LocalFrame): LocalFrame {
+  const { origin, xAxis, yAxis } = frame;
+  if (xAxis.x + yAxis.y >= Math.abs(xAxis.y - yAxis.x)) {
+    return frame;
+  }
+  return orientFrame({
+    origin,
+    xAxis: yAxis,
+    yAxis: { x: -xAxis.x, y: -xAxis.y },
+  });
+}
+
+function refineEstimate(
+  pyramid: ImagePyramid,
+  start: FrameEstimate,
+): FrameEstimate {
+  let estimate = start;
+  for (
+    let pass = 0;
+    pass < REFINEMENT_COUNT && estimate.logit > MIN_GUESS_LOGIT;
+    pass++
+  ) {
+    estimate = estimateFrame(pyramid, estimate.frame);
+  }
+  return estimate;
+}
+
+/** Returns the frames of grid points near `site`, the likeliest first. */
+export function findSeeds(
+  pyramid: ImagePyramid,
+  site: SearchSite,
+): LocalFrame[] {
+  const compareLogits = (first: FrameEstimate, second: FrameEstimate): number =>
+    second.logit - first.logit;
+  return site.guesses
+    .map(guess => estimateFrame(pyramid, guess))
+    .sort(compareLogits)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .map(estimate => refineEstimate(pyramid, estimate))
+    .filter(
+      ({ logit, frame }) => logit > MIN_SEED_LOGIT && getCellArea(frame) > 0,
+    )
+    .sort(compareLogits)
+    .map(({ frame }) => orientFrame(frame));
+}
