@@ -1,0 +1,2 @@
+export { createCollectionFileName, createFileNames } from './fileNames';
+export { serializeSgf } from './serializeSgf';
