@@ -18,6 +18,7 @@ export type RouteParams = {
   Store: { pending: { product: Product; route: PaidRoute } } | undefined;
   LiveSetup: undefined;
   LiveRecording: { recordId: string };
+  FixMove: { recordId: string; moveIndex: number };
   Settings: undefined;
 };
 
