@@ -1,4 +1,5 @@
-import { encodeBoard, HIDDEN, toIndex } from '../../src/live/cells';
+import { HIDDEN } from '../../src/vision/tracking/pointStates';
+import { encodeBoard, toIndex } from '../../src/live/cells';
 import type { Board, Point } from '../../src/types/board';
 import type { Grid } from '../../src/types/image';
 import {

@@ -35,3 +35,5 @@ export const BLITZ_PROFILE: PlayProfile = {
   slowCaptureProbability: 0.25,
   bumpProbability: 0.005,
 };
+
+export const PROFILES = { normal: NORMAL_PROFILE, blitz: BLITZ_PROFILE };

@@ -38,7 +38,8 @@ const OPENING_FRAME_COUNT = 2;
 const CLOSING_FRAME_COUNT = 3;
 const MAX_BUMP_CELLS = 0.7;
 const MAX_BUMP_RADIANS = 0.025;
-const DRIFT_CELLS_PER_FRAME = 0.003;
+const DRIFT_PROBABILITY = 0.04;
+const MAX_DRIFT_CELLS = 0.03;
 const LIGHT_CHANGE_PROBABILITY = 0.02;
 const HAND_SIDES = { B: 'bottom', W: 'top' } as const;
 
@@ -65,10 +66,12 @@ function advanceEnvironment(
 ): Environment {
   const getOffset = (limit: number): number => random.getFloat(-limit, limit);
   const next = { ...environment };
-  next.boardShift = {
-    x: next.boardShift.x + random.getGaussian(DRIFT_CELLS_PER_FRAME),
-    y: next.boardShift.y + random.getGaussian(DRIFT_CELLS_PER_FRAME),
-  };
+  if (random.getBoolean(DRIFT_PROBABILITY)) {
+    next.boardShift = {
+      x: next.boardShift.x + getOffset(MAX_DRIFT_CELLS),
+      y: next.boardShift.y + getOffset(MAX_DRIFT_CELLS),
+    };
+  }
   if (random.getBoolean(profile.bumpProbability)) {
     // Relative to the start, so that the board never leaves the picture.
     const limit = MAX_BUMP_CELLS / Math.SQRT2;

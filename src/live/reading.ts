@@ -1,13 +1,11 @@
 import type { Board, PointChange } from '../types/board';
 import { CLASS_COUNT, type BoardObservation } from '../vision/tracking/types';
 import {
-  decodeState,
-  encodeBoard,
-  encodeState,
   HIDDEN,
   listSurroundingIndices,
-  toPoint,
-} from './cells';
+  getLikeliestStates,
+} from '../vision/tracking/pointStates';
+import { decodeState, encodeBoard, encodeState, toPoint } from './cells';
 
 /** The weight of a point that is read with certainty. */
 export const MAX_WEIGHT = 8;
@@ -41,22 +39,15 @@ function getWeight(probability: number): number {
 
 export function createReading(observation: BoardObservation): Reading {
   const { probabilities, grid, hasMoved } = observation;
-  const states = new Uint8Array(probabilities.length / CLASS_COUNT);
+  const states = getLikeliestStates(probabilities);
   const weights = new Uint8Array(states.length);
   const hiddenIndices: number[] = [];
   for (let index = 0; index < states.length; index++) {
-    const offset = index * CLASS_COUNT;
-    let state = 0;
-    for (let code = 1; code < CLASS_COUNT; code++) {
-      if (probabilities[offset + code] > probabilities[offset + state]) {
-        state = code;
-      }
-    }
-    states[index] = state;
+    const state = states[index];
     if (state === HIDDEN) {
       hiddenIndices.push(index);
     } else {
-      weights[index] = getWeight(probabilities[offset + state]);
+      weights[index] = getWeight(probabilities[index * CLASS_COUNT + state]);
     }
   }
 

@@ -1,4 +1,4 @@
-import { HIDDEN } from '../cells';
+import { HIDDEN } from '../../vision/tracking/pointStates';
 import { CONFIDENT_WEIGHT } from '../reading';
 import { getToleratedState, STATE_MASK } from './position';
 import { findDiscrepancies, listSuccessors } from './successors';

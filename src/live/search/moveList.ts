@@ -1,6 +1,7 @@
 import { createMove } from '../../go/moveEditing';
 import type { Move } from '../../types/record';
-import { decodeColor, encodeState, HIDDEN, toIndex, toPoint } from '../cells';
+import { HIDDEN } from '../../vision/tracking/pointStates';
+import { decodeColor, encodeState, toIndex, toPoint } from '../cells';
 import { CONFIDENT_WEIGHT } from '../reading';
 import {
   PASS,

@@ -1,4 +1,5 @@
-import { EMPTY, getOpponentCode } from '../cells';
+import { EMPTY } from '../../vision/tracking/pointStates';
+import { getOpponentCode } from '../cells';
 
 // The search plays thousands of moves per frame, so it uses a flat board. The
 // low two bits of a cell hold its state. The next two hold one plus a reading

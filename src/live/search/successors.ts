@@ -1,10 +1,10 @@
 import {
   BLACK,
   EMPTY,
-  getOpponentCode,
   listSurroundingIndices,
   WHITE,
-} from '../cells';
+} from '../../vision/tracking/pointStates';
+import { getOpponentCode } from '../cells';
 import { listNeighbors, STATE_MASK, traceChain } from './position';
 import {
   isUpcoming,

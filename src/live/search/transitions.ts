@@ -1,4 +1,5 @@
-import { EMPTY, getOpponentCode } from '../cells';
+import { EMPTY } from '../../vision/tracking/pointStates';
+import { getOpponentCode } from '../cells';
 import { getMoveCost } from './movePrior';
 import { createCell, isExplained, placeStone, STATE_MASK } from './position';
 import {

@@ -1,6 +1,7 @@
 import type { Board, Color, PointChange } from '../../types/board';
 import type { Move } from '../../types/record';
-import { EMPTY, encodeBoard, encodeState, toIndex } from '../cells';
+import { EMPTY } from '../../vision/tracking/pointStates';
+import { encodeBoard, encodeState, toIndex } from '../cells';
 import { CONFIDENT_WEIGHT, type Reading } from '../reading';
 import { findBestHypothesis } from './beamSearch';
 import { createStartHypothesis, listMoveNodes, listMoves } from './moveList';

@@ -1,0 +1,135 @@
+import type { Patch } from '../patchSampler';
+import { MARGIN_CELLS, PIXELS_PER_CELL } from './boardPatch';
+
+/** A cell's rim belongs to neighboring stones as much as to its own point. */
+const RIM_PIXELS = 1;
+const CORE_SIDE = PIXELS_PER_CELL - 2 * RIM_PIXELS;
+const CHANNEL_SHIFTS = [0, 8, 16];
+/** Added to each channel, so that noise in the dark is no large ratio. */
+const DARK_LEVEL = 16;
+
+/** The index in `patch` of the top-left pixel of the cell of (`x`, `y`). */
+function getCellOffset(patch: Patch, x: number, y: number): number {
+  return (
+    ((y + MARGIN_CELLS) * patch.width + x + MARGIN_CELLS) * PIXELS_PER_CELL
+  );
+}
+
+/** Lists the indices of the core pixels of every point, point by point. */
+function listCoreIndices(patch: Patch, size: number): Int32Array {
+  const indices = new Int32Array(size * size * CORE_SIDE ** 2);
+  for (let point = 0, cursor = 0; point < size * size; point++) {
+    const offset = getCellOffset(patch, point % size, Math.floor(point / size));
+    for (let row = RIM_PIXELS; row < RIM_PIXELS + CORE_SIDE; row++) {
+      const start = offset + row * patch.width + RIM_PIXELS;
+      for (let index = start; index < start + CORE_SIDE; index++) {
+        indices[cursor++] = index;
+      }
+    }
+  }
+  return indices;
+}
+
+function sumChannel(
+  { pixels }: Patch,
+  coreIndices: Int32Array,
+  shift: number,
+): Float32Array {
+  const coreArea = CORE_SIDE ** 2;
+  const sums = new Float32Array(coreIndices.length / coreArea);
+  for (let point = 0, cursor = 0; point < sums.length; point++) {
+    let sum = DARK_LEVEL * coreArea;
+    for (const end = cursor + coreArea; cursor < end; cursor++) {
+      sum += (pixels[coreIndices[cursor]] >> shift) & 0xff;
+    }
+    sums[point] = sum;
+  }
+  return sums;
+}
+
+function getQuantile(values: Float32Array, fraction: number): number {
+  return values.slice().sort()[Math.floor(values.length * fraction)];
+}
+
+export interface Comparison {
+  /** For each point, the mean difference as a share of the board's brightness. */
+  differences: Float32Array;
+  /** For each channel, the factor from the reference's light to the current one. */
+  gains: number[];
+}
+
+/** Compares every point with the reference, apart from exposure and white balance. */
+export function compareAppearance(
+  reference: Patch,
+  current: Patch,
+  size: number,
+): Comparison {
+  const coreIndices = listCoreIndices(reference, size);
+  const coreArea = CORE_SIDE ** 2;
+  const differences = new Float32Array(size * size);
+  const { pixels: referencePixels } = reference;
+  const { pixels: currentPixels } = current;
+  let brightness = 0;
+  const gains = CHANNEL_SHIFTS.map(shift => {
+    const referenceSums = sumChannel(reference, coreIndices, shift);
+    const currentSums = sumChannel(current, coreIndices, shift);
+    const ratios = currentSums.map((sum, point) => sum / referenceSums[point]);
+    const gain = getQuantile(ratios, 0.5);
+    const fixedGain = Math.round(gain * 256);
+    // The upper quartile is wood or white stones, however many stones are black.
+    brightness += getQuantile(currentSums, 0.75);
+    for (let point = 0, cursor = 0; point < differences.length; point++) {
+      let sum = 0;
+      for (const end = cursor + coreArea; cursor < end; cursor++) {
+        const index = coreIndices[cursor];
+        const expected =
+          ((((referencePixels[index] >> shift) & 0xff) + DARK_LEVEL) *
+            fixedGain) >>
+          8;
+        const actual = ((currentPixels[index] >> shift) & 0xff) + DARK_LEVEL;
+        sum += actual > expected ? actual - expected : expected - actual;
+      }
+      differences[point] += sum;
+    }
+    return gain;
+  });
+  return { differences: differences.map(sum => sum / brightness), gains };
+}
+
+function removeGains(pixel: number, gains: readonly number[]): number {
+  let result = 0;
+  for (let channel = 0; channel < gains.length; channel++) {
+    const shift = CHANNEL_SHIFTS[channel];
+    const value =
+      (((pixel >> shift) & 0xff) + DARK_LEVEL) / gains[channel] - DARK_LEVEL;
+    result |= Math.max(0, Math.min(0xff, Math.round(value))) << shift;
+  }
+  return result;
+}
+
+/** Copies the cells of the points at `indices` into the reference, in its light. */
+export function copyCells(
+  reference: Patch,
+  current: Patch,
+  {
+    indices,
+    size,
+    gains,
+  }: { indices: number[]; size: number; gains: number[] },
+): Patch {
+  const pixels = reference.pixels.slice();
+  for (const point of indices) {
+    const offset = getCellOffset(
+      current,
+      point % size,
+      Math.floor(point / size),
+    );
+    for (let row = 0; row < PIXELS_PER_CELL; row++) {
+      const start = offset + row * current.width;
+      for (let index = start; index < start + PIXELS_PER_CELL; index++) {
+        pixels[index] = removeGains(current.pixels[index], gains);
+      }
+    }
+  }
+  return { ...reference, pixels };
+}

@@ -1,0 +1,50 @@
+import type { Grid } from '../../types/image';
+import { createGridProjection } from '../homography';
+import type { ImagePyramid } from '../imagePyramid';
+import { sampleProjectedPatch, type Patch } from '../patchSampler';
+
+export const PIXELS_PER_CELL = 6;
+/** Cells around the grid; they hold the board's edge, which no shift repeats. */
+export const MARGIN_CELLS = 1;
+
+/** Rectifies the board so that each point is the center of one square of pixels. */
+export function sampleBoardPatch(
+  pyramid: ImagePyramid,
+  grid: Grid,
+  extraMarginPixels: number = 0,
+): Patch {
+  const project = createGridProjection(grid);
+  const side =
+    (grid.columnCount + 2 * MARGIN_CELLS) * PIXELS_PER_CELL +
+    2 * extraMarginPixels;
+  const center = (grid.columnCount - 1) / 2;
+  return sampleProjectedPatch(
+    pyramid,
+    point => {
+      const { x, y } = project(point);
+      return { x: x * pyramid.width, y: y * pyramid.height };
+    },
+    {
+      width: side,
+      height: side,
+      pixelsPerCell: PIXELS_PER_CELL,
+      center: { x: center, y: center },
+    },
+  );
+}
+
+/** Removes `marginPixels` from each side of a square patch. */
+export function cropPatch(patch: Patch, marginPixels: number): Patch {
+  const side = patch.width - 2 * marginPixels;
+  const pixels = new Int32Array(side * side);
+  for (let y = 0; y < side; y++) {
+    const start = (y + marginPixels) * patch.width + marginPixels;
+    pixels.set(patch.pixels.subarray(start, start + side), y * side);
+  }
+  return { width: side, height: side, pixels };
+}
+
+/** The grid coordinate of a distance in pixels from the edge of a board patch. */
+export function toGridCoordinate(pixelCoordinate: number): number {
+  return pixelCoordinate / PIXELS_PER_CELL - MARGIN_CELLS - 0.5;
+}

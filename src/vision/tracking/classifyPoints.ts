@@ -1,0 +1,81 @@
+import type { Grid } from '../../types/image';
+import { createPixelProjection } from '../gridProjection';
+import type { ImagePyramid } from '../imagePyramid';
+import { computeSoftmax } from '../network/inference';
+import { classifyRange, type PointRange } from '../stones/classifier';
+import classifierModel from '../weights/classifier.json';
+import { CLASS_COUNT } from './types';
+
+/** The classifier also reads this many cells around a range, in total per axis. */
+const CONTEXT_CELLS = 3;
+
+function getCost({ columnCount, rowCount }: PointRange): number {
+  return (columnCount + CONTEXT_CELLS) * (rowCount + CONTEXT_CELLS);
+}
+
+function uniteRanges(first: PointRange, second: PointRange): PointRange {
+  const left = Math.min(first.left, second.left);
+  const top = Math.min(first.top, second.top);
+  const right = Math.max(
+    first.left + first.columnCount,
+    second.left + second.columnCount,
+  );
+  const bottom = Math.max(
+    first.top + first.rowCount,
+    second.top + second.rowCount,
+  );
+  return { left, top, columnCount: right - left, rowCount: bottom - top };
+}
+
+/** Covers the points at `indices` with ranges, united wherever that is cheaper. */
+function coverPoints(indices: readonly number[], size: number): PointRange[] {
+  const ranges: PointRange[] = [];
+  const addRange = (range: PointRange): void => {
+    const partnerIndex = ranges.findIndex(
+      other =>
+        getCost(uniteRanges(range, other)) <= getCost(range) + getCost(other),
+    );
+    if (partnerIndex < 0) {
+      ranges.push(range);
+    } else {
+      addRange(uniteRanges(range, ranges.splice(partnerIndex, 1)[0]));
+    }
+  };
+  for (const index of indices) {
+    const [left, top] = [index % size, Math.floor(index / size)];
+    addRange({ left, top, columnCount: 1, rowCount: 1 });
+  }
+  const whole = { left: 0, top: 0, columnCount: size, rowCount: size };
+  const totalCost = ranges.reduce((sum, range) => sum + getCost(range), 0);
+  return totalCost < getCost(whole) ? ranges : [whole];
+}
+
+/**
+ * Returns `CLASS_COUNT` probabilities per point. They are set for the points at
+ * `indices`, or all points by default, and may be zero for the others.
+ */
+export function classifyPoints(
+  pyramid: ImagePyramid,
+  grid: Grid,
+  indices?: readonly number[],
+): Float32Array {
+  const size = grid.columnCount;
+  const view = { pyramid, project: createPixelProjection(grid, pyramid) };
+  const probabilities = new Float32Array(size * size * CLASS_COUNT);
+  const ranges = indices
+    ? coverPoints(indices, size)
+    : [{ left: 0, top: 0, columnCount: size, rowCount: size }];
+  for (const range of ranges) {
+    classifyRange(classifierModel, view, range).forEach((logits, offset) => {
+      const x = range.left + (offset % range.columnCount);
+      const y = range.top + Math.floor(offset / range.columnCount);
+      // On a tracked grid, a point that does not look like the board is covered.
+      const [empty, black, white, occluded, offBoard] = computeSoftmax(logits);
+      probabilities.set(
+        [empty, black, white, occluded + offBoard],
+        (y * size + x) * CLASS_COUNT,
+      );
+    });
+  }
+  return probabilities;
+}

@@ -1,0 +1,106 @@
+import type { Grid, GridCorners } from '../../types/image';
+import { createGrid, createPixelProjection } from '../gridProjection';
+import type { ImagePyramid } from '../imagePyramid';
+import { findBoard } from '../lattice/findBoard';
+import { createLocator } from '../lattice/locator';
+import { refineProjection } from '../lattice/refineProjection';
+import locatorModel from '../weights/locator.json';
+import { classifyPoints } from './classifyPoints';
+import { EMPTY, getLikeliestStates, HIDDEN } from './pointStates';
+
+const PROBES_PER_SIDE = 7;
+const MIN_VISIBLE_SHARE = 0.5;
+/** A grid is in place when it shows this share of the known stones. */
+const MIN_AGREEMENT = 0.75;
+
+export interface LocatedBoard {
+  grid: Grid;
+  probabilities: Float32Array;
+}
+
+interface RatedBoard extends LocatedBoard {
+  /** The share of the visible known stones that are where they should be. */
+  agreement: number;
+}
+
+/** Returns null when most of `grid` does not look like a board. */
+function rateGrid(
+  pyramid: ImagePyramid,
+  grid: Grid,
+  expectedStates: Uint8Array,
+): RatedBoard | null {
+  const probabilities = classifyPoints(pyramid, grid);
+  const states = getLikeliestStates(probabilities);
+  const visibleCount = states.filter(state => state !== HIDDEN).length;
+  if (visibleCount < MIN_VISIBLE_SHARE * states.length) {
+    return null;
+  }
+  const stoneCount = expectedStates.filter(
+    (state, index) => state !== EMPTY && states[index] !== HIDDEN,
+  ).length;
+  const matchCount = expectedStates.filter(
+    (state, index) => state !== EMPTY && states[index] === state,
+  ).length;
+  const agreement = stoneCount === 0 ? 1 : matchCount / stoneCount;
+  return { grid, probabilities, agreement };
+}
+
+/** Lists the four rotations of `grid`, those nearest to `previous` first. */
+function listRotations(grid: Grid, previous: Grid): Grid[] {
+  const getDistance = ({ corners }: Grid): number =>
+    corners.reduce(
+      (sum, { x, y }, index) =>
+        sum +
+        Math.hypot(
+          x - previous.corners[index].x,
+          y - previous.corners[index].y,
+        ),
+      0,
+    );
+  return grid.corners
+    .map((_, start) => ({
+      ...grid,
+      corners: [
+        ...grid.corners.slice(start),
+        ...grid.corners.slice(0, start),
+      ] as GridCorners,
+    }))
+    .sort((first, second) => getDistance(first) - getDistance(second));
+}
+
+/**
+ * Finds the board without a reference: at `previous` if the known stones are
+ * there, else anywhere in the image, turned so that most of them agree.
+ */
+export function locateBoard(
+  pyramid: ImagePyramid,
+  previous: Grid,
+  expectedStates: Uint8Array,
+): LocatedBoard | null {
+  const locate = createLocator(pyramid, locatorModel);
+  const { project } = refineProjection(
+    locate,
+    createPixelProjection(previous, pyramid),
+    { ...previous, probesPerSide: PROBES_PER_SIDE },
+  );
+  const refinedGrid = createGrid(project, previous, pyramid);
+  let best = rateGrid(pyramid, refinedGrid, expectedStates);
+  if (best !== null && best.agreement >= MIN_AGREEMENT) {
+    return best;
+  }
+
+  const location = findBoard(pyramid, locate);
+  if (location?.size !== previous.columnCount) {
+    return null;
+  }
+  const foundGrid = createGrid(location.project, previous, pyramid);
+  best = null;
+  for (const grid of listRotations(foundGrid, previous)) {
+    const candidate = rateGrid(pyramid, grid, expectedStates);
+    if (candidate !== null && candidate.agreement >= MIN_AGREEMENT) {
+      return candidate;
+    }
+    best ??= candidate;
+  }
+  return best;
+}
