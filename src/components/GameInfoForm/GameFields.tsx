@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { RULES } from '../../types/board';
+import {
+  countCodePoints,
+  MAX_HANDICAP,
+  TEXT_LIMITS,
+} from '../../types/gameInfo';
+import { SegmentedControl } from '../SegmentedControl';
+import { Stepper } from '../Stepper';
+import { LabeledField } from '../TextField/LabeledField';
+import type { FormValues } from './formSchema';
+import { FormTextField } from './FormTextField';
+
+export function RulesField(): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController<FormValues, 'rules'>({ name: 'rules' });
+  const label = t('common.rules.label');
+  return (
+    <LabeledField label={label}>
+      <SegmentedControl
+        label={label}
+        options={RULES.map(value => ({
+          value,
+          label: t(`common.rules.${value}`),
+        }))}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </LabeledField>
+  );
+}
+
+export function HandicapField(): ReactElement {
+  const { t } = useTranslation();
+  const { field } = useController<FormValues, 'handicap'>({ name: 'handicap' });
+  const label = t('gameInfo.field.handicap');
+  return (
+    <LabeledField label={label}>
+      <Stepper
+        label={label}
+        value={field.value}
+        min={0}
+        max={MAX_HANDICAP}
+        onChange={field.onChange}
+      />
+    </LabeledField>
+  );
+}
+
+export function CommentField(): ReactElement {
+  const comment = useWatch<FormValues, 'comment'>({ name: 'comment' });
+  const length = countCodePoints(comment.trim());
+  return (
+    <FormTextField name="comment" note={`${length} / ${TEXT_LIMITS.comment}`} />
+  );
+}

@@ -1,0 +1,2 @@
+export { parseCount, parseKomi } from './numbers';
+export { parseResult } from './parseResult';

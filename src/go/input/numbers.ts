@@ -1,0 +1,51 @@
+/** The distance from a full-width form to its ASCII character. */
+const FULL_WIDTH_OFFSET = 0xfee0;
+const FRACTIONS: Record<string, string> = {
+  '¼': '.25',
+  '½': '.5',
+  '¾': '.75',
+};
+/** Players say "6目半" or "6집반" for 6.5, and "半目" or "반집" for 0.5. */
+const HALF_POINT_PATTERN = /^[半반][目집]$|\s*[目집]\s*[半반]$/;
+const POINT_UNIT_PATTERN = /\s*(points?|pts?|moku|目|집)$/;
+/** Two decimals at most, so that `1,000` is not read as 1. */
+const DECIMAL_PATTERN = /^(\d{1,4}(\.\d{0,2})?|\.\d{1,2})$/;
+/** Includes the long-vowel mark, which Japanese keyboards type for the minus key. */
+const SIGN_PATTERN = /^(\+|[-‐‑–—−ー])\s*/;
+
+/** Trims, lowercases and narrows full-width forms. NFKC would turn `6½` into `61⁄2`. */
+export function normalizeInput(text: string): string {
+  return text
+    .replace(/[！-～]/g, character =>
+      String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
+    )
+    .trim()
+    .toLowerCase();
+}
+
+/** Parses an unsigned number of points, such as `6.5`, `6,5` or `6½`; null if invalid. */
+export function parsePoints(text: string): number | null {
+  const decimal = normalizeInput(text)
+    .replace(HALF_POINT_PATTERN, '.5')
+    .replace(POINT_UNIT_PATTERN, '')
+    .replace(/\s*([¼½¾])$/, (_, fraction: string) => FRACTIONS[fraction])
+    .replace(/[,。、]/, '.');
+  return DECIMAL_PATTERN.test(decimal) ? Number(decimal) : null;
+}
+
+/** Parses points with an optional sign; null if invalid. */
+export function parseKomi(text: string): number | null {
+  const input = normalizeInput(text);
+  const sign = SIGN_PATTERN.exec(input)?.[1] ?? '+';
+  const points = parsePoints(input.replace(SIGN_PATTERN, ''));
+  if (points === null || points === 0) {
+    return points;
+  }
+  return sign === '+' ? points : -points;
+}
+
+/** Parses a whole number from 0 to 9999, where blank is 0; null if invalid. */
+export function parseCount(text: string): number | null {
+  const input = normalizeInput(text);
+  return /^\d{0,4}$/.test(input) ? Number(input) : null;
+}
