@@ -6,6 +6,9 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
+import { RecordDetailScreen } from '../screens/RecordDetail/RecordDetailScreen';
+import { ScoringScreen } from '../screens/Scoring/ScoringScreen';
+import { StoreScreen } from '../screens/Store/StoreScreen';
 import { useAppearance } from '../theme';
 import type { RouteParams } from './routes';
 
@@ -17,6 +20,9 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Library" component={LibraryScreen} />
+        <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
+        <Stack.Screen name="Scoring" component={ScoringScreen} />
+        <Stack.Screen name="Store" component={StoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

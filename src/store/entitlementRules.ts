@@ -10,7 +10,7 @@ function isSamePurchase(first: Purchase, second: Purchase): boolean {
 
 /**
  * Derives entitlements from purchases in any order. A repeated purchase counts
- * once, and a purchase made while its product is active extends the expiry.
+ * once, and a purchase made while its features are active extends their expiry.
  */
 export function computeEntitlements(
   purchases: readonly Purchase[],
@@ -27,7 +27,11 @@ export function computeEntitlements(
 
   const expiryTimes: Record<Product, number> = { scoring: 0, recording: 0 };
   return uniquePurchases.map(({ product, purchasedAt, source }) => {
-    const startTime = Math.max(Date.parse(purchasedAt), expiryTimes[product]);
+    const startTime = Math.max(
+      Date.parse(purchasedAt),
+      expiryTimes[product],
+      expiryTimes.recording,
+    );
     const expiresAt = addHours(startTime, UNLOCK_DURATION_HOURS);
     expiryTimes[product] = expiresAt.getTime();
     return { product, purchasedAt, source, expiresAt: expiresAt.toISOString() };

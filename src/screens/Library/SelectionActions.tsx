@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar, ActionBarItem } from '../../components/ActionBar';
+import { ExportSheet } from '../../components/ExportSheet';
 
 interface SelectionActionsProps {
   recordIds: string[];
@@ -17,19 +18,26 @@ export function SelectionActions({
   const [isExporting, setIsExporting] = useState(false);
   const isEmpty = recordIds.length === 0;
   return (
-    <ActionBar>
-      <ActionBarItem
-        icon={Share}
-        label={t('common.export')}
-        isDisabled={isEmpty}
-        onPress={() => setIsExporting(true)}
+    <>
+      <ActionBar>
+        <ActionBarItem
+          icon={Share}
+          label={t('common.export')}
+          isDisabled={isEmpty}
+          onPress={() => setIsExporting(true)}
+        />
+        <ActionBarItem
+          icon={Trash}
+          label={t('common.delete')}
+          isDisabled={isEmpty}
+          onPress={onDelete}
+        />
+      </ActionBar>
+      <ExportSheet
+        recordIds={recordIds}
+        isVisible={isExporting}
+        onClose={() => setIsExporting(false)}
       />
-      <ActionBarItem
-        icon={Trash}
-        label={t('common.delete')}
-        isDisabled={isEmpty}
-        onPress={onDelete}
-      />
-    </ActionBar>
+    </>
   );
 }

@@ -93,5 +93,9 @@ const styles = StyleSheet.create({
     backgroundColor: brandColors.destructive,
   },
   untouchable: { pointerEvents: 'none' },
-  hintContent: { alignItems: 'center', gap: space.xs, width: MAX_SWIPE_DISTANCE },
+  hintContent: {
+    alignItems: 'center',
+    gap: space.xs,
+    width: MAX_SWIPE_DISTANCE,
+  },
 });

@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../../dev/fakeServices';
+import { parseMoves } from '../../../dev/samples/games';
+import { buildRecord } from '../../../dev/samples/records';
+import { storeRecords } from '../../../dev/samples/seedStorage';
+import { press, pressInDialog, renderApp } from '../../support/renderApp';
+
+// White's second move captures A9.
+const moves = parseMoves(9, 'A9 B9 E5 A8');
+const game = buildRecord({
+  id: 'game',
+  type: 'game',
+  boardSize: 9,
+  moves,
+  info: { capturesWhite: 1 },
+});
+
+async function openRecord(record) {
+  await renderApp({ records: [record] });
+  await press(/^Untitled/);
+}
+
+test('a game opens at its last move', async () => {
+  await openRecord(game);
+
+  expect(await screen.findByText('Move 4 of 4')).toBeVisible();
+  expect(screen.getByLabelText('A8, white, last move')).toBeVisible();
+});
+
+test('stepping back restores a captured stone and the capture count', async () => {
+  await openRecord(game);
+
+  await press('Previous move');
+
+  expect(screen.getByLabelText('A9, black')).toBeVisible();
+  expect(screen.getByText('0 captured · komi 7.5')).toBeVisible();
+});
+
+test('First move shows the empty board', async () => {
+  await openRecord(game);
+
+  await press('First move');
+
+  expect(
+    screen.getByLabelText('Go board, 9×9, 0 black and 0 white stones'),
+  ).toBeVisible();
+});
+
+test('the notice about guessed moves leads to the first of them', async () => {
+  await openRecord({
+    ...game,
+    moves: moves.map(move => ({ ...move, isOrderGuessed: move.index === 1 })),
+  });
+
+  await press(/order was guessed/);
+
+  expect(screen.getByText('Move 2 of 4')).toBeVisible();
+});
+
+test('deleting returns to the Library', async () => {
+  await openRecord(game);
+
+  await press('Delete');
+  await pressInDialog('Delete');
+
+  expect(await screen.findByText('No records yet')).toBeVisible();
+});
+
+test('a damaged record explains that it stays unchanged', async () => {
+  const services = createFakeServices();
+  await storeRecords(services, [game]);
+  services.keyValueStorage.values.set('record:game', '{');
+  await renderApp({ services });
+
+  await press(/^Untitled/);
+
+  expect(await screen.findByText('This record can’t be opened')).toBeVisible();
+});

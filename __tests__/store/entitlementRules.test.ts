@@ -1,0 +1,88 @@
+import fc from 'fast-check';
+import {
+  computeEntitlements,
+  getExpiry,
+  isUnlocked,
+} from '../../src/store/entitlementRules';
+
+const DAY_MS = 86_400_000;
+const getDate = day => new Date(Date.UTC(2027, 0, 10) + day * DAY_MS);
+const buildPurchase = (product, day) => ({
+  product,
+  purchasedAt: getDate(day).toISOString(),
+  source: `${product}-${day}`,
+});
+
+test('an unlock is active until just before 365 days have passed', () => {
+  const entitlements = computeEntitlements([buildPurchase('scoring', 0)]);
+
+  expect(isUnlocked(entitlements, 'scoring', getDate(364.999))).toBe(true);
+  expect(isUnlocked(entitlements, 'scoring', getDate(365))).toBe(false);
+});
+
+test('buying again while active extends from the current expiry', () => {
+  const entitlements = computeEntitlements([
+    buildPurchase('scoring', 0),
+    buildPurchase('scoring', 100),
+  ]);
+
+  expect(getExpiry(entitlements, 'scoring')).toEqual(getDate(730));
+});
+
+test('buying again after expiry counts from the purchase', () => {
+  const entitlements = computeEntitlements([
+    buildPurchase('scoring', 0),
+    buildPurchase('scoring', 400),
+  ]);
+
+  expect(getExpiry(entitlements, 'scoring')).toEqual(getDate(765));
+});
+
+test('Recording includes Scoring', () => {
+  expect(
+    isUnlocked(
+      computeEntitlements([buildPurchase('recording', 0)]),
+      'scoring',
+      getDate(1),
+    ),
+  ).toBe(true);
+});
+
+test('Scoring does not include Recording', () => {
+  expect(
+    isUnlocked(
+      computeEntitlements([buildPurchase('scoring', 0)]),
+      'recording',
+      getDate(1),
+    ),
+  ).toBe(false);
+});
+
+test('Scoring bought during Recording starts when Recording ends', () => {
+  const entitlements = computeEntitlements([
+    buildPurchase('recording', 0),
+    buildPurchase('scoring', 100),
+  ]);
+
+  expect(getExpiry(entitlements, 'scoring')).toEqual(getDate(730));
+});
+
+test('the order and repetition of purchases do not change the entitlements', () => {
+  const purchaseArbitrary = fc
+    .tuple(fc.constantFrom('scoring', 'recording'), fc.nat(900))
+    .map(([product, day]) => buildPurchase(product, day));
+  const historyArbitrary = fc.uniqueArray(purchaseArbitrary, {
+    selector: purchase => purchase.purchasedAt,
+    maxLength: 6,
+  });
+
+  fc.assert(
+    fc.property(historyArbitrary, purchases => {
+      const replayed = [...purchases, ...purchases].reverse();
+      expect(computeEntitlements(replayed)).toEqual(
+        computeEntitlements(purchases),
+      );
+    }),
+    { seed: 4 },
+  );
+});

@@ -1,0 +1,134 @@
+import { buildRecord } from '../../dev/samples/records';
+import { startScope } from '../support/storage';
+
+const listIds = scope => scope.getLibrary().summaries.map(({ id }) => id);
+const setInfo = changes => record => ({
+  ...record,
+  info: { ...record.info, ...changes },
+});
+
+async function startWithRecords(...ids) {
+  const scope = await startScope();
+  for (const id of ids) {
+    await scope.getLibrary().addRecord(buildRecord({ id }), `memory:${id}.jpg`);
+  }
+  return scope;
+}
+
+test('lists records newest first, whatever the order of saving', async () => {
+  const scope = await startScope();
+
+  for (const day of [2, 1, 3]) {
+    await scope
+      .getLibrary()
+      .addRecord(
+        buildRecord({ id: `day-${day}` }, new Date(2027, 0, day)),
+        null,
+      );
+  }
+
+  expect(listIds(scope)).toEqual(['day-3', 'day-2', 'day-1']);
+  expect(listIds(await startScope(scope.services))).toEqual([
+    'day-3',
+    'day-2',
+    'day-1',
+  ]);
+});
+
+test('stores the photo path relative to the documents directory', async () => {
+  const scope = await startWithRecords('a');
+
+  expect((await scope.getLibrary().loadRecord('a')).photoUri).toMatch(
+    /^photos\/a\//,
+  );
+});
+
+test('concurrent edits of one record both apply', async () => {
+  const { getLibrary } = await startWithRecords('a');
+
+  await Promise.all([
+    getLibrary().updateRecord('a', setInfo({ blackName: 'Ada' })),
+    getLibrary().updateRecord('a', setInfo({ whiteName: 'Jun' })),
+  ]);
+
+  expect((await getLibrary().loadRecord('a')).info).toMatchObject({
+    blackName: 'Ada',
+    whiteName: 'Jun',
+  });
+});
+
+test('refuses to write a record that could not be read back', async () => {
+  const { getLibrary } = await startWithRecords('a');
+
+  await expect(
+    getLibrary().updateRecord('a', setInfo({ komi: NaN })),
+  ).rejects.toThrow();
+
+  expect((await getLibrary().loadRecord('a')).info.komi).toBe(7.5);
+});
+
+test('deleting a record removes its keys and photos', async () => {
+  const { getLibrary, services } = await startWithRecords('a');
+
+  await getLibrary().deleteRecords(['a']);
+
+  expect(services.keyValueStorage.values.size).toBe(0);
+  expect(services.fileSystem.files.size).toBe(0);
+});
+
+test('start-up removes a photo that its record no longer refers to', async () => {
+  const { getLibrary, services } = await startWithRecords('a');
+  await getLibrary().updateRecord('a', record => ({
+    ...record,
+    photoUri: null,
+  }));
+
+  await startScope(services);
+
+  expect(services.fileSystem.files.size).toBe(0);
+});
+
+test('a damaged summary is rebuilt from its record', async () => {
+  const { services } = await startWithRecords('a');
+  services.keyValueStorage.values.set('summary:a', '{');
+
+  expect(listIds(await startScope(services))).toEqual(['a']);
+});
+
+describe.each([
+  ['damaged', '{"schemaVersion":1,"da'],
+  ['in a newer format', '{"schemaVersion":2,"data":{}}'],
+])('with a record that is %s', (_, storedText) => {
+  let scope;
+
+  beforeEach(async () => {
+    const { services } = await startWithRecords('bad', 'good');
+    services.keyValueStorage.values.set('record:bad', storedText);
+    services.keyValueStorage.values.set('summary:bad', storedText);
+    scope = await startScope(services);
+  });
+
+  test('the other records load', () => {
+    expect(listIds(scope)).toEqual(['good']);
+  });
+
+  test('it is listed as unreadable', () => {
+    expect(scope.getLibrary().unreadableIds).toEqual(['bad']);
+  });
+
+  test('an edit does not overwrite it', async () => {
+    await expect(
+      scope.getLibrary().updateRecord('bad', record => record),
+    ).rejects.toThrow('unreadable');
+
+    expect(scope.services.keyValueStorage.values.get('record:bad')).toBe(
+      storedText,
+    );
+  });
+
+  test('its photo is kept', async () => {
+    expect(
+      await scope.services.fileSystem.listDirectory('photos/bad'),
+    ).toHaveLength(1);
+  });
+});

@@ -1,0 +1,37 @@
+import { expect, test } from '@playwright/test';
+import { dragBy, openPreview, press } from '../support/preview';
+
+test.beforeEach(({ page }) => openPreview(page, { library: 'sample' }));
+
+test('a record that is swiped away and confirmed stays deleted after a reload', async ({
+  page,
+}) => {
+  await dragBy(page.getByText('Mina vs Tomas'), -130, 0);
+  await press(page, 'Delete');
+  await expect(page.getByText('Mina vs Tomas')).toHaveCount(0);
+
+  await page.reload();
+
+  await expect(page.getByText('Ada vs Jun')).toBeVisible();
+  await expect(page.getByText('Mina vs Tomas')).toHaveCount(0);
+});
+
+test('cancelling after a swipe keeps the record in the Library', async ({
+  page,
+}) => {
+  await dragBy(page.getByText('Mina vs Tomas'), -130, 0);
+
+  await press(page, 'Cancel');
+
+  await expect(
+    page.getByRole('button', { name: /^Mina vs Tomas/ }),
+  ).toBeVisible();
+});
+
+test('dragging the slider to its start shows move 0', async ({ page }) => {
+  await press(page, /^Mina vs Tomas/);
+
+  await dragBy(page.getByRole('slider'), -185, 0);
+
+  await expect(page.getByText('Move 0 of 87')).toBeVisible();
+});

@@ -1,0 +1,99 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Equal from 'lucide-react-native/icons/equal';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { formatScoreResult } from '../../go/scoring';
+import { brandColors, radius, space } from '../../theme';
+import type { ScoreResult } from '../../types/score';
+import { AppText } from '../AppText';
+import { PressTarget } from '../PressTarget';
+import { StoneIcon } from '../StoneIcon';
+import { ScoreExplanation } from './ScoreExplanation';
+
+const STONE_SIZE = 40;
+
+/** The result; tapping it opens the explanation. */
+export function ScoreBanner({ score }: { score: ScoreResult }): ReactElement {
+  const { t } = useTranslation();
+  const [isExplaining, setIsExplaining] = useState(false);
+  const { winner, margin } = score;
+  const result = formatScoreResult(score);
+  const description =
+    winner === 'draw'
+      ? t('scoring.draw')
+      : t('scoring.wins', {
+          color: t(`common.color.${winner}`),
+          count: margin,
+        });
+
+  return (
+    <>
+      <PressTarget
+        label={`${result}, ${description}, ${t('scoring.how')}`}
+        aria-live="polite"
+        onPress={() => setIsExplaining(true)}
+        style={styles.banner}
+      >
+        {winner === 'draw' ? (
+          <Equal size={STONE_SIZE} color={brandColors.accent} />
+        ) : (
+          <StoneIcon color={winner} size={STONE_SIZE} />
+        )}
+        <View style={styles.text}>
+          <AppText variant="result" color="accent">
+            {result}
+          </AppText>
+          <AppText variant="secondary" color="onNavySecondary">
+            {description}
+          </AppText>
+        </View>
+        <View style={styles.action}>
+          <AppText variant="secondary" color="onNavy">
+            {t('scoring.how')}
+          </AppText>
+          <ChevronRight size={18} color={brandColors.onNavy} />
+        </View>
+      </PressTarget>
+      <ScoreExplanation
+        score={score}
+        isVisible={isExplaining}
+        onClose={() => setIsExplaining(false)}
+      />
+    </>
+  );
+}
+
+/** Holds the banner's position while dead stones are being estimated. */
+export function PendingScoreBanner(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.banner}>
+      <ActivityIndicator
+        size="large"
+        color={brandColors.accent}
+        aria-label={t('common.loading')}
+      />
+      <AppText variant="bodyStrong" color="onNavy" style={styles.text}>
+        {t('scoring.estimating')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: 88,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    columnGap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+    backgroundColor: brandColors.navy,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  action: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+});

@@ -1,0 +1,73 @@
+import { parseISO } from 'date-fns/parseISO';
+import Calendar from 'lucide-react-native/icons/calendar';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { StatusPill } from '../../components/StatusPill';
+import { formatScoreResult } from '../../go/scoring';
+import { formatDisplayDate } from '../../i18n/dates';
+import { space, usePalette } from '../../theme';
+import type { GameRecord } from '../../types/record';
+import { PhotoButton } from './PhotoButton';
+
+interface InfoCardProps {
+  record: GameRecord;
+  photoPath: string | null;
+}
+
+export function InfoCard({ record, photoPath }: InfoCardProps): ReactElement {
+  const { t, i18n } = useTranslation();
+  const palette = usePalette();
+  const { info, score, type, boardSize, region } = record;
+  const [title, ...details] = [
+    info.event,
+    formatDisplayDate(parseISO(info.date), i18n.language),
+    region
+      ? t('library.cornerSize', { size: `${region.cols}×${region.rows}` })
+      : `${boardSize}×${boardSize}`,
+    type !== 'problem' && t(`detail.rules.${info.rules}`),
+    info.handicap > 1 && t('detail.handicap', { value: info.handicap }),
+    type === 'position' && t(`common.toPlay.${record.toMove}`),
+  ].filter(Boolean);
+  const isResultInBanner =
+    score !== null && formatScoreResult(score) === info.result;
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Calendar size={20} color={palette.text} />
+        <View accessible style={styles.text}>
+          <AppText variant="label">{title}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {details.join(' · ')}
+          </AppText>
+        </View>
+        {photoPath !== null && <PhotoButton photoPath={photoPath} />}
+      </View>
+      {info.result !== '' && !isResultInBanner && (
+        <StatusPill
+          tone="result"
+          text={t('detail.result', { result: info.result })}
+        />
+      )}
+      {info.comment !== '' && (
+        <AppText variant="secondary" selectable>
+          {info.comment}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingVertical: space.md },
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
+  text: { flex: 1, gap: 2 },
+});

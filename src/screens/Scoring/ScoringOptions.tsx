@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { KomiStepper } from '../../components/KomiStepper';
+import { ListRow } from '../../components/ListRow';
+import { RowCard } from '../../components/RowGroup';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Stepper } from '../../components/Stepper';
+import { ToggleRow } from '../../components/ToggleRow';
+import { COLORS, RULES } from '../../types/board';
+import type { GameRecord } from '../../types/record';
+import type { ScoringDraft } from './useScoringDraft';
+
+const MAX_CAPTURE_COUNT = 999;
+const MIN_HANDICAP = 2;
+
+interface ScoringOptionsProps {
+  record: GameRecord;
+  draft: ScoringDraft;
+  hasSekiEyes: boolean;
+  onChange(changes: Partial<ScoringDraft>): void;
+}
+
+export function ScoringOptions({
+  record,
+  draft,
+  hasSekiEyes,
+  onChange,
+}: ScoringOptionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { handicap } = record.info;
+  const isTerritory = draft.rules === 'territory';
+  return (
+    <>
+      <RowCard>
+        <ListRow
+          title={t('common.rules.label')}
+          trailing={
+            <SegmentedControl
+              label={t('common.rules.label')}
+              options={RULES.map(value => ({
+                value,
+                label: t(`common.rules.${value}`),
+              }))}
+              value={draft.rules}
+              onChange={rules => onChange({ rules })}
+            />
+          }
+        />
+        {isTerritory &&
+          COLORS.map(color => (
+            <ListRow
+              key={color}
+              title={t(`scoring.prisoners.${color}`)}
+              trailing={
+                <Stepper
+                  label={t(`scoring.prisoners.${color}`)}
+                  value={draft.captures[color]}
+                  min={0}
+                  max={MAX_CAPTURE_COUNT}
+                  onChange={count =>
+                    onChange({
+                      captures: { ...draft.captures, [color]: count },
+                    })
+                  }
+                />
+              }
+            />
+          ))}
+        <ListRow
+          title={t('common.komi')}
+          trailing={
+            <KomiStepper
+              value={draft.komi}
+              onChange={komi => onChange({ komi })}
+            />
+          }
+        />
+        {isTerritory && hasSekiEyes && (
+          <ToggleRow
+            title={t('scoring.excludeSeki')}
+            subtitle={t('scoring.excludeSekiHint')}
+            value={draft.excludesSekiEyes}
+            onChange={excludesSekiEyes => onChange({ excludesSekiEyes })}
+          />
+        )}
+        {!isTerritory && handicap >= MIN_HANDICAP && (
+          <ToggleRow
+            title={t('scoring.compensate')}
+            subtitle={t('scoring.compensateHint', { value: handicap })}
+            value={draft.compensatesHandicap}
+            onChange={compensatesHandicap => onChange({ compensatesHandicap })}
+          />
+        )}
+      </RowCard>
+      {isTerritory && record.type === 'position' && (
+        <AppText variant="secondary" color="textSecondary" align="center">
+          {t('scoring.prisonersHint')}
+        </AppText>
+      )}
+    </>
+  );
+}
