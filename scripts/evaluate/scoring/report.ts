@@ -97,6 +97,9 @@ function printFailure(estimate: Estimate): void {
 /** Prints whether the labeled dead stones give each entry's expected result. */
 export function printCountCheck(entries: readonly ScoringEntry[]): void {
   const checkedEntries = entries.filter(entry => entry.expected);
+  if (checkedEntries.length === 0) {
+    return;
+  }
   const wrongEntries = checkedEntries.filter(
     entry => !isCountedAsExpected(entry),
   );

@@ -7,16 +7,27 @@ import {
   WHITE,
   type CellGrid,
 } from '../scoring/cellGrid';
-import { NEUTRAL, findEmptyRegions } from '../scoring/territory';
-import { removeChains, selectChainsAt, type RatedChain } from './chains';
+import {
+  NEUTRAL,
+  findEmptyRegions,
+  type EmptyRegion,
+} from '../scoring/territory';
+import {
+  listStones,
+  removeChains,
+  selectChainsAt,
+  type RatedChain,
+} from './chains';
 
 const EVEN_SURVIVAL_RATE = 0.5;
 const CERTAIN_LIFE_RATE = 0.9;
-const CERTAIN_DEATH_RATE = 0.1;
+const CERTAIN_DEATH_RATE = 0.25;
 /** Players leave no neutral region of this size at the end of a game. */
 const MIN_OPEN_REGION_SIZE = 6;
-/** A larger neutral region suggests that the game is still in progress. */
+/** A larger neutral region needs a wall around it, or the game is in progress. */
 const MAX_LOCAL_REGION_FRACTION = 0.25;
+/** A wall has at least this many stones for each stone inside it. */
+const MIN_WALL_STONE_RATIO = 2;
 
 export interface RatedPosition {
   grid: CellGrid;
@@ -25,6 +36,10 @@ export interface RatedPosition {
 
 export function selectLikelyDead(chains: readonly RatedChain[]): RatedChain[] {
   return chains.filter(chain => chain.survivalRate < EVEN_SURVIVAL_RATE);
+}
+
+function isOpenRegion({ owner, indexes }: EmptyRegion): boolean {
+  return owner === NEUTRAL && indexes.length >= MIN_OPEN_REGION_SIZE;
 }
 
 function getBestRate(chains: readonly RatedChain[]): number {
@@ -41,11 +56,17 @@ function selectIntruders(
     .sort((first, second) => getBestRate(first) - getBestRate(second));
   const isLocal =
     region.length < MAX_LOCAL_REGION_FRACTION * grid.indexes.length;
-  const minStrongRate = isLocal ? EVEN_SURVIVAL_RATE : CERTAIN_LIFE_RATE;
-  const isLopsided =
-    getBestRate(weakSide) < CERTAIN_LIFE_RATE &&
-    getBestRate(strongSide) >= minStrongRate;
-  return isLopsided ? weakSide : [];
+  const boardSize = Math.sqrt(grid.indexes.length);
+  const wallLength = listStones(strongSide).length;
+  const isWalledIn =
+    getBestRate(strongSide) >= CERTAIN_LIFE_RATE &&
+    wallLength >= boardSize &&
+    wallLength >= MIN_WALL_STONE_RATIO * listStones(weakSide).length;
+  const isDominant =
+    isWalledIn || (isLocal && getBestRate(strongSide) >= EVEN_SURVIVAL_RATE);
+  return isDominant && getBestRate(weakSide) < CERTAIN_LIFE_RATE
+    ? weakSide
+    : [];
 }
 
 /** Adds the doubtful chains that alone keep a large region neutral. */
@@ -54,32 +75,31 @@ export function addIntruders(
   deadChains: readonly RatedChain[],
 ): readonly RatedChain[] {
   const grid = removeChains(position.grid, deadChains);
-  for (const { owner, indexes } of findEmptyRegions(grid)) {
-    if (owner === NEUTRAL && indexes.length >= MIN_OPEN_REGION_SIZE) {
-      const intruders = selectIntruders({ ...position, grid }, indexes);
-      if (intruders.length > 0) {
-        return addIntruders(position, [...deadChains, ...intruders]);
-      }
-    }
-  }
-  return deadChains;
+  const intruders = findEmptyRegions(grid)
+    .filter(isOpenRegion)
+    .map(region => selectIntruders({ ...position, grid }, region.indexes))
+    .find(chains => chains.length > 0);
+  return intruders === undefined
+    ? deadChains
+    : addIntruders(position, [...deadChains, ...intruders]);
 }
 
-/** Drops the doubtful chains whose removal would not give the opponent territory. */
+/**
+ * Drops the chains whose removal gives the opponent no territory, such as a
+ * stone in atari on a border. In an open region, a hopeless chain stays dead.
+ */
 export function dropUnenclosed(
   grid: CellGrid,
   deadChains: readonly RatedChain[],
 ): readonly RatedChain[] {
-  const owners = new Uint8Array(grid.cells.length);
-  for (const region of findEmptyRegions(removeChains(grid, deadChains))) {
-    region.indexes.forEach(index => {
-      owners[index] = region.owner;
-    });
-  }
-  const remainingChains = deadChains.filter(
-    ({ color, indexes, survivalRate }) =>
-      owners[indexes[0]] === (color ^ STONE) ||
-      survivalRate < CERTAIN_DEATH_RATE,
+  const regions = findEmptyRegions(removeChains(grid, deadChains));
+  const remainingChains = deadChains.filter(chain =>
+    regions.some(
+      region =>
+        region.indexes.includes(chain.indexes[0]) &&
+        (region.owner === (chain.color ^ STONE) ||
+          (isOpenRegion(region) && chain.survivalRate < CERTAIN_DEATH_RATE)),
+    ),
   );
   return remainingChains.length === deadChains.length
     ? deadChains

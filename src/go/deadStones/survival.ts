@@ -26,6 +26,8 @@ import { createSecuredBoard } from './secureAreas';
 const SEED = 1;
 /** Each round runs only if the earlier ones left a chain undecided. */
 const PLAYOUT_COUNTS_BY_ROUND = [8, 8, 16, 32, 64];
+/** Caps playouts times open points, which bounds the time on an unfinished game. */
+const MAX_PLAYED_POINT_COUNT = 12_000;
 /** A chain is decided when its wins and losses differ by this many standard deviations. */
 const DECISION_Z_SCORE = 2.6;
 
@@ -85,6 +87,7 @@ export function rateChains(grid: CellGrid): RatedChain[] {
   const getRandomInteger = createRandomInteger(SEED);
   const sacrifices = new SacrificeHistory(grid);
   let contested = tallies;
+  let playedPointCount = 0;
   for (const playoutCount of PLAYOUT_COUNTS_BY_ROUND) {
     if (contested.length === 0) {
       break;
@@ -93,6 +96,10 @@ export function rateChains(grid: CellGrid): RatedChain[] {
       tally => tally.balance < 0 && !contested.includes(tally),
     );
     const board = createSecuredBoard(removeChains(grid, deadChains));
+    playedPointCount += playoutCount * board.emptyCount;
+    if (playedPointCount > MAX_PLAYED_POINT_COUNT) {
+      break;
+    }
     const context = { board, getRandomInteger, sacrifices };
     for (let playoutIndex = 0; playoutIndex < playoutCount; playoutIndex++) {
       runPlayout(context, playoutIndex % 2 === 0 ? BLACK : WHITE);

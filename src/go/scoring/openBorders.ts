@@ -2,6 +2,7 @@ import {
   BLACK,
   EDGE,
   EMPTY,
+  STONE,
   WHITE,
   findComponents,
   listAdjacent,
@@ -12,33 +13,40 @@ import { NEUTRAL, type EmptyRegion } from './territory';
 
 /** An open border is reported when closing it gains at least this many points. */
 const MIN_ENCLOSED_POINT_COUNT = 4;
-const UNREACHED = 0;
-
-/** Measures each empty point's distance to `color`, walking through empty points. */
-function measureDistances(
-  grid: CellGrid,
-  region: readonly number[],
-  color: number,
-): Uint16Array {
-  const { cells, offsets } = grid;
-  const distances = new Uint16Array(cells.length);
-  const queue = listAdjacent(grid, region, color);
-  for (let head = 0; head < queue.length; head++) {
-    for (let direction = 0; direction < 4; direction++) {
-      const neighbor = queue[head] + offsets[direction];
-      if (cells[neighbor] === EMPTY && distances[neighbor] === UNREACHED) {
-        distances[neighbor] = distances[queue[head]] + 1;
-        queue.push(neighbor);
-      }
-    }
-  }
-  return distances;
-}
+/** A wider opening is an unfinished area, not a gap in a border. */
+const MAX_GAP_POINT_COUNT = 6;
 
 /**
- * Lists the gaps that keep a large region neutral: the points about equally
- * far from both colors that adjoin an area much closer to one of them.
+ * Lists the gaps of `color`: the neutral points next to opponent stones whose
+ * filling would turn a large area into its territory.
  */
+function findGaps(
+  grid: CellGrid,
+  neutralIndexes: readonly number[],
+  color: number,
+): number[] {
+  const { cells, offsets } = grid;
+  const isNeutral = new Set(neutralIndexes);
+  const contactIndexes = neutralIndexes.filter(index =>
+    offsets.some(offset => cells[index + offset] === (color ^ STONE)),
+  );
+  const isContact = new Set(contactIndexes);
+  return findComponents(withCells(grid, contactIndexes, EDGE), EMPTY)
+    .filter(
+      ({ indexes, borderMask }) =>
+        isNeutral.has(indexes[0]) && (borderMask & color) !== 0,
+    )
+    .flatMap(({ indexes }) => {
+      const gap = listAdjacent(grid, indexes, EMPTY).filter(index =>
+        isContact.has(index),
+      );
+      const isNarrow =
+        gap.length <= MAX_GAP_POINT_COUNT && gap.length < indexes.length;
+      return isNarrow && indexes.length >= MIN_ENCLOSED_POINT_COUNT ? gap : [];
+    });
+}
+
+/** Lists the gaps in either color's borders that keep a large region neutral. */
 export function findOpenBorders(
   grid: CellGrid,
   regions: readonly EmptyRegion[],
@@ -52,21 +60,8 @@ export function findOpenBorders(
   if (neutralIndexes.length === 0) {
     return [];
   }
-  const blackDistances = measureDistances(grid, neutralIndexes, BLACK);
-  const whiteDistances = measureDistances(grid, neutralIndexes, WHITE);
-  const frontier = neutralIndexes.filter(
-    index => Math.abs(blackDistances[index] - whiteDistances[index]) <= 1,
+  const gaps = [BLACK, WHITE].flatMap(color =>
+    findGaps(grid, neutralIndexes, color),
   );
-  const isNeutral = new Set(neutralIndexes);
-  const isFrontier = new Set(frontier);
-  const enclosedIndexes = findComponents(withCells(grid, frontier, EDGE), EMPTY)
-    .map(component => component.indexes)
-    .filter(
-      indexes =>
-        isNeutral.has(indexes[0]) && indexes.length >= MIN_ENCLOSED_POINT_COUNT,
-    )
-    .flat();
-  return listAdjacent(grid, enclosedIndexes, EMPTY).filter(index =>
-    isFrontier.has(index),
-  );
+  return Array.from(new Set(gaps));
 }

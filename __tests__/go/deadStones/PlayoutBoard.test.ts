@@ -1,0 +1,81 @@
+import fc from 'fast-check';
+import { createEmptyBoard, parseBoard } from '../../../src/go/board';
+import {
+  NO_POINT,
+  PlayoutBoard,
+} from '../../../src/go/deadStones/playout/PlayoutBoard';
+import { playMove } from '../../../src/go/rules';
+import {
+  BLACK,
+  WHITE,
+  createCellGrid,
+  toIndex,
+} from '../../../src/go/scoring/cellGrid';
+
+const KO = createCellGrid(
+  parseBoard(`
+    . X O .
+    X O . O
+    . X O .
+  `),
+);
+const koStone = toIndex(KO, { x: 1, y: 1 });
+const koLiberty = toIndex(KO, { x: 2, y: 1 });
+
+test('agrees with the rules of play on any move sequence', () => {
+  const coordinate = fc.nat(3);
+  const move = fc.record({
+    x: coordinate,
+    y: coordinate,
+    color: fc.constantFrom('B', 'W'),
+  });
+  fc.assert(
+    fc.property(fc.array(move, { minLength: 60, maxLength: 60 }), moves => {
+      let board = createEmptyBoard(4);
+      const grid = createCellGrid(board);
+      const playoutBoard = new PlayoutBoard(grid, []);
+      for (const { color, ...point } of moves) {
+        const result = playMove(board, color, point);
+        if (result.status === 'played') {
+          board = result.board;
+          playoutBoard.play(
+            toIndex(grid, point),
+            color === 'B' ? BLACK : WHITE,
+          );
+        }
+      }
+
+      expect(playoutBoard.cells).toEqual(createCellGrid(board).cells);
+    }),
+    { seed: 1, numRuns: 30 },
+  );
+});
+
+test('finds the last liberty of a chain in atari', () => {
+  const board = new PlayoutBoard(KO, []);
+
+  expect(board.getAtariPoint(board.roots[koStone])).toBe(koLiberty);
+});
+
+test('a safe chain is never in atari', () => {
+  const board = new PlayoutBoard(KO, [koStone]);
+
+  expect(board.getAtariPoint(board.roots[koStone])).toBe(NO_POINT);
+});
+
+test('a ko capture marks the point that cannot be retaken', () => {
+  const board = new PlayoutBoard(KO, []);
+
+  board.play(koLiberty, BLACK);
+
+  expect(board.koPoint).toBe(koStone);
+});
+
+test('reset restores the initial position', () => {
+  const board = new PlayoutBoard(KO, []);
+
+  board.play(koLiberty, BLACK);
+  board.reset();
+
+  expect(board.cells).toEqual(KO.cells);
+});

@@ -1,0 +1,25 @@
+import { parseBoard } from '../../../src/go/board';
+import { PlayoutBoard } from '../../../src/go/deadStones/playout/PlayoutBoard';
+import { SacrificeHistory } from '../../../src/go/deadStones/playout/SacrificeHistory';
+import { BLACK, createCellGrid } from '../../../src/go/scoring/cellGrid';
+
+const grid = createCellGrid(parseBoard('X . O'));
+const stones = grid.indexes.slice(0, 2);
+
+function sacrificeTwice(finalPosition) {
+  const history = new SacrificeHistory(grid);
+  const finalGrid = createCellGrid(parseBoard(finalPosition));
+  for (let count = 0; count < 2; count++) {
+    history.requestSacrifice(stones, BLACK);
+    history.recordOutcome(new PlayoutBoard(finalGrid, []));
+  }
+  return history;
+}
+
+test('refuses a sacrifice that failed twice', () => {
+  expect(sacrificeTwice('. O O').requestSacrifice(stones, BLACK)).toBe(false);
+});
+
+test('keeps allowing a sacrifice that won its points back', () => {
+  expect(sacrificeTwice('. X X').requestSacrifice(stones, BLACK)).toBe(true);
+});
