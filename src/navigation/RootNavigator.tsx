@@ -5,9 +5,12 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AboutScreen } from '../screens/About/AboutScreen';
+import { GameInfoScreen } from '../screens/GameInfo/GameInfoScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { RecordDetailScreen } from '../screens/RecordDetail/RecordDetailScreen';
 import { ScoringScreen } from '../screens/Scoring/ScoringScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { StoreScreen } from '../screens/Store/StoreScreen';
 import { useAppearance } from '../theme';
 import type { RouteParams } from './routes';
@@ -23,6 +26,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
         <Stack.Screen name="Scoring" component={ScoringScreen} />
         <Stack.Screen name="Store" component={StoreScreen} />
+        <Stack.Screen name="GameInfo" component={GameInfoScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

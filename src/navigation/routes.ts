@@ -20,6 +20,7 @@ export type RouteParams = {
   LiveRecording: { recordId: string };
   FixMove: { recordId: string; moveIndex: number };
   Settings: undefined;
+  About: undefined;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> =

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { RULES } from '../../types/board';
 import {
   countCodePoints,
   MAX_HANDICAP,
   TEXT_LIMITS,
 } from '../../types/gameInfo';
-import { SegmentedControl } from '../SegmentedControl';
+import { RulesPicker } from '../RulesPicker';
 import { Stepper } from '../Stepper';
 import { LabeledField } from '../TextField/LabeledField';
 import type { FormValues } from './formSchema';
@@ -16,18 +15,9 @@ import { FormTextField } from './FormTextField';
 export function RulesField(): ReactElement {
   const { t } = useTranslation();
   const { field } = useController<FormValues, 'rules'>({ name: 'rules' });
-  const label = t('common.rules.label');
   return (
-    <LabeledField label={label}>
-      <SegmentedControl
-        label={label}
-        options={RULES.map(value => ({
-          value,
-          label: t(`common.rules.${value}`),
-        }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
+    <LabeledField label={t('common.rules.label')}>
+      <RulesPicker value={field.value} onChange={field.onChange} />
     </LabeledField>
   );
 }

@@ -1,0 +1,79 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { PressTarget } from '../../components/PressTarget';
+import { useToast } from '../../hooks/useToast';
+import {
+  createThemedStyles,
+  MIN_TOUCH_SIZE,
+  radius,
+  space,
+  usePalette,
+} from '../../theme';
+import type { Dataset, Link } from './credits';
+
+export function DatasetCredit({ dataset }: { dataset: Dataset }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const palette = usePalette();
+  const { showError } = useToast();
+  const links: Link[] = [
+    { label: t('settings.about.source'), url: dataset.url },
+    dataset.license,
+  ];
+  return (
+    <View style={styles.credit}>
+      <AppText variant="bodyStrong">{dataset.name}</AppText>
+      <AppText variant="secondary">
+        {t('settings.about.author', { author: dataset.author })}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {t(`settings.about.changes.${dataset.id}`)}
+      </AppText>
+      <View style={styles.links}>
+        {links.map(({ label, url }) => (
+          <PressTarget
+            key={url}
+            role="link"
+            label={`${dataset.name}, ${label}`}
+            onPress={() => Linking.openURL(url).catch(showError)}
+            style={styles.link}
+          >
+            <AppText variant="label" style={styles.linkText}>
+              {label}
+            </AppText>
+            <ExternalLink size={14} color={palette.text} />
+          </PressTarget>
+        ))}
+      </View>
+      {dataset.notice !== undefined && (
+        <View style={styles.notice}>
+          <AppText variant="caption" color="textSecondary">
+            {dataset.notice}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(palette => ({
+  credit: { gap: space.xs, paddingTop: space.md },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
+  link: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  linkText: { textDecorationLine: 'underline' },
+  notice: {
+    marginBottom: space.md,
+    padding: space.md,
+    borderRadius: radius.input,
+    backgroundColor: palette.inputFill,
+  },
+}));
