@@ -1,0 +1,106 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useToastStore } from '../../store';
+import { brandColors, radius } from '../../theme';
+import type { Corner, Point } from '../../types/board';
+import type { Grid } from '../../types/image';
+import type { PhotoFile } from '../../types/position';
+import { isValidGrid, projectPoint } from '../../vision/homography';
+import { GridLines } from '../GridOverlay/GridLines';
+import { CornerHandle } from './CornerHandle';
+import { chooseViewport, moveCorner, type CornerMove } from './geometry';
+import { Magnifier } from './Magnifier';
+import { PhotoLayer } from './PhotoLayer';
+
+/** In the order of `GridCorners`. */
+const HANDLE_CORNERS: Corner[] = ['tl', 'tr', 'br', 'bl'];
+const UNMEASURED_VIEW_SIZE = { width: 360, height: 240 };
+
+interface GridPhotoProps {
+  photo: PhotoFile;
+  grid: Grid;
+  /** Zooms the photo to this grid; without it the whole photo shows. */
+  focusGrid?: Grid | null;
+  /** Called on release, and only with a valid grid. */
+  onChangeGrid(grid: Grid): void;
+  /** Must give the view a height. */
+  style: StyleProp<ViewStyle>;
+  /** Drawn above the photo and below the handles. */
+  children?: ReactNode;
+}
+
+/** A photo, rotated to match `grid`, with the grid's lines and four draggable corners. */
+export function GridPhoto({
+  photo,
+  grid,
+  focusGrid = null,
+  onChangeGrid,
+  style,
+  children,
+}: GridPhotoProps): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToastStore(state => state.showToast);
+  const [measuredSize, handleLayout] = useLayoutSize();
+  const [drag, setDrag] = useState<CornerMove | null>(null);
+  const viewSize = measuredSize ?? UNMEASURED_VIEW_SIZE;
+  const view = { grid, imageSize: photo, viewSize };
+  const viewport = chooseViewport(view, focusGrid);
+  const shownGrid = drag ? moveCorner(view, viewport, drag) : grid;
+  const locations = shownGrid.corners.map(corner =>
+    projectPoint(viewport.matrix, corner),
+  );
+
+  function releaseHandle(cornerIndex: number, offset: Point | null): void {
+    setDrag(null);
+    if (offset === null) {
+      return;
+    }
+    const movedGrid = moveCorner(view, viewport, { cornerIndex, offset });
+    if (isValidGrid(movedGrid)) {
+      onChangeGrid(movedGrid);
+    } else {
+      showToast({ kind: 'error', text: t('review.handle.crossed') });
+    }
+  }
+
+  return (
+    <View
+      role="group"
+      aria-label={t('review.photo')}
+      onLayout={handleLayout}
+      style={[styles.frame, style]}
+    >
+      {measuredSize && <PhotoLayer photo={photo} viewport={viewport} />}
+      {measuredSize && <GridLines grid={shownGrid} viewport={viewport} />}
+      {children}
+      {HANDLE_CORNERS.map((corner, cornerIndex) => (
+        <CornerHandle
+          key={corner}
+          corner={corner}
+          location={locations[cornerIndex]}
+          onDrag={offset => setDrag({ cornerIndex, offset })}
+          onRelease={offset => releaseHandle(cornerIndex, offset)}
+        />
+      ))}
+      {drag && (
+        <Magnifier
+          photo={photo}
+          grid={shownGrid}
+          viewport={viewport}
+          viewSize={viewSize}
+          location={locations[drag.cornerIndex]}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    overflow: 'hidden',
+    borderRadius: radius.button,
+    backgroundColor: brandColors.photoBackground,
+  },
+});

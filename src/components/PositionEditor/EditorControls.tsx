@@ -1,0 +1,104 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
+import { COLORS, type Color } from '../../types/board';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { SegmentedControl } from '../SegmentedControl';
+import { StoneIcon } from '../StoneIcon';
+import type { DraftEditor } from './useDraftEditor';
+import { useSubmission, type EditorAction } from './useSubmission';
+
+interface EditorControlsProps {
+  editor: DraftEditor;
+  actions: EditorAction[];
+}
+
+/** The side to move and the actions; a single action shares its row with the side. */
+export function EditorControls({
+  editor: { draft, applyEdit },
+  actions,
+}: EditorControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const submission = useSubmission(draft);
+  const isSingleRow = actions.length === 1;
+
+  function chooseSide(toMove: Color): void {
+    applyEdit(current =>
+      current.toMove === toMove ? current : { ...current, toMove },
+    );
+  }
+
+  const sidePicker = (
+    <SegmentedControl
+      label={t('review.toPlay')}
+      options={COLORS.map(color => ({
+        value: color,
+        label: t(`common.${isSingleRow ? 'color' : 'toPlay'}.${color}`),
+        leading: <StoneIcon color={color} size={14} />,
+      }))}
+      value={draft.toMove}
+      onChange={chooseSide}
+    />
+  );
+  const buttons = actions.map((action, index) => (
+    <Button
+      key={action.label}
+      variant={index === actions.length - 1 ? 'primary' : 'outline'}
+      label={action.label}
+      isLoading={
+        submission.isRunning && submission.action?.label === action.label
+      }
+      isDisabled={draft.isReadingPending || submission.isRunning}
+      onPress={() => submission.start(action)}
+    />
+  ));
+
+  return (
+    <View style={styles.column}>
+      {isSingleRow ? (
+        <View style={styles.row}>
+          <View style={styles.sideCell}>
+            <AppText variant="caption" color="textSecondary" aria-hidden>
+              {t('review.toPlay')}
+            </AppText>
+            {sidePicker}
+          </View>
+          <View style={styles.buttonCell}>{buttons}</View>
+        </View>
+      ) : (
+        <>
+          {sidePicker}
+          <ButtonRow>{buttons}</ButtonRow>
+        </>
+      )}
+      <ConfirmDialog
+        isVisible={submission.isConfirming}
+        icon={TriangleAlert}
+        title={t('review.warning.title')}
+        message={submission.warnings.join('\n\n')}
+        confirmLabel={t('review.warning.confirm')}
+        cancelLabel={t('common.discard.cancel')}
+        onConfirm={submission.confirm}
+        onCancel={submission.cancel}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { gap: space.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: space.md,
+    rowGap: space.sm,
+  },
+  sideCell: { flexGrow: 1, maxWidth: '100%', gap: 2 },
+  buttonCell: { flexGrow: 2, minWidth: 96, maxWidth: '100%' },
+});

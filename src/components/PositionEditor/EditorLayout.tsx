@@ -1,0 +1,138 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useLayoutSize, type Size } from '../../hooks/useLayoutSize';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN, space } from '../../theme';
+import { ScreenLayout } from '../ScreenLayout';
+import { ScrollContent } from '../ScrollContent';
+
+const MIN_TABLET_WIDTH = 700;
+/** Below these heights the body scrolls instead of shrinking. */
+const MIN_BOARD_HEIGHT = 200;
+const MIN_PHOTO_HEIGHT = 112;
+/** The largest part of the body that the board takes. */
+const BOARD_HEIGHT_SHARE = 0.68;
+const SOLE_BOARD_HEIGHT_SHARE = 0.88;
+const BOARD_WIDTH_SHARE = 0.54;
+/** The notice row with the gaps and the padding of the stacked column. */
+const NOTICE_ALLOWANCE = MIN_TOUCH_SIZE + 2 * space.sm + 2 * space.xs;
+
+interface EditorLayoutProps {
+  header: ReactNode;
+  /** Fills its parent. */
+  photo: ReactNode;
+  notice: ReactNode;
+  hint: ReactNode;
+  /** A falsy value gives the photo all of the room. */
+  board: ReactNode;
+  boardAspectRatio: number;
+  controls: ReactNode;
+  children: ReactNode;
+}
+
+function fitWidth({ width, height }: Size, aspectRatio: number): number {
+  return Math.min(width, Math.max(MIN_BOARD_HEIGHT, height) * aspectRatio);
+}
+
+/** Stacks the photo and the board on a phone; in landscape and on tablets they are side by side. */
+export function EditorLayout({
+  header,
+  photo,
+  notice,
+  hint,
+  board,
+  boardAspectRatio,
+  controls,
+  children,
+}: EditorLayoutProps): ReactElement {
+  const isLandscape = useIsWideLayout();
+  const windowSize = useWindowDimensions();
+  const [measuredSize, handleLayout] = useLayoutSize();
+  const { width, height } = measuredSize ?? windowSize;
+  const isTabletWithPhoto =
+    width >= MIN_TABLET_WIDTH && Boolean(photo && board);
+  const photoPane = photo ? <View style={styles.photo}>{photo}</View> : null;
+
+  function renderStacked(): ReactElement {
+    const share = photo ? BOARD_HEIGHT_SHARE : SOLE_BOARD_HEIGHT_SHARE;
+    const maxWidth = fitWidth(
+      { width, height: (height - NOTICE_ALLOWANCE) * share },
+      boardAspectRatio,
+    );
+    return (
+      <ScrollContent
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.stack}
+      >
+        {photoPane}
+        {notice}
+        {board && (
+          <View style={[styles.stackedBoard, { maxWidth }]}>{board}</View>
+        )}
+        {hint}
+      </ScrollContent>
+    );
+  }
+
+  function renderSideBySide(): ReactElement {
+    const boardWidth = fitWidth(
+      { width: width * BOARD_WIDTH_SHARE, height: height - space.lg },
+      boardAspectRatio,
+    );
+    // On an upright tablet the panes keep the board's height instead of the screen's.
+    const maxHeight = isLandscape ? undefined : width * BOARD_WIDTH_SHARE;
+    return (
+      <View style={[styles.columns, { maxHeight }]}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          style={styles.fill}
+          contentContainerStyle={styles.sideColumn}
+        >
+          {board && photoPane}
+          {notice}
+          {hint}
+          {isLandscape && controls}
+        </ScrollView>
+        {board ? (
+          <View style={[styles.sideBoard, { width: boardWidth }]}>{board}</View>
+        ) : (
+          <View style={styles.widePhoto}>{photo}</View>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <ScreenLayout header={header} footer={!isLandscape && controls}>
+      <View onLayout={handleLayout} style={styles.body}>
+        {isLandscape || isTabletWithPhoto
+          ? renderSideBySide()
+          : renderStacked()}
+      </View>
+      {children}
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  body: { flex: 1, justifyContent: 'center' },
+  photo: { flexGrow: 1, minHeight: MIN_PHOTO_HEIGHT },
+  stack: { gap: space.sm, paddingBottom: space.xs },
+  stackedBoard: { width: '100%', alignSelf: 'center' },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.lg,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: space.md,
+  },
+  sideColumn: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm },
+  sideBoard: { justifyContent: 'center' },
+  widePhoto: { flex: 1.5 },
+});

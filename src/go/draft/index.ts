@@ -1,0 +1,3 @@
+export * from './createDraft';
+export * from './editShape';
+export * from './editStones';
