@@ -6,11 +6,15 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AboutScreen } from '../screens/About/AboutScreen';
+import { CaptureScreen } from '../screens/Capture/CaptureScreen';
+import { EditPositionScreen } from '../screens/EditPosition/EditPositionScreen';
 import { GameInfoScreen } from '../screens/GameInfo/GameInfoScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
 import { RecordDetailScreen } from '../screens/RecordDetail/RecordDetailScreen';
+import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { ScoringScreen } from '../screens/Scoring/ScoringScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
+import { SolutionScreen } from '../screens/Solution/SolutionScreen';
 import { StoreScreen } from '../screens/Store/StoreScreen';
 import { useAppearance } from '../theme';
 import type { RouteParams } from './routes';
@@ -29,6 +33,10 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="GameInfo" component={GameInfoScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Capture" component={CaptureScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="EditPosition" component={EditPositionScreen} />
+        <Stack.Screen name="Solution" component={SolutionScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

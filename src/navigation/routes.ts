@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Color } from '../types/board';
 import type { Product } from '../types/entitlement';
+import type { Capture } from '../types/position';
 
 /** The arguments of `navigate` for a screen that needs an unlock. */
 export type PaidRoute =
@@ -8,7 +10,9 @@ export type PaidRoute =
 
 export type RouteParams = {
   Library: undefined;
-  Capture: undefined;
+  /** `toMove` is the side to move of the previous problem. */
+  Capture: { toMove: Color } | undefined;
+  Review: Capture;
   RecordDetail: { recordId: string };
   EditPosition: { recordId: string };
   Solution: { recordId: string };

@@ -1,4 +1,4 @@
-import type { Board, Color, Point, Region } from './board';
+import type { Board, BoardSize, Color, Point, Region } from './board';
 import type { Grid } from './image';
 
 /** An upright picture on disk; only the ratio of `width` to `height` must be exact. */
@@ -27,4 +27,21 @@ export interface PositionDraft {
   isGridManual: boolean;
   /** True from a change of `grid` until its stones have been read. */
   isReadingPending: boolean;
+}
+
+export const CAPTURE_MODES = ['fullBoard', 'corner'] as const;
+export type CaptureMode = (typeof CAPTURE_MODES)[number];
+
+/** What the user is about to capture. */
+export interface CaptureOptions {
+  mode: CaptureMode;
+  /** Ignored in corner mode. */
+  boardSize: BoardSize;
+}
+
+export interface Capture extends CaptureOptions {
+  /** A temporary file; null for a position entered by hand. */
+  photo: PhotoFile | null;
+  /** Its `grid` is null when no board was found in `photo`. */
+  draft: PositionDraft;
 }

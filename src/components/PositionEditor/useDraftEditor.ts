@@ -85,7 +85,12 @@ export function useDraftEditor(
     applyEdit: edit =>
       setHistory(drafts => {
         const editedDraft = edit(drafts[0]);
-        return editedDraft === drafts[0] ? drafts : [editedDraft, ...drafts];
+        if (editedDraft === drafts[0]) {
+          return drafts;
+        }
+        // A record whose photo is missing still has a grid, but nothing to read.
+        const isReadingPending = editedDraft.isReadingPending && photo !== null;
+        return [{ ...editedDraft, isReadingPending }, ...drafts];
       }),
     undoEdit: () =>
       setHistory(drafts => (drafts.length > 1 ? drafts.slice(1) : drafts)),

@@ -11,6 +11,7 @@ import { listCornerPoints } from '../../vision/homography';
 import { createEmptyBoard, listPoints } from '../board';
 import { getRegionOrigin } from '../coordinates';
 import { getSetupBoard } from '../replay';
+import { listMovePoints } from '../solution';
 
 /** The part of the photo's side that a grid to be positioned by hand spans. */
 const DEFAULT_GRID_SPAN = 0.7;
@@ -50,7 +51,7 @@ export function createRecordDraft(record: GameRecord): PositionDraft {
     region: record.region,
     grid: record.grid,
     toMove: record.toMove,
-    solutionPoints: record.moves.flatMap(({ point }) => point ?? []),
+    solutionPoints: listMovePoints(record.moves),
   });
 }
 

@@ -1,3 +1,4 @@
+export * from './applyDraft';
 export * from './createDraft';
 export * from './editShape';
 export * from './editStones';

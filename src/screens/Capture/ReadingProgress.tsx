@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { brandColors, space } from '../../theme';
+
+/** Covers its parent with the photo that is being recognized. */
+export function ReadingProgress({
+  photoUri,
+}: {
+  photoUri: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.cover}>
+      <Image
+        source={{ uri: photoUri }}
+        resizeMode="contain"
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.scrim}>
+        <ActivityIndicator
+          size="large"
+          color={brandColors.accent}
+          aria-label={t('common.loading')}
+        />
+        <AppText
+          variant="bodyStrong"
+          color="onNavy"
+          align="center"
+          aria-live="polite"
+        >
+          {t('capture.reading')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: brandColors.photoBackground,
+  },
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    backgroundColor: brandColors.scrim,
+  },
+});
