@@ -31,32 +31,29 @@ export function BoardLayout({
   const [size, handleLayout] = useLayoutSize();
   const aspectRatio = getAspectRatio(region);
 
-  if (isWide) {
-    const width = size
-      ? Math.min(
-          (size.height - space.lg) * aspectRatio,
-          size.width * MAX_BOARD_WIDTH_SHARE,
-        )
-      : '40%';
-    return (
-      <View onLayout={handleLayout} style={styles.columns}>
-        <View style={[styles.sideBoard, { width }]}>{board}</View>
-        <ScrollContent style={styles.fill}>
-          {summary}
-          {children}
-        </ScrollContent>
-      </View>
-    );
-  }
-
-  const maxWidth = size
+  const sideWidth = size
+    ? Math.min(
+        (size.height - space.lg) * aspectRatio,
+        size.width * MAX_BOARD_WIDTH_SHARE,
+      )
+    : '40%';
+  const maxStackedWidth = size
     ? size.height * MAX_BOARD_HEIGHT_SHARE * aspectRatio
     : undefined;
+
+  // Both orientations share one tree, so rotating keeps the state of summary and children.
   return (
-    <View onLayout={handleLayout} style={styles.fill}>
-      <ScrollContent>
+    <View onLayout={handleLayout} style={styles.columns}>
+      {isWide && (
+        <View style={[styles.sideBoard, { width: sideWidth }]}>{board}</View>
+      )}
+      <ScrollContent style={styles.fill}>
         {summary}
-        <View style={[styles.stackedBoard, { maxWidth }]}>{board}</View>
+        {!isWide && (
+          <View style={[styles.stackedBoard, { maxWidth: maxStackedWidth }]}>
+            {board}
+          </View>
+        )}
         {children}
       </ScrollContent>
     </View>
@@ -65,7 +62,7 @@ export function BoardLayout({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  columns: { flex: 1, flexDirection: 'row', paddingLeft: SCREEN_MARGIN },
-  sideBoard: { paddingTop: space.xs },
+  columns: { flex: 1, flexDirection: 'row' },
+  sideBoard: { marginLeft: SCREEN_MARGIN, paddingTop: space.xs },
   stackedBoard: { width: '100%', alignSelf: 'center' },
 });

@@ -65,6 +65,11 @@ export function ListRow({
   );
 }
 
+export const rowStyles = StyleSheet.create({
+  /** For a segmented control in `trailing`. */
+  picker: { minWidth: 184 },
+});
+
 const styles = StyleSheet.create({
   row: {
     minHeight: 58,

@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { PhotoButton } from '../../components/PhotoButton';
 import { StatusPill } from '../../components/StatusPill';
 import { formatScoreResult } from '../../go/scoring';
 import { formatDisplayDate } from '../../i18n/dates';
 import { space, usePalette } from '../../theme';
 import type { GameRecord } from '../../types/record';
-import { PhotoButton } from './PhotoButton';
 
 interface InfoCardProps {
   record: GameRecord;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { KomiStepper } from '../../components/KomiStepper';
-import { ListRow } from '../../components/ListRow';
+import { ListRow, rowStyles } from '../../components/ListRow';
 import { RowCard } from '../../components/RowGroup';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { RulesPicker } from '../../components/RulesPicker';
 import { Stepper } from '../../components/Stepper';
 import { ToggleRow } from '../../components/ToggleRow';
-import { COLORS, RULES } from '../../types/board';
+import { COLORS } from '../../types/board';
 import type { GameRecord } from '../../types/record';
 import type { ScoringDraft } from './useScoringDraft';
 
@@ -36,14 +36,10 @@ export function ScoringOptions({
         <ListRow
           title={t('common.rules.label')}
           trailing={
-            <SegmentedControl
-              label={t('common.rules.label')}
-              options={RULES.map(value => ({
-                value,
-                label: t(`common.rules.${value}`),
-              }))}
+            <RulesPicker
               value={draft.rules}
               onChange={rules => onChange({ rules })}
+              style={rowStyles.picker}
             />
           }
         />

@@ -6,22 +6,25 @@ import { Image, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from '../../components/IconButton';
-import { ModalLayer } from '../../components/ModalLayer';
-import { PressTarget } from '../../components/PressTarget';
+import { IconButton } from '../IconButton';
+import { ModalLayer } from '../ModalLayer';
+import { PressTarget } from '../PressTarget';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useZoom } from '../../hooks/useZoom';
 import { useServices } from '../../store';
 import { brandColors, radius, space, usePalette } from '../../theme';
 
-const THUMBNAIL_SIZE = 48;
+interface PhotoButtonProps {
+  /** Relative to the documents directory. */
+  photoPath: string;
+  size?: number;
+}
 
 /** A thumbnail of a stored photo that opens it full screen. */
 export function PhotoButton({
   photoPath,
-}: {
-  photoPath: string;
-}): ReactElement {
+  size = 48,
+}: PhotoButtonProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const uri = useServices().fileSystem.getDocumentUri(photoPath);
@@ -45,7 +48,7 @@ export function PhotoButton({
           source={{ uri }}
           resizeMethod="resize"
           onError={() => setFailedUri(uri)}
-          style={styles.thumbnail}
+          style={[styles.thumbnail, { width: size, height: size }]}
         />
       </PressTarget>
       <ModalLayer
@@ -102,8 +105,6 @@ function PhotoViewer({
 
 const styles = StyleSheet.create({
   thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
     borderRadius: radius.input,
   },
   fill: { flex: 1 },
