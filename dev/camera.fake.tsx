@@ -19,6 +19,10 @@ import type { RgbaImage } from '../src/types/image';
 export interface FakeCameraState {
   /** What the camera sees. */
   scene: RgbaImage | null;
+  /** When set, each frame of `output="frames"` comes from here and becomes the scene. */
+  renderFrame: (() => Promise<RgbaImage>) | null;
+  /** The output of the view that last took the camera. */
+  output: CameraViewProps['output'];
   permission: CameraPermission;
   failure: CameraFailure | null;
   /** How many views hold the camera. */
@@ -33,18 +37,28 @@ export interface FakeCamera extends Camera {
 export function createFakeCamera(imageCodec: ImageCodec): FakeCamera {
   const store = createStore<FakeCameraState>(() => ({
     scene: null,
+    renderFrame: null,
+    output: 'photo',
     permission: 'granted',
     failure: null,
     activeViewCount: 0,
     hasOpenedSystemSettings: false,
   }));
 
-  async function readFrame(): Promise<RgbaImage> {
+  function readScene(): RgbaImage {
     const { scene, failure } = store.getState();
     if (scene === null || failure !== null) {
       throw new Error(`fake camera has no frame; failure is ${failure}`);
     }
     return scene;
+  }
+
+  async function readFrame(): Promise<RgbaImage> {
+    const { renderFrame } = store.getState();
+    if (renderFrame !== null) {
+      store.setState({ scene: await renderFrame() });
+    }
+    return readScene();
   }
 
   function changeActiveViewCount(change: number): void {
@@ -55,6 +69,7 @@ export function createFakeCamera(imageCodec: ImageCodec): FakeCamera {
 
   function FakeCameraView({
     ref,
+    output,
     isActive,
     style,
     onReady,
@@ -73,7 +88,7 @@ export function createFakeCamera(imageCodec: ImageCodec): FakeCamera {
     useImperativeHandle(ref, () => ({
       readFrame,
       async takePhoto() {
-        const image = await readFrame();
+        const image = readScene();
         return {
           image,
           uri: await imageCodec.encodeJpeg(image, STORED_PHOTO_SIZE),
@@ -83,11 +98,12 @@ export function createFakeCamera(imageCodec: ImageCodec): FakeCamera {
 
     useEffect(() => {
       if (isActive) {
+        store.setState({ output });
         changeActiveViewCount(1);
         reportStatus(failure);
         return () => changeActiveViewCount(-1);
       }
-    }, [isActive, failure]);
+    }, [isActive, failure, output]);
 
     useEffect(() => {
       if (isActive && scene !== null) {

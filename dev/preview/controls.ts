@@ -1,10 +1,18 @@
 import { BILLING_MODES } from '../billing.fake';
 import { CLOUD_MODES } from '../cloudFiles.fake';
+import { LIVE_GAME_NAMES } from './liveCamera/games';
+import { LIVE_VIEWS } from './liveCamera/shots';
 import { SCENE_NAMES } from './scenes';
 
 /** Each control is also a URL parameter. Its first option is the default. */
 export const CONTROLS = {
   scene: { label: 'Camera scene', options: SCENE_NAMES },
+  liveGame: { label: 'Live game', options: LIVE_GAME_NAMES },
+  livePace: {
+    label: 'Live players',
+    options: ['steady', 'twoQuickMoves', 'manual'],
+  },
+  liveView: { label: 'Live camera shows', options: LIVE_VIEWS },
   camera: {
     label: 'Camera',
     options: ['granted', 'denied', 'noCamera', 'cameraError'],
@@ -48,5 +56,7 @@ declare global {
   interface Window {
     /** Changes controls of the running app; the panel and the browser tests call it. */
     setPreviewControls?(changes: Partial<ControlValues>): void;
+    /** Plays `count` moves of the live game at once; a negative count takes moves back. */
+    playLiveMoves?(count: number): void;
   }
 }

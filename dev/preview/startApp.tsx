@@ -29,14 +29,17 @@ export async function startApp(
   const services = await createPreviewServices();
   await seedStorage(services, initialControls);
 
-  const updateCameraFeed = createCameraFeed(services.camera);
   let controls = initialControls;
+  const cameraFeed = createCameraFeed(services, () => controls);
   window.setPreviewControls = changes => {
     controls = { ...controls, ...changes };
     applyControls(services, controls);
-    updateCameraFeed(controls);
+    cameraFeed.applyControls();
   };
   window.setPreviewControls({});
+  window.playLiveMoves = cameraFeed.playLiveMoves;
 
-  createRoot(container).render(<App services={services} />);
+  createRoot(container).render(
+    <App services={{ ...services, analyzer: cameraFeed.analyzer }} />,
+  );
 }

@@ -8,8 +8,12 @@ import type { ReactElement } from 'react';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { CaptureScreen } from '../screens/Capture/CaptureScreen';
 import { EditPositionScreen } from '../screens/EditPosition/EditPositionScreen';
+import { FixMoveScreen } from '../screens/FixMove/FixMoveScreen';
 import { GameInfoScreen } from '../screens/GameInfo/GameInfoScreen';
 import { LibraryScreen } from '../screens/Library/LibraryScreen';
+import { LiveRecordingScreen } from '../screens/LiveRecording/LiveRecordingScreen';
+import { LivePlayersScreen } from '../screens/LiveSetup/LivePlayersScreen';
+import { LiveSetupScreen } from '../screens/LiveSetup/LiveSetupScreen';
 import { RecordDetailScreen } from '../screens/RecordDetail/RecordDetailScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { ScoringScreen } from '../screens/Scoring/ScoringScreen';
@@ -37,6 +41,10 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Review" component={ReviewScreen} />
         <Stack.Screen name="EditPosition" component={EditPositionScreen} />
         <Stack.Screen name="Solution" component={SolutionScreen} />
+        <Stack.Screen name="LiveSetup" component={LiveSetupScreen} />
+        <Stack.Screen name="LivePlayers" component={LivePlayersScreen} />
+        <Stack.Screen name="LiveRecording" component={LiveRecordingScreen} />
+        <Stack.Screen name="FixMove" component={FixMoveScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

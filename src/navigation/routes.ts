@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Color } from '../types/board';
 import type { Product } from '../types/entitlement';
+import type { GameInfo } from '../types/gameInfo';
 import type { Capture } from '../types/position';
 
 /** The arguments of `navigate` for a screen that needs an unlock. */
@@ -20,7 +21,9 @@ export type RouteParams = {
   Scoring: { recordId: string };
   /** `pending` is where the user continues once `product` is unlocked. */
   Store: { pending: { product: Product; route: PaidRoute } } | undefined;
-  LiveSetup: undefined;
+  /** `infoEdits` are the fields that the user changed in LivePlayers. */
+  LiveSetup: { infoEdits: Partial<GameInfo> } | undefined;
+  LivePlayers: { info: GameInfo; infoEdits: Partial<GameInfo> };
   LiveRecording: { recordId: string };
   FixMove: { recordId: string; moveIndex: number };
   Settings: undefined;

@@ -5,7 +5,11 @@ import type { LeaveGuard } from '../../hooks/useLeaveGuard';
 import { ConfirmDialog } from '../ConfirmDialog';
 
 /** Asks before unsaved work is left. */
-export function DiscardDialog({ guard }: { guard: LeaveGuard }): ReactElement {
+export function DiscardDialog({
+  guard,
+}: {
+  guard: Omit<LeaveGuard, 'allowLeave'>;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <ConfirmDialog

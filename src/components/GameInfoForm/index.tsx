@@ -16,7 +16,7 @@ interface GameInfoFormProps {
   info: GameInfo;
   fields: FieldSet;
   /** Receives the edited fields only. A rejection keeps the form open. */
-  onSave(changes: Partial<GameInfo>): void | Promise<void>;
+  onSave?(changes: Partial<GameInfo>): void | Promise<void>;
   /** Leaves the screen after a save; the default goes back. */
   onSaved?(changes: Partial<GameInfo>): void;
 }
@@ -40,7 +40,7 @@ export function GameInfoForm({
 
   async function saveInfo(editedInfo: GameInfo): Promise<void> {
     const changes = diffGameInfo(initialInfo, editedInfo);
-    await onSave(changes);
+    await onSave?.(changes);
     // The user may have left during the write.
     if (navigation.isFocused()) {
       guard.allowLeave();

@@ -1,0 +1,4 @@
+import { expose } from 'comlink';
+import { renderShot } from './shots';
+
+expose(renderShot);

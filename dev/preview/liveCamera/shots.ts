@@ -1,0 +1,74 @@
+import { applyChanges, createEmptyBoard } from '../../../src/go/board';
+import type { Board } from '../../../src/types/board';
+import type { RgbaImage } from '../../../src/types/image';
+import type { Move } from '../../../src/types/record';
+import {
+  renderBoardScene,
+  renderNegativeScene,
+  type Hand,
+} from '../../synthetic';
+import type { LiveGame } from './games';
+
+const ROOM = { seed: 1, width: 600, height: 800 };
+
+export const LIVE_VIEWS = [
+  'game',
+  'hand',
+  'sameColorTwice',
+  'clearedBoard',
+  'noBoard',
+  'blackPicture',
+] as const;
+export type LiveView = (typeof LIVE_VIEWS)[number];
+
+/** What one frame shows. */
+export type Shot = { board: Board; hand?: Hand } | 'noBoard' | 'blackPicture';
+
+/** The hand that plays `move`. */
+export function createHand(move: Move | undefined): Hand {
+  return {
+    point: move?.point ?? { x: 4, y: 4 },
+    side: move?.color === 'W' ? 'top' : 'bottom',
+  };
+}
+
+export function createShot(
+  { boards, moves }: LiveGame,
+  moveCount: number,
+  view: LiveView,
+): Shot {
+  const board = boards[moveCount];
+  switch (view) {
+    case 'game':
+      return { board };
+    case 'hand':
+      return { board, hand: createHand(moves[moveCount]) };
+    case 'sameColorTwice': {
+      const move = moves.at(moveCount + 1);
+      const changes = move?.point
+        ? [{ point: move.point, state: move.color }]
+        : [];
+      return { board: applyChanges(board, changes) };
+    }
+    case 'clearedBoard':
+      return { board: createEmptyBoard(board.length) };
+    default:
+      return view;
+  }
+}
+
+export function renderShot(shot: Shot): RgbaImage {
+  if (shot === 'noBoard') {
+    return renderNegativeScene({ kind: 'table', ...ROOM });
+  }
+  if (shot === 'blackPicture') {
+    const { width, height } = ROOM;
+    const data = new Uint8ClampedArray(4 * width * height);
+    return {
+      width,
+      height,
+      data: data.map((_, index) => (index % 4 === 3 ? 255 : 0)),
+    };
+  }
+  return renderBoardScene({ ...shot, ...ROOM }).image;
+}

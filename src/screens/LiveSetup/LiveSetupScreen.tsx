@@ -1,0 +1,134 @@
+import Video from 'lucide-react-native/icons/video';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { CameraProblemView } from '../../components/CameraProblemView';
+import { useFrameCamera } from '../../components/FrameCamera';
+import { FrameReview, useFrameReview } from '../../components/FrameReview';
+import { ScreenLayout } from '../../components/ScreenLayout';
+import { ScrollContent } from '../../components/ScrollContent';
+import { TitleBar } from '../../components/TitleBar';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import type { ScreenProps } from '../../navigation/routes';
+import type { PositionDraft } from '../../types/position';
+import { BlockerNotice } from './BlockerNotice';
+import { BoardCard } from './BoardCard';
+import { createReviewDraft } from './reviewDraft';
+import { SetupFields } from './SetupFields';
+import { useLiveSetup } from './useLiveSetup';
+
+export function LiveSetupScreen({
+  navigation,
+  route,
+}: ScreenProps<'LiveSetup'>): ReactElement {
+  const { t } = useTranslation();
+  const isWide = useIsWideLayout();
+  const infoEdits = route.params?.infoEdits ?? {};
+  const setup = useLiveSetup(infoEdits);
+  const camera = useFrameCamera();
+  const { frame, openReview, closeReview } = useFrameReview();
+  const { finder, plan, info } = setup;
+  useKeepAwake();
+
+  const start = useAsyncAction(async () => {
+    const recordId = await setup.storeGame();
+    navigation.replace('LiveRecording', { recordId });
+  });
+
+  const review = useAsyncAction(async () => {
+    const image = await camera.readCurrentFrame();
+    if (image !== null) {
+      await openReview(createReviewDraft(setup, image), image);
+    }
+  });
+
+  async function applyReview({
+    grid,
+    board,
+    editedPoints,
+    toMove,
+  }: PositionDraft): Promise<void> {
+    if (grid !== null) {
+      finder.fixGrid({ grid, board, editedPoints });
+    }
+    if (toMove !== frame?.draft.toMove) {
+      setup.updateChoices({ firstColor: toMove });
+    }
+    closeReview();
+  }
+
+  if (frame !== null) {
+    return (
+      <FrameReview
+        frame={frame}
+        title={t('live.setup.reviewTitle')}
+        action={{ label: t('live.setup.useBoard'), submit: applyReview }}
+        onClose={closeReview}
+      />
+    );
+  }
+  const header = <TitleBar title={t('live.setup.title')} />;
+  if (camera.problem === 'denied' || camera.problem === 'noCamera') {
+    return (
+      <ScreenLayout header={header}>
+        <CameraProblemView problem={camera.problem} onRetry={camera.retry} />
+      </ScreenLayout>
+    );
+  }
+
+  const boardCard = (
+    <BoardCard
+      camera={camera}
+      finder={finder}
+      plan={plan}
+      isOpeningReview={review.isRunning}
+      onReview={review.run}
+    />
+  );
+  const fields = (
+    <SetupFields
+      setup={setup}
+      onEditPlayers={() =>
+        navigation.navigate('LivePlayers', { info, infoEdits })
+      }
+    />
+  );
+  const startControls = (
+    <>
+      <BlockerNotice setup={setup} hasCameraError={camera.problem !== null} />
+      <Button
+        icon={Video}
+        label={t('live.setup.start')}
+        isDisabled={plan.blocker !== null || camera.problem !== null}
+        isLoading={start.isRunning}
+        onPress={start.run}
+      />
+    </>
+  );
+  return isWide ? (
+    <ScreenLayout header={header}>
+      <View style={styles.columns}>
+        <ScrollContent style={styles.column}>
+          {boardCard}
+          {startControls}
+        </ScrollContent>
+        <ScrollContent style={styles.column}>{fields}</ScrollContent>
+      </View>
+    </ScreenLayout>
+  ) : (
+    <ScreenLayout header={header} footer={startControls}>
+      <ScrollContent>
+        {boardCard}
+        {fields}
+      </ScrollContent>
+    </ScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+});

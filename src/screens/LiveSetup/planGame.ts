@@ -1,0 +1,77 @@
+import { listPoints } from '../../go/board';
+import type { Board, BoardSize, ByColor, Color } from '../../types/board';
+import { MAX_HANDICAP } from '../../types/gameInfo';
+
+/** A handicap of 1 is the first move without komi, so stones start at 2. */
+const MIN_HANDICAP_STONE_COUNT = 2;
+
+/** What the player chose; an omitted field follows the board. */
+export interface GameChoices {
+  boardSize?: BoardSize;
+  handicap?: number;
+  firstColor?: Color;
+}
+
+export interface GamePlan extends Required<GameChoices> {
+  stoneCounts: ByColor<number>;
+  opening: 'empty' | 'handicap' | 'inProgress';
+  /** Why recording cannot start yet. */
+  blocker: 'noBoard' | 'sizeMismatch' | 'handicapMismatch' | null;
+}
+
+function getOpening({ B, W }: ByColor<number>): GamePlan['opening'] {
+  if (B + W === 0) {
+    return 'empty';
+  }
+  return W === 0 && B >= MIN_HANDICAP_STONE_COUNT && B <= MAX_HANDICAP
+    ? 'handicap'
+    : 'inProgress';
+}
+
+/** Combines the player's choices with `board`, the position that the camera sees. */
+export function planGame(
+  choices: GameChoices,
+  board: Board | null,
+  defaultSize: BoardSize,
+): GamePlan {
+  const stoneCounts = {
+    B: listPoints(board ?? [], 'B').length,
+    W: listPoints(board ?? [], 'W').length,
+  };
+  const opening = getOpening(stoneCounts);
+  const boardSize =
+    choices.boardSize ??
+    (board?.length as BoardSize | undefined) ??
+    defaultSize;
+  const handicap =
+    choices.handicap ?? (opening === 'handicap' ? stoneCounts.B : 0);
+  const hasHandicapStones = handicap >= MIN_HANDICAP_STONE_COUNT;
+  // In a game in progress, the surplus of black stones shows who moved last.
+  const isWhiteNext =
+    stoneCounts.W === 0
+      ? hasHandicapStones || stoneCounts.B > 0
+      : stoneCounts.B - stoneCounts.W >= Math.max(1, handicap);
+
+  function findBlocker(): GamePlan['blocker'] {
+    if (board === null) {
+      return 'noBoard';
+    }
+    if (board.length !== boardSize) {
+      return 'sizeMismatch';
+    }
+    return hasHandicapStones &&
+      stoneCounts.W === 0 &&
+      stoneCounts.B !== handicap
+      ? 'handicapMismatch'
+      : null;
+  }
+
+  return {
+    boardSize,
+    handicap,
+    firstColor: choices.firstColor ?? (isWhiteNext ? 'W' : 'B'),
+    stoneCounts,
+    opening,
+    blocker: findBlocker(),
+  };
+}

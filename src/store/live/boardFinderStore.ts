@@ -1,0 +1,115 @@
+import { createStore, type StoreApi } from 'zustand';
+import { diffBoards, isSamePoint } from '../../go/board';
+import type { Analyzer } from '../../services/analyzer';
+import type { Board, Point, PointChange } from '../../types/board';
+import type { Grid, RgbaImage } from '../../types/image';
+import { createFrameLoop, type FrameWatcher } from './frameLoop';
+import { mergeReading } from './mergeReading';
+
+const FRAME_DELAY_MS = 1000;
+/** One miss is usually a hand, so the board counts as lost only after this many in a row. */
+const MAX_MISS_COUNT = 2;
+
+export interface BoardSighting {
+  grid: Grid;
+  board: Board;
+  /** What the camera reads at the points that the player set otherwise. */
+  ignoredReadings: PointChange[];
+}
+
+export interface BoardFinderState {
+  sighting: BoardSighting | null;
+  /** Consecutive frames without a board. */
+  missCount: number;
+  /** The points that the player set; null unless the player fixed the grid. */
+  editedPoints: Point[] | null;
+  watchFrames: FrameWatcher;
+  /** Ends the search; later frames only update the stones under `grid`. */
+  fixGrid(review: { grid: Grid; board: Board; editedPoints: Point[] }): void;
+  restartSearch(): void;
+}
+
+export function isBoardMissing({
+  missCount,
+}: Pick<BoardFinderState, 'missCount'>): boolean {
+  return missCount >= MAX_MISS_COUNT;
+}
+
+/** Keeps looking at the board before a recording starts. */
+export function createBoardFinderStore(
+  analyzer: Analyzer,
+): StoreApi<BoardFinderState> {
+  return createStore<BoardFinderState>((set, get) => {
+    function countMiss(): void {
+      const missCount = get().missCount + 1;
+      set(
+        isBoardMissing({ missCount })
+          ? { missCount, sighting: null }
+          : { missCount },
+      );
+    }
+
+    async function findBoard(image: RgbaImage): Promise<BoardSighting | null> {
+      const result = await analyzer.runTask('recognizeBoard', image);
+      return result.status === 'recognized'
+        ? {
+            grid: result.grid,
+            board: result.reading.board,
+            ignoredReadings: [],
+          }
+        : null;
+    }
+
+    async function readStones(
+      image: RgbaImage,
+      previous: BoardSighting,
+      editedPoints: Point[],
+    ): Promise<BoardSighting> {
+      const { grid } = previous;
+      const reading = await analyzer.runTask('readBoard', { image, grid });
+      const board = mergeReading(previous.board, reading, editedPoints);
+      const ignoredReadings = diffBoards(board, reading.board).filter(
+        ({ point }) =>
+          editedPoints.some(editedPoint => isSamePoint(editedPoint, point)),
+      );
+      return { grid, board, ignoredReadings };
+    }
+
+    async function processFrame(
+      image: RgbaImage,
+      isStopped: () => boolean,
+    ): Promise<number> {
+      const { sighting: previous, editedPoints } = get();
+      const sighting = await (previous && editedPoints
+        ? readStones(image, previous, editedPoints)
+        : findBoard(image));
+      if (isStopped() || editedPoints !== get().editedPoints) {
+        return 0;
+      }
+      if (sighting === null) {
+        countMiss();
+      } else {
+        set({ sighting, missCount: 0 });
+      }
+      return FRAME_DELAY_MS;
+    }
+
+    return {
+      sighting: null,
+      missCount: 0,
+      editedPoints: null,
+      watchFrames: createFrameLoop({
+        processFrame,
+        onFailure: () => get().editedPoints === null && countMiss(),
+      }),
+      fixGrid: ({ grid, board, editedPoints }) =>
+        set({
+          sighting: { grid, board, ignoredReadings: [] },
+          editedPoints,
+          missCount: 0,
+        }),
+      restartSearch: () =>
+        set({ sighting: null, editedPoints: null, missCount: 0 }),
+    };
+  });
+}

@@ -1,0 +1,17 @@
+import { applyChanges, diffBoards, isSamePoint } from '../../go/board';
+import type { Board, Point } from '../../types/board';
+import { CONFIDENCE_THRESHOLD, type GridReading } from '../../vision/types';
+
+/** Updates `board` where `reading` is confident, except at `fixedPoints`. */
+export function mergeReading(
+  board: Board,
+  reading: GridReading,
+  fixedPoints: readonly Point[],
+): Board {
+  const changes = diffBoards(board, reading.board).filter(
+    ({ point }) =>
+      reading.confidences[point.y][point.x] >= CONFIDENCE_THRESHOLD &&
+      !fixedPoints.some(fixedPoint => isSamePoint(fixedPoint, point)),
+  );
+  return applyChanges(board, changes);
+}
