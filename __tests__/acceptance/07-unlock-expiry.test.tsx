@@ -14,7 +14,5 @@ test('after 366 days Score is locked again and the saved result stays', async ()
 
   expect(await screen.findByText('White wins by 5.5 points')).toBeVisible();
   await press('Score, locked');
-  expect(
-    await screen.findByText('Not active · ended 10 Jan 2028'),
-  ).toBeVisible();
+  expect(await screen.findByText('Not active since 10 Jan 2028')).toBeVisible();
 });

@@ -34,6 +34,11 @@ body {
   flex-direction: column;
 }
 
+/* React Native's flex items do not shrink by default. */
+svg {
+  flex-shrink: 0;
+}
+
 .workbench {
   display: flex;
   flex: 1;

@@ -77,7 +77,7 @@ const useStyles = createThemedStyles(palette => ({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: space.xs,
   },
   item: {

@@ -8,7 +8,7 @@ import { getAspectRatio } from '../BoardView/geometry';
 import { ScrollContent } from '../ScrollContent';
 
 /** The largest part of the body that the board takes along the main axis. */
-const MAX_BOARD_HEIGHT_SHARE = 0.8;
+const MAX_BOARD_HEIGHT_SHARE = 0.6;
 const MAX_BOARD_WIDTH_SHARE = 0.56;
 
 interface BoardLayoutProps {

@@ -52,7 +52,7 @@ function Player({ color, name, rank, detail }: PlayerProps): ReactElement {
   const isWhite = color === 'W';
   return (
     <View accessible style={[styles.player, isWhite && styles.mirroredPlayer]}>
-      <StoneIcon color={color} size={26} />
+      <StoneIcon color={color} size={24} />
       <View style={styles.text}>
         <View style={[styles.nameLine, isWhite && styles.trailingNameLine]}>
           <AppText variant="bodyStrong" numberOfLines={1} style={styles.text}>
@@ -82,14 +82,19 @@ function Player({ color, name, rank, detail }: PlayerProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: space.md, paddingVertical: 10 },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: 10,
+  },
   player: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '38%',
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: space.sm,
   },
   mirroredPlayer: { flexDirection: 'row-reverse' },
   text: { flexShrink: 1 },

@@ -54,23 +54,27 @@ export function ProductCard({
     <Card testID={`product-${product}`} style={styles.card}>
       <View style={styles.header}>
         <IconTile icon={PRODUCT_ICONS[product]} size={52} />
-        <View style={styles.name}>
-          <AppText role="heading" variant="title">
-            {t(`store.${product}.name`)}
-          </AppText>
-          <StatusPill
-            tone={isActive ? 'success' : 'neutral'}
-            text={statusText}
-          />
-        </View>
-        <View style={styles.price}>
-          {offersQuery.status === 'loading' && (
-            <SkeletonBlock style={styles.priceSkeleton} />
-          )}
-          {offer && <AppText variant="heading">{offer.price}</AppText>}
-          <AppText variant="caption" color="textSecondary">
-            {t('store.duration')}
-          </AppText>
+        <View style={styles.summary}>
+          <View style={styles.summaryLine}>
+            <AppText role="heading" variant="title">
+              {t(`store.${product}.name`)}
+            </AppText>
+            {offersQuery.status === 'loading' && (
+              <SkeletonBlock style={styles.priceSkeleton} />
+            )}
+            {offer && <AppText variant="heading">{offer.price}</AppText>}
+          </View>
+          <View style={styles.summaryLine}>
+            <StatusPill
+              tone={isActive ? 'success' : 'neutral'}
+              text={statusText}
+            />
+            {offer && (
+              <AppText variant="caption" color="textSecondary">
+                {t('store.duration')}
+              </AppText>
+            )}
+          </View>
         </View>
       </View>
       <View style={styles.benefits}>
@@ -98,14 +102,15 @@ export function ProductCard({
 
 const styles = StyleSheet.create({
   card: { gap: space.md },
-  header: {
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  summary: { flex: 1, gap: 2 },
+  summaryLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    justifyContent: 'space-between',
+    columnGap: space.sm,
   },
-  name: { flexGrow: 1, flexShrink: 1, gap: space.xs },
-  price: { alignItems: 'flex-end' },
   priceSkeleton: { width: 56, height: 20, marginVertical: 3 },
   benefits: { gap: space.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
