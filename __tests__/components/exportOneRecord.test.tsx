@@ -1,0 +1,150 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildRecord } from '../../dev/samples/records';
+import { serializeSgf } from '../../src/go/sgf';
+import { ServiceError } from '../../src/services/ServiceError';
+import { press, renderApp } from '../support/renderApp';
+
+const RECORD = buildRecord({ info: { blackName: 'Mina', whiteName: 'Tomas' } });
+const FILE = {
+  name: '2027-01-10 Mina vs Tomas.sgf',
+  text: serializeSgf(RECORD),
+};
+const CLOUD_LABEL = /^Save to cloud files/;
+
+async function openSheet({ isOnline = true } = {}) {
+  const services = await renderApp({ records: [RECORD] });
+  services.network.setOnline(isOnline);
+  await press(/^Mina vs Tomas/);
+  await press('Export');
+  await screen.findByText(FILE.name);
+  return services;
+}
+
+function expectIdleSheet() {
+  expect(screen.getByLabelText('Copy SGF')).toBeEnabled();
+  expect(screen.queryByLabelText('Loading')).toBeNull();
+}
+
+test('Open in another app hands over the file and closes the sheet', async () => {
+  const { sharing } = await openSheet();
+
+  await press('Open in another app');
+
+  expect(await screen.findByText('SGF shared')).toBeOnTheScreen();
+  expect(sharing.sharedFiles).toEqual([FILE]);
+  expect(screen.queryByText(FILE.name)).toBeNull();
+});
+
+test('E-mail opens a draft with the file attached and leaves the sheet open', async () => {
+  const { sharing } = await openSheet();
+
+  await press('E-mail');
+
+  expect(await screen.findByText('E-mail draft opened')).toBeOnTheScreen();
+  expect(sharing.mailDrafts).toMatchObject([{ files: [FILE] }]);
+  expectIdleSheet();
+});
+
+test('E-mail without a mail account points to another way', async () => {
+  const { sharing } = await openSheet();
+  jest
+    .spyOn(sharing, 'composeMail')
+    .mockRejectedValue(new ServiceError('mailUnavailable', 'no account'));
+
+  await press('E-mail');
+
+  expect(await screen.findByText(/^No mail account/)).toBeOnTheScreen();
+});
+
+test.each(['E-mail', 'Open in another app', CLOUD_LABEL])(
+  'cancelling %s is neither an error nor a success',
+  async label => {
+    const { cloudFiles, sharing } = await openSheet();
+    sharing.setOutcome('cancelled');
+    cloudFiles.setMode('cancel');
+
+    await press(label);
+
+    expect(screen.queryByText(/shared|opened|Saved|try again/)).toBeNull();
+    expect(cloudFiles.files).toEqual([]);
+    expectIdleSheet();
+  },
+);
+
+test('the sheet says when the phone is offline', async () => {
+  await openSheet({ isOnline: false });
+
+  expect(await screen.findByText(/^You are offline/)).toBeOnTheScreen();
+});
+
+test('E-mail is refused offline', async () => {
+  const { sharing } = await openSheet({ isOnline: false });
+
+  await press('E-mail');
+
+  expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
+  expect(sharing.mailDrafts).toEqual([]);
+});
+
+test.each([
+  ['Copy SGF', 'SGF copied'],
+  ['Open in another app', 'SGF shared'],
+])('%s works offline', async (label, expectedToast) => {
+  await openSheet({ isOnline: false });
+
+  await press(label);
+
+  expect(await screen.findByText(expectedToast)).toBeOnTheScreen();
+});
+
+test('only the first cloud save links the account', async () => {
+  const { cloudFiles } = await openSheet();
+  const link = jest.spyOn(cloudFiles, 'link');
+
+  await press(CLOUD_LABEL);
+  await screen.findByText('Saved to Dropbox');
+  await press('Export');
+  await press(CLOUD_LABEL);
+
+  expect(link).toHaveBeenCalledTimes(1);
+  expect(cloudFiles.files).toEqual([FILE, FILE]);
+});
+
+test('after an expired link, the next cloud save links again', async () => {
+  const { cloudFiles } = await openSheet();
+  const link = jest.spyOn(cloudFiles, 'link');
+  jest
+    .spyOn(cloudFiles, 'upload')
+    .mockRejectedValueOnce(new ServiceError('cloudLinkExpired', 'revoked'));
+
+  await press(CLOUD_LABEL);
+  await screen.findByText(/^Your Dropbox link has ended/);
+  await press(CLOUD_LABEL);
+
+  expect(link).toHaveBeenCalledTimes(2);
+  expect(cloudFiles.files).toEqual([FILE]);
+});
+
+test('a refused link shows its reason and ends the spinner', async () => {
+  const { cloudFiles } = await openSheet();
+  cloudFiles.setMode('refuse');
+
+  await press(CLOUD_LABEL);
+
+  expect(await screen.findByText(/access was not allowed/)).toBeOnTheScreen();
+  expectIdleSheet();
+});
+
+test('a second tap during an upload does nothing', async () => {
+  const { cloudFiles } = await openSheet();
+  let finishUpload;
+  const upload = jest
+    .spyOn(cloudFiles, 'upload')
+    .mockReturnValue(new Promise(resolve => (finishUpload = resolve)));
+
+  await press(CLOUD_LABEL);
+  await press(CLOUD_LABEL);
+  await act(async () => finishUpload());
+
+  expect(upload).toHaveBeenCalledTimes(1);
+});
