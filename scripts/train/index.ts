@@ -1,8 +1,12 @@
+import { trainDiagramModels } from './diagram';
+import { trainMoveOrderModel } from './moveOrder';
 import { trainPhotoModel } from './photos';
 
 const TRAINERS: Record<string, (manifestPath: string) => Promise<void>> = {
   locator: manifestPath => trainPhotoModel('locator', manifestPath),
   classifier: manifestPath => trainPhotoModel('classifier', manifestPath),
+  diagram: trainDiagramModels,
+  moveOrder: trainMoveOrderModel,
 };
 
 const MODEL_NAMES = Object.keys(TRAINERS);

@@ -112,17 +112,21 @@ interface StableFrame {
   timestamp: string;
 }
 
+/** Keeps `unclear` in step with the proposal until two frames agree again. */
 function applyUnstableFrame(state: LiveState): LiveState {
-  const proposalLength = state.proposal?.moves.length ?? 0;
-  if (
-    proposalLength >= UNSTABLE_PROPOSAL_LENGTH ||
-    (state.unclear !== null && state.proposal !== null)
-  ) {
-    return { ...state, unclear: describeUnclear(state) };
+  const { proposal, unclear, isLastFrameClear } = state;
+  const isProposalLong =
+    isLastFrameClear &&
+    (proposal?.moves.length ?? 0) >= UNSTABLE_PROPOSAL_LENGTH;
+  if (unclear?.reason === 'stonesChanged' && !isProposalLong) {
+    return state;
   }
-  return state.unclear?.reason === 'stonesChanged'
-    ? state
-    : { ...state, unclear: null };
+  const description =
+    unclear !== null || isProposalLong ? describeUnclear(state) : null;
+  return {
+    ...state,
+    unclear: description?.reason === 'stonesChanged' ? null : description,
+  };
 }
 
 function applyUnreadableFrame(

@@ -14,8 +14,6 @@ export const CONFIDENT_WEIGHT = 4;
 
 const CERTAIN_PROBABILITY = 0.9;
 const UNINFORMATIVE_PROBABILITY = 0.5;
-/** A single hidden point is more often a classifier error than a hand. */
-const MIN_HAND_POINT_COUNT = 2;
 /** Fingertips resemble white stones, and their shadows black ones. */
 const MAX_WEIGHT_BESIDE_HAND = 3;
 const MAX_WEIGHT_IN_OBSTRUCTED_FRAME = 6;
@@ -51,8 +49,7 @@ export function createReading(observation: BoardObservation): Reading {
     }
   }
 
-  const hasHand = hiddenIndices.length >= MIN_HAND_POINT_COUNT;
-  if (!hasHand && !hasMoved) {
+  if (hiddenIndices.length === 0 && !hasMoved) {
     return { states, weights, isObstructed: false };
   }
   for (const hiddenIndex of hiddenIndices) {

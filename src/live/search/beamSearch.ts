@@ -20,6 +20,7 @@ function collectEvidence(
   size: number,
 ): FrameEvidence[] {
   const evidence: FrameEvidence[] = [];
+  const moveCosts = new Map<string, number>();
   let laterStates = new Uint8Array(size * size);
   for (let frameIndex = frames.length - 1; frameIndex >= 0; frameIndex--) {
     const { reading, repeatCount } = frames[frameIndex];
@@ -39,6 +40,7 @@ function collectEvidence(
       weights,
       repeatCount,
       upcomingStates,
+      moveCosts,
     });
     laterStates = upcomingStates;
   }

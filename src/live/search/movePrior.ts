@@ -1,25 +1,18 @@
-import { PASS, type Hypothesis } from './types';
-import type { Placement } from './position';
+import { readChannels, runModel } from '../../vision/network/inference';
+import moveOrderModel from '../../vision/weights/moveOrder.json';
+import { encodeMove, type MoveContext } from './moveFeatures';
 
-export function getMoveCost(
-  hypothesis: Hypothesis,
-  index: number,
-  placement: Placement,
-  size: number,
-): number {
-  const last = hypothesis.lastMove;
-  if (last === null || last.index === PASS) {
-    return 3;
-  }
-  const distance = Math.hypot(
-    (index % size) - (last.index % size),
-    Math.floor(index / size) - Math.floor(last.index / size),
-  );
+/** Above the weight of one doubtful reading, so that it alone adds no move. */
+const AVERAGE_MOVE_COST = 4;
+/** Keeps every move cheaper than contradicting one certain reading. */
+const MAX_DEVIATION = 3;
+
+/** The cost of a move, lower when it is a natural reply to the moves before it. */
+export function getMoveCost(context: MoveContext): number {
+  const output = runModel(moveOrderModel, encodeMove(context));
+  const [logOdds] = readChannels(output, 0, 1);
   return (
-    1 +
-    Math.min(3, 1.5 * Math.log(Math.max(1, distance))) +
-    (placement.chain.liberties.length === 1 && placement.captured.length === 0
-      ? 1.5
-      : 0)
+    AVERAGE_MOVE_COST -
+    Math.max(-MAX_DEVIATION, Math.min(MAX_DEVIATION, logOdds))
   );
 }

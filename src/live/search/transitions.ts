@@ -1,7 +1,13 @@
 import { EMPTY } from '../../vision/tracking/pointStates';
 import { getOpponentCode } from '../cells';
 import { getMoveCost } from './movePrior';
-import { createCell, isExplained, placeStone, STATE_MASK } from './position';
+import {
+  createCell,
+  isExplained,
+  placeStone,
+  STATE_MASK,
+  type Placement,
+} from './position';
 import {
   PASS,
   type FrameEvidence,
@@ -95,6 +101,22 @@ function isKoRecapture(move: MoveNode): boolean {
   );
 }
 
+/** The same move in the same position comes up again in every later frame. */
+function getCachedMoveCost(
+  { cells, hash, lastMove }: Hypothesis,
+  move: Candidate & { placement: Placement },
+  { size, moveCosts }: FrameEvidence,
+): number {
+  const lastIndex = lastMove?.index ?? PASS;
+  const ownLastIndex = lastMove?.previous?.index ?? PASS;
+  const key = [hash, move.index, move.color, lastIndex, ownLastIndex].join();
+  const cost =
+    moveCosts.get(key) ??
+    getMoveCost({ ...move, size, cells, lastIndex, ownLastIndex });
+  moveCosts.set(key, cost);
+  return cost;
+}
+
 /** Plays `candidate`, after a pass if it is the other color's turn. */
 export function playCandidate(
   source: Hypothesis,
@@ -125,7 +147,7 @@ export function playCandidate(
     !isExplained(source.cells[index], color);
   const cost =
     parent.cost +
-    getMoveCost(parent, index, placement, size) +
+    getCachedMoveCost(parent, { ...candidate, placement }, evidence) +
     (isSeen ? 0 : UNSEEN_MOVE_COST) +
     (isKoRecapture(lastMove) ? KO_VIOLATION_COST : 0);
   const turn = getOpponentCode(color);

@@ -65,6 +65,8 @@ export interface FrameEvidence {
   repeatCount: number;
   /** Bit `1 << state` for each state read until the point's next confident reading. */
   upcomingStates: Uint8Array;
+  /** A cache that all frames of one search share. */
+  moveCosts: Map<string, number>;
 }
 
 /** The most likely moves of a game from `startIndex` on. */

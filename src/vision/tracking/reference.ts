@@ -3,6 +3,7 @@ import type { ImagePyramid } from '../imagePyramid';
 import type { Patch } from '../patchSampler';
 import { compareAppearance, copyCells } from './appearance';
 import { classifyPoints } from './classifyPoints';
+import { doubtChangesNearHand, resolveSmallOcclusions } from './occlusion';
 import {
   getLikeliestStates,
   HIDDEN,
@@ -73,28 +74,30 @@ export function readAgainstReference(
     probabilities[offset + reference.states[index]] = 1;
   }
 
-  const reliableStates = getReliableStates(probabilities);
-  if (!reliableStates.includes(HIDDEN)) {
-    return { reference: refreshReference(), probabilities };
-  }
-  return { reference: refreshReference(), probabilities };
+  resolveSmallOcclusions(probabilities, size);
+  doubtChangesNearHand(probabilities, {
+    size,
+    expectedStates,
+    isChanged: index => differences[index] > MAX_UNCHANGED_DIFFERENCE,
+  });
 
-  function refreshReference(): Reference {
-    const hasHand = getLikeliestStates(probabilities).includes(HIDDEN);
-    const indices = openIndices.filter(
-      index =>
-        reliableStates[index] !== HIDDEN &&
-        (!hasHand ||
-          (reliableStates[index] === expectedStates[index] &&
-            reference.states[index] !== expectedStates[index])),
-    );
-    const states = reference.states.slice();
-    for (const index of indices) {
-      states[index] = reliableStates[index];
-    }
-    return {
-      patch: copyCells(reference.patch, patch, { indices, size, gains }),
-      states,
-    };
+  // While a hand is over the board, only what the game confirms is remembered.
+  const hasHand = getLikeliestStates(probabilities).includes(HIDDEN);
+  const reliableStates = getReliableStates(probabilities);
+  const states = reference.states.slice();
+  const indices = openIndices.filter(index =>
+    hasHand
+      ? reliableStates[index] === expectedStates[index] &&
+        reliableStates[index] !== states[index]
+      : reliableStates[index] !== HIDDEN,
+  );
+  for (const index of indices) {
+    states[index] = reliableStates[index];
   }
+  const updatedPatch = copyCells(reference.patch, patch, {
+    indices,
+    size,
+    gains,
+  });
+  return { reference: { patch: updatedPatch, states }, probabilities };
 }

@@ -3,6 +3,7 @@ import { ImagePyramid } from '../imagePyramid';
 import { alignGrid } from './alignGrid';
 import { sampleBoardPatch } from './boardPatch';
 import { locateBoard } from './locateBoard';
+import { resolveSmallOcclusions } from './occlusion';
 import { createReference, readAgainstReference } from './reference';
 import type { FrameObservation, TrackerState } from './types';
 
@@ -82,6 +83,7 @@ export function trackBoard(input: TrackingInput): TrackingResult {
     return { tracker, observation: { status: 'boardLost' } };
   }
   const { grid, probabilities } = located;
+  resolveSmallOcclusions(probabilities, grid.columnCount);
   const patch = sampleBoardPatch(pyramid, grid);
   // Snapping the grid of the first frame to the lines is no motion.
   const hasMoved = tracker.reference !== null;
