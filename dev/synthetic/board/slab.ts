@@ -132,7 +132,8 @@ export function drawSlab(stage: Stage, style: BoardStyle, size: number): void {
   );
   if (style.frameDistance !== null) {
     const frame = listVertices(getOutline(style, size, style.frameDistance));
-    drawPolyline(plane, [...frame, frame[0]], style.line);
+    const width = style.frameWidth ?? style.line.width;
+    drawPolyline(plane, [...frame, frame[0]], { ...style.line, width });
   }
   if (style.seam) {
     const { axis, offset, width } = style.seam;

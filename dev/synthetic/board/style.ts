@@ -53,6 +53,8 @@ export interface BoardStyle {
   hasCoordinates: boolean;
   /** Distance from the grid to a second, decorative line around it. */
   frameDistance: number | null;
+  /** Defaults to the width of the grid lines. */
+  frameWidth?: number;
   /** Text in the margin. */
   logo: string;
   seam: { axis: 'x' | 'y'; offset: number; width: number } | null;
