@@ -2,8 +2,16 @@ import type { CloudFiles } from '../src/services/cloudFiles';
 import { ServiceError } from '../src/services/ServiceError';
 import type { TextFile } from '../src/services/sharing';
 
-export const CLOUD_MODES = ['succeed', 'offline', 'refuse', 'cancel'] as const;
+export const CLOUD_MODES = [
+  'succeed',
+  'slow',
+  'offline',
+  'refuse',
+  'cancel',
+] as const;
 export type CloudMode = (typeof CLOUD_MODES)[number];
+
+const SLOW_UPLOAD_MS = 1000;
 
 export interface FakeCloudFiles extends CloudFiles {
   files: TextFile[];
@@ -32,6 +40,9 @@ export function createFakeCloudFiles(): FakeCloudFiles {
     },
     unlink: async () => undefined,
     async upload(name, text) {
+      if (mode === 'slow') {
+        await new Promise<void>(resolve => setTimeout(resolve, SLOW_UPLOAD_MS));
+      }
       assertAvailable();
       files.push({ name, text });
     },

@@ -11,9 +11,15 @@ interface TitleBarProps {
   title: string;
   /** `IconButton`s at the trailing edge. */
   actions?: ReactNode;
+  /** Replaces going back to the previous screen. */
+  onBack?(): void;
 }
 
-export function TitleBar({ title, actions }: TitleBarProps): ReactElement {
+export function TitleBar({
+  title,
+  actions,
+  onBack,
+}: TitleBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -22,7 +28,7 @@ export function TitleBar({ title, actions }: TitleBarProps): ReactElement {
         <IconButton
           icon={ChevronLeft}
           label={t('common.back')}
-          onPress={navigation.goBack}
+          onPress={onBack ?? navigation.goBack}
         />
       </View>
       <AppText
