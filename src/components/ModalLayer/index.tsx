@@ -43,8 +43,8 @@ export function ModalLayer({
           style={styles.scrim}
         />
         {children}
-        {/* A modal covers the app's own toast host. */}
-        {isVisible && <ToastHost />}
+        {/* A modal covers the app's own toast host. At the top, a toast hides no control of a sheet. */}
+        {isVisible && <ToastHost edge="top" />}
       </GestureHandlerRootView>
     </Modal>
   );

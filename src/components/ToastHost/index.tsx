@@ -17,8 +17,8 @@ import {
 } from '../../theme';
 import { AppText } from '../AppText';
 
-/** Clears a footer or an action bar. */
-const BOTTOM_OFFSET = 84;
+/** The bottom offset clears a footer or an action bar. */
+const EDGE_OFFSETS = { top: space.lg, bottom: 84 };
 
 const TOAST_KINDS = {
   success: {
@@ -41,7 +41,13 @@ const TOAST_KINDS = {
   },
 } as const;
 
-export function ToastHost(): ReactElement | null {
+type Edge = 'top' | 'bottom';
+
+export function ToastHost({
+  edge = 'bottom',
+}: {
+  edge?: Edge;
+}): ReactElement | null {
   const hostId = useId();
   const addHost = useToastStore(state => state.addHost);
   const toast = useToastStore(state =>
@@ -50,12 +56,18 @@ export function ToastHost(): ReactElement | null {
 
   useEffect(() => addHost(hostId), [addHost, hostId]);
 
-  return toast && <ToastView toast={toast} />;
+  return toast && <ToastView toast={toast} edge={edge} />;
 }
 
-function ToastView({ toast }: { toast: ToastMessage }): ReactElement {
+function ToastView({
+  toast,
+  edge,
+}: {
+  toast: ToastMessage;
+  edge: Edge;
+}): ReactElement {
   const palette = usePalette();
-  const { bottom } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   const hideToast = useToastStore(state => state.hideToast);
   const { icon: Icon, fill, content, durationMs } = TOAST_KINDS[toast.kind];
 
@@ -71,7 +83,10 @@ function ToastView({ toast }: { toast: ToastMessage }): ReactElement {
       role="alert"
       style={[
         styles.toast,
-        { bottom: bottom + BOTTOM_OFFSET, backgroundColor: palette[fill] },
+        {
+          [edge]: insets[edge] + EDGE_OFFSETS[edge],
+          backgroundColor: palette[fill],
+        },
       ]}
     >
       <Icon size={18} color={palette[content]} />
