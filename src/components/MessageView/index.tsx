@@ -1,9 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, radius, space, usePalette } from '../../theme';
 import { AppText } from '../AppText';
 import { ScrollContent } from '../ScrollContent';
+
+/** In a shorter window the icon would push the buttons out of view. */
+const MIN_HEIGHT_WITH_ICON = 600;
 
 interface MessageViewProps {
   icon: LucideIcon;
@@ -22,11 +25,14 @@ export function MessageView({
 }: MessageViewProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const { height } = useWindowDimensions();
   return (
     <ScrollContent contentContainerStyle={styles.content}>
-      <View style={styles.badge}>
-        <Icon size={48} strokeWidth={1.75} color={palette.text} />
-      </View>
+      {height >= MIN_HEIGHT_WITH_ICON && (
+        <View style={styles.badge}>
+          <Icon size={48} strokeWidth={1.75} color={palette.text} />
+        </View>
+      )}
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>

@@ -3,9 +3,13 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { MIN_TOUCH_SIZE, space } from '../../theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+
+/** Like the system's bars, the title grows less than body text. */
+const MAX_TITLE_SCALE = 1.5;
 
 interface TitleBarProps {
   title: string;
@@ -22,6 +26,7 @@ export function TitleBar({
 }: TitleBarProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [actionsSize, handleActionsLayout] = useLayoutSize();
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
@@ -34,12 +39,24 @@ export function TitleBar({
       <AppText
         role="heading"
         variant="title"
-        numberOfLines={1}
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_TITLE_SCALE}
         style={styles.title}
       >
         {title}
       </AppText>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View
+        style={[
+          styles.side,
+          styles.trailingSide,
+          actionsSize && { minWidth: actionsSize.width },
+        ]}
+      >
+        <View onLayout={handleActionsLayout} style={styles.actions}>
+          {actions}
+        </View>
+      </View>
     </View>
   );
 }
@@ -51,14 +68,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.sm,
   },
-  // Equal bases center the title for up to two actions.
-  side: {
-    flexGrow: 1,
-    flexShrink: 1000,
-    flexBasis: 2 * MIN_TOUCH_SIZE,
-    minWidth: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-  },
-  actions: { flexShrink: 0, justifyContent: 'flex-end' },
+  // The sides share the room that the title leaves, which centers it.
+  side: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row' },
+  trailingSide: { justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row' },
   title: { flexShrink: 1 },
 });
