@@ -1,4 +1,8 @@
-import { applyChanges, createEmptyBoard } from '../../../src/go/board';
+import {
+  applyChanges,
+  createEmptyBoard,
+  listPoints,
+} from '../../../src/go/board';
 import type { Board } from '../../../src/types/board';
 import type { RgbaImage } from '../../../src/types/image';
 import type { Move } from '../../../src/types/record';
@@ -15,6 +19,7 @@ export const LIVE_VIEWS = [
   'game',
   'hand',
   'sameColorTwice',
+  'missingStone',
   'clearedBoard',
   'noBoard',
   'blackPicture',
@@ -48,6 +53,12 @@ export function createShot(
       const changes = move?.point
         ? [{ point: move.point, state: move.color }]
         : [];
+      return { board: applyChanges(board, changes) };
+    }
+    case 'missingStone': {
+      const changes = listPoints(board, 'B')
+        .slice(0, 1)
+        .map(point => ({ point, state: null }));
       return { board: applyChanges(board, changes) };
     }
     case 'clearedBoard':

@@ -15,6 +15,9 @@ import {
 import { AppText } from '../AppText';
 import { PressTarget } from '../PressTarget';
 
+/** Five labels share the width of a phone, so larger text would break inside words. */
+const MAX_LABEL_SCALE = 1.5;
+
 export function ActionBar({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
@@ -57,7 +60,12 @@ export function ActionBarItem({
           </View>
         )}
       </View>
-      <AppText variant="captionStrong" color="onNavy" align="center">
+      <AppText
+        variant="captionStrong"
+        color="onNavy"
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      >
         {label}
       </AppText>
     </PressTarget>

@@ -36,17 +36,22 @@ function buildInnerLines(grid: Grid, { matrix }: Viewport): string {
 interface GridLinesProps {
   grid: Grid;
   viewport: Viewport;
+  isOutlineOnly?: boolean;
 }
 
 /** The lines of `grid`; only an outline in the flag color while its corners are crossed. */
-export function GridLines({ grid, viewport }: GridLinesProps): ReactElement {
+export function GridLines({
+  grid,
+  viewport,
+  isOutlineOnly = false,
+}: GridLinesProps): ReactElement {
   const isValid = isValidGrid(grid);
   const outline = `${buildPolyline(
     grid.corners.map(corner => projectPoint(viewport.matrix, corner)),
   )}Z`;
   return (
     <Svg width="100%" height="100%" style={styles.lines} aria-hidden>
-      {isValid && (
+      {isValid && !isOutlineOnly && (
         <Path
           d={buildInnerLines(grid, viewport)}
           stroke={brandColors.accent}

@@ -10,7 +10,7 @@ interface GridOverlayProps {
   imageSize: Size;
 }
 
-/** Draws `grid` over a parent that shows its whole image, centered. */
+/** Outlines `grid` over a small preview of its whole image; inner lines would hide the stones. */
 export function GridOverlay({
   grid,
   imageSize,
@@ -21,6 +21,7 @@ export function GridOverlay({
       {viewSize && (
         <GridLines
           grid={grid}
+          isOutlineOnly
           viewport={fitViewport({ imageSize, viewSize })}
         />
       )}

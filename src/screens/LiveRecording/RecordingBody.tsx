@@ -19,7 +19,6 @@ import { StatusCard, type RecordingStatus } from './StatusCard';
 import { UnclearCard } from './UnclearCard';
 
 const PREVIEW_SIZE = 116;
-const COMPACT_PREVIEW_SIZE = 100;
 /** On a lower window the question goes above the board, where it shows without scrolling. */
 const MIN_TALL_WINDOW_HEIGHT = 780;
 
@@ -64,7 +63,8 @@ export function RecordingBody({
   onCorrect,
 }: RecordingBodyProps): ReactElement {
   const { t } = useTranslation();
-  const isCompact = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_TALL_WINDOW_HEIGHT;
   const { live, saveError, hasPhotoFailure } = recording;
   const pictureProblem = getPictureProblem(recording, camera);
   const isGridTracked =
@@ -73,7 +73,7 @@ export function RecordingBody({
     <UnclearCard
       question={describeUnclear(live, live.unclear.reason, t)}
       onAccept={recording.acceptProposal}
-      onCorrect={onCorrect}
+      onCorrect={isCompact ? null : onCorrect}
     />
   );
 
@@ -86,7 +86,7 @@ export function RecordingBody({
               control={camera}
               watchFrames={isWatching ? recording.watchFrames : null}
               grid={isGridTracked ? live.grid : null}
-              size={isCompact ? COMPACT_PREVIEW_SIZE : PREVIEW_SIZE}
+              size={PREVIEW_SIZE}
               isCropped
             />
             <StatusCard

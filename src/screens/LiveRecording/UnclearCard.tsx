@@ -11,7 +11,8 @@ import type { Question } from './describeUnclear';
 interface UnclearCardProps {
   question: Question;
   onAccept(): void;
-  onCorrect(): void;
+  /** Null leaves Correct to the action bar, to save room. */
+  onCorrect: (() => void) | null;
 }
 
 export function UnclearCard({
@@ -28,16 +29,20 @@ export function UnclearCard({
           {message}
         </AppText>
       </View>
-      <ButtonRow>
-        <Button
-          variant="outline"
-          label={t('live.correct.action')}
-          onPress={onCorrect}
-        />
-        {acceptLabel !== undefined && (
-          <Button label={acceptLabel} onPress={onAccept} />
-        )}
-      </ButtonRow>
+      {(onCorrect !== null || acceptLabel !== undefined) && (
+        <ButtonRow>
+          {onCorrect !== null && (
+            <Button
+              variant="outline"
+              label={t('live.correct.action')}
+              onPress={onCorrect}
+            />
+          )}
+          {acceptLabel !== undefined && (
+            <Button label={acceptLabel} onPress={onAccept} />
+          )}
+        </ButtonRow>
+      )}
     </Card>
   );
 }

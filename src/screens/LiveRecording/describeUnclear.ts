@@ -72,7 +72,7 @@ function describeNewMoves(game: Game, moves: Move[], t: TFunction): Question {
     message: t(
       count <= MAX_LISTED_MOVE_COUNT
         ? 'live.proposal.question'
-        : 'live.proposal.longMessage',
+        : 'live.proposal.statement',
       { list },
     ),
     acceptLabel: t('live.proposal.accept', { count }),
@@ -111,5 +111,13 @@ export function describeUnclear(
     return { title, message: t('live.stonesChanged.message') };
   }
   const question = describeProposal(live, live.proposal, t);
-  return reason === 'stonesChanged' ? { ...question, title } : question;
+  if (reason === 'stonesChanged') {
+    return { ...question, title };
+  }
+  return live.proposal.moves.length > MAX_LISTED_MOVE_COUNT
+    ? {
+        ...question,
+        message: t('live.proposal.playOn', { message: question.message }),
+      }
+    : question;
 }

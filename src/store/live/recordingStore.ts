@@ -26,7 +26,7 @@ import { createMovePhotos } from './movePhotos';
 import { createRetryingWriter } from './retryingWriter';
 
 /** The delay before a confirming frame, and the shortest delay between frames. */
-export const URGENT_FRAME_DELAY_MS = 500;
+const URGENT_FRAME_DELAY_MS = 500;
 
 export interface FinishOptions {
   isProposalAccepted: boolean;

@@ -1,0 +1,155 @@
+import { screen } from '@testing-library/react-native';
+import { parseMoves } from '../../../dev/samples/games';
+import { buildRecord } from '../../../dev/samples/records';
+import { formatMoves } from '../../support/live';
+import {
+  loadStoredRecords,
+  press,
+  pressInDialog,
+  renderApp,
+  tapPoint,
+} from '../../support/renderApp';
+
+/** White's second move captures A1. */
+const MOVES = parseMoves(9, 'A1 B1 E5 A2 G7');
+
+async function openMove(moveNumber, { moves = MOVES, capturesWhite = 1 } = {}) {
+  const info = { event: 'Club night', capturesWhite };
+  const services = await renderApp({
+    records: [buildRecord({ type: 'game', boardSize: 9, moves, info })],
+  });
+  await press(/^Club night/);
+  await press('Fix this move');
+  await screen.findByText('Fix a move');
+  for (let number = moves.length; number > moveNumber; number--) {
+    await press('Previous move');
+  }
+  return services;
+}
+
+async function saveRecord(services) {
+  await press('Save');
+  await screen.findByText('Moves saved');
+  return (await loadStoredRecords(services))[0];
+}
+
+test('relocates a move and keeps the later ones', async () => {
+  const services = await openMove(3);
+  await tapPoint('E6');
+  expect(formatMoves(await saveRecord(services))).toBe(
+    'B A1, W B1, B E6, W A2, B G7',
+  );
+});
+
+test('turns a move into a pass', async () => {
+  const services = await openMove(3);
+  await press('Pass');
+  expect(formatMoves(await saveRecord(services))).toBe(
+    'B A1, W B1, B pass, W A2, B G7',
+  );
+});
+
+test('inserts a missing pair of moves with alternating colors', async () => {
+  const services = await openMove(3);
+  await press('Insert');
+  await press('Before move 3');
+  await tapPoint('C7');
+  expect(
+    screen.getByText('Black plays twice in a row, at moves 3 and 4.'),
+  ).toBeVisible();
+  await press('Insert');
+  await press('After move 3');
+  await press('Pass');
+  expect(formatMoves(await saveRecord(services))).toBe(
+    'B A1, W B1, B C7, W pass, B E5, W A2, B G7',
+  );
+});
+
+test('swaps with the previous move of the same color', async () => {
+  const services = await openMove(5);
+  await press('Swap');
+  await press('Move 3, Black E5');
+  expect(formatMoves(await saveRecord(services))).toBe(
+    'B A1, W B1, B G7, W A2, B E5',
+  );
+});
+
+test('deleting a capture lowers the count and keeps a manual adjustment', async () => {
+  const services = await openMove(4, { capturesWhite: 3 });
+  await press('Delete');
+  expect((await saveRecord(services)).info.capturesWhite).toBe(2);
+});
+
+test('a game whose only move was deleted accepts a new one', async () => {
+  const services = await openMove(1, {
+    moves: MOVES.slice(0, 1),
+    capturesWhite: 0,
+  });
+  await press('Delete');
+  await press('Insert');
+  await press('White');
+  await tapPoint('D4');
+  const record = await saveRecord(services);
+  expect([formatMoves(record), record.toMove]).toEqual(['W D4', 'W']);
+});
+
+test('confirms a guessed order', async () => {
+  const moves = MOVES.map(move => ({
+    ...move,
+    isOrderGuessed: move.index > 2,
+  }));
+  const services = await openMove(5, { moves });
+  await press(/It’s right$/);
+  const record = await saveRecord(services);
+  expect(record.moves.filter(move => move.isOrderGuessed)).toEqual([moves[3]]);
+});
+
+test('refuses an occupied point', async () => {
+  await openMove(5);
+  await tapPoint('E5');
+  expect(screen.getByText(/^A stone is already there/)).toBeVisible();
+  expect(screen.getByLabelText('Save')).toBeDisabled();
+});
+
+test('names a later move that is in the way and offers to swap with it', async () => {
+  const services = await openMove(3);
+  await tapPoint('G7');
+  await press(/move 5, Black G7, would land on another stone.*Swap them$/);
+  expect(formatMoves(await saveRecord(services))).toBe(
+    'B A1, W B1, B G7, W A2, B E5',
+  );
+});
+
+test('a conflict after a deletion names the move by its present number', async () => {
+  await openMove(4, { moves: parseMoves(9, 'A1 B1 E5 A2 G7 A1') });
+  await press('Delete');
+  expect(screen.getByText(/move 6, White A1, would land/)).toBeVisible();
+});
+
+test('Undo restores the move', async () => {
+  await openMove(3);
+  await press('Delete');
+  await press('Undo');
+  expect(screen.getByText('Black E5')).toBeVisible();
+  expect(screen.getByLabelText('Save')).toBeDisabled();
+});
+
+test('a failed save keeps the edit', async () => {
+  const services = await openMove(5);
+  await press('Delete');
+  services.failWrites(() => true);
+  await press('Save');
+  await screen.findByText(/^Your phone is full/);
+
+  services.failWrites(null);
+  expect((await saveRecord(services)).moves).toHaveLength(4);
+});
+
+test('leaving an edit asks first and stores nothing', async () => {
+  const services = await openMove(5);
+  await press('Delete');
+  await press('Back');
+  await pressInDialog('Discard');
+  await screen.findByLabelText('Edit Info');
+  expect((await loadStoredRecords(services))[0].moves).toEqual(MOVES);
+});

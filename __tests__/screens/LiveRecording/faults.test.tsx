@@ -1,0 +1,147 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { getKey } from '../../../src/storage/recordKeys';
+import {
+  advanceTime,
+  formatMoves,
+  playBoard,
+  showFrame,
+  startLiveRecording,
+} from '../../support/live';
+import {
+  loadStoredRecords,
+  press,
+  pressInDialog,
+  restartApp,
+} from '../../support/renderApp';
+
+jest.useFakeTimers();
+
+async function recordFirstMove() {
+  const services = await startLiveRecording();
+  await showFrame(services, playBoard('E5'));
+  return services;
+}
+
+async function expectSecondMoveRecorded(services) {
+  await showFrame(services, playBoard('E5 C3'));
+  expect(await screen.findByText('Move 2')).toBeVisible();
+  expect(screen.getByText('Watching')).toBeVisible();
+}
+
+function setAppState(appState) {
+  act(() =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener(appState),
+    ),
+  );
+}
+
+beforeEach(() => AppState.addEventListener.mockClear());
+
+test('the Library resumes a game after a crash', async () => {
+  const services = await recordFirstMove();
+  await restartApp(services);
+  await press(/Resume$/);
+  await expectSecondMoveRecorded(services);
+});
+
+test('the background releases the camera, and the game continues afterwards', async () => {
+  const services = await recordFirstMove();
+  setAppState('background');
+  await showFrame(services, playBoard('E5 C3'));
+  expect(services.camera.store.getState().activeViewCount).toBe(0);
+
+  setAppState('active');
+  await expectSecondMoveRecorded(services);
+});
+
+test('a camera error is shown and recovers', async () => {
+  const services = await recordFirstMove();
+  act(() => services.camera.store.setState({ failure: 'cameraError' }));
+  await advanceTime();
+  expect(screen.getByText(/^The camera stopped/)).toBeVisible();
+
+  act(() => services.camera.store.setState({ failure: null }));
+  await expectSecondMoveRecorded(services);
+  expect(screen.queryByText(/^The camera stopped/)).toBeNull();
+});
+
+test('a camera that stops delivering frames is restarted', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const services = await recordFirstMove();
+  const viewCounts = [];
+  services.camera.store.subscribe(state =>
+    viewCounts.push(state.activeViewCount),
+  );
+  act(() => services.camera.store.setState({ scene: null }));
+  await screen.findByText('No picture');
+
+  await expectSecondMoveRecorded(services);
+  expect(viewCounts).toContain(0);
+});
+
+test('a black picture is shown and recovers', async () => {
+  const services = await recordFirstMove();
+  await showFrame(services, 'blackFrame');
+  expect(screen.getByText(/^The picture is black/)).toBeVisible();
+  await expectSecondMoveRecorded(services);
+});
+
+test('a game can be finished after camera access was withdrawn', async () => {
+  const services = await recordFirstMove();
+  act(() => services.camera.store.setState({ permission: 'denied' }));
+  await restartApp(services);
+  await press(/Resume$/);
+  await screen.findByText(/^Camera access is off/);
+  await press('Finish');
+  expect(await screen.findByLabelText('Edit Info')).toBeVisible();
+});
+
+test('a game with an unreadable session can still be finished', async () => {
+  const services = await recordFirstMove();
+  const [{ id }] = await loadStoredRecords(services);
+  await restartApp(services);
+  await services.keyValueStorage.setMany({ [getKey('live', id)]: '{' });
+  await press(/Resume$/);
+  await screen.findByText('This recording can’t be resumed');
+  await press('Finish');
+
+  await screen.findByLabelText('Edit Info');
+  expect(formatMoves((await loadStoredRecords(services))[0])).toBe('B E5');
+  expect(await services.keyValueStorage.getAllKeys()).not.toContain(
+    getKey('live', id),
+  );
+});
+
+test('an unlock that expires mid-game does not stop the game or its resumption', async () => {
+  const services = await recordFirstMove();
+  services.clock.setOffsetDays(366);
+  await restartApp(services);
+  expect(screen.getByLabelText('Live Record, locked')).toBeVisible();
+  await press(/Resume$/);
+  await expectSecondMoveRecorded(services);
+});
+
+test('a failed write is shown, and leaving warns about it', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const services = await recordFirstMove();
+  services.failWrites(() => true);
+  await expectSecondMoveRecorded(services);
+  expect(screen.getByText(/latest moves are not saved yet/)).toBeVisible();
+
+  await press('Back');
+  expect(await screen.findByText(/they may be lost/)).toBeVisible();
+});
+
+test('leaving asks first, then releases the camera and offers to resume', async () => {
+  const services = await recordFirstMove();
+  await press('Back');
+  await pressInDialog('Stay');
+  expect(services.camera.store.getState().activeViewCount).toBe(1);
+
+  await press('Back');
+  await pressInDialog('Leave');
+  expect(await screen.findByLabelText(/Resume$/)).toBeVisible();
+  expect(services.camera.store.getState().activeViewCount).toBe(0);
+});

@@ -1,0 +1,156 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { applyChanges } from '../../../src/go/board';
+import { createAppScope } from '../../../src/store';
+import {
+  advanceTime,
+  createLiveServices,
+  formatMoves,
+  openLiveSetup,
+  playBoard,
+  showFrame,
+} from '../../support/live';
+import { loadStoredRecords, press, tapPoint } from '../../support/renderApp';
+
+jest.useFakeTimers();
+
+const HANDICAP_POINTS = [
+  { x: 1, y: 2 },
+  { x: 7, y: 4 },
+];
+const HANDICAP_BOARD = applyChanges(
+  playBoard(''),
+  HANDICAP_POINTS.map(point => ({ point, state: 'B' })),
+);
+
+async function startAndLoadRecord(services) {
+  await press('Start');
+  await screen.findByText('Live Recording');
+  return (await loadStoredRecords(services))[0];
+}
+
+test('keeps looking until the board is in view, and adopts its size', async () => {
+  const services = await openLiveSetup(createLiveServices('boardLost'));
+  await screen.findByText('No board in view');
+  expect(screen.getByLabelText('Start')).toBeDisabled();
+
+  await showFrame(services, playBoard('', 13));
+  expect(screen.getByLabelText('13×13')).toBeChecked();
+  expect(await startAndLoadRecord(services)).toMatchObject({
+    type: 'game',
+    boardSize: 13,
+  });
+});
+
+test('suggests the detected size when the chosen one differs', async () => {
+  await openLiveSetup(createLiveServices());
+  await screen.findByText('Board found');
+  await press('19×19');
+  expect(screen.getByLabelText('Start')).toBeDisabled();
+
+  await press(/Use 9×9$/);
+  expect(screen.getByLabelText('Start')).toBeEnabled();
+});
+
+test('reads handicap stones wherever they stand; White plays first with komi 0.5', async () => {
+  const services = await openLiveSetup(createLiveServices(HANDICAP_BOARD));
+  await screen.findByText('2 handicap stones are on the board.');
+  expect(await startAndLoadRecord(services)).toMatchObject({
+    setupBlack: HANDICAP_POINTS,
+    toMove: 'W',
+    info: { handicap: 2, komi: 0.5 },
+  });
+});
+
+test('waits for the chosen handicap stones to be placed', async () => {
+  const services = await openLiveSetup(createLiveServices());
+  await screen.findByText('Board found');
+  await press('Increase Handicap stones');
+  await press('Increase Handicap stones');
+  expect(screen.getByText(/^Put 2 black stones/)).toBeVisible();
+  expect(screen.getByLabelText('Start')).toBeDisabled();
+
+  await showFrame(services, HANDICAP_BOARD);
+  expect(screen.getByLabelText('Start')).toBeEnabled();
+});
+
+test('continues a game in progress', async () => {
+  const services = await openLiveSetup(
+    createLiveServices(playBoard('E5 C3 G7')),
+  );
+  await screen.findByText(/2 black, 1 white/);
+  await startAndLoadRecord(services);
+  await showFrame(services, playBoard('E5 C3 G7 C7'));
+  expect(formatMoves((await loadStoredRecords(services))[0])).toBe('W C7');
+});
+
+test('starts on corners placed by hand when no board is found', async () => {
+  const services = await openLiveSetup(createLiveServices('boardLost'));
+  await screen.findByText('No board in view');
+  await press('Place corners');
+  await press('Done');
+  await press('Use this');
+  await advanceTime();
+
+  expect(screen.getByText('Board set by hand')).toBeVisible();
+  expect((await startAndLoadRecord(services)).boardSize).toBe(19);
+});
+
+test('a misread stone that the player removed does not become a move', async () => {
+  const services = await openLiveSetup(createLiveServices(playBoard('E5')));
+  await press('Adjust');
+  await tapPoint('E5');
+  await tapPoint('E5');
+  await press('Use this');
+  await advanceTime();
+  await startAndLoadRecord(services);
+  await advanceTime();
+
+  expect((await loadStoredRecords(services))[0]).toMatchObject({
+    setupBlack: [],
+    moves: [],
+  });
+  expect(screen.getByText('Watching')).toBeVisible();
+});
+
+test('stores the players and the interval', async () => {
+  const services = await openLiveSetup(createLiveServices());
+  await press('Increase Photo every');
+  await press(/^Players/);
+  fireEvent.changeText(await screen.findByLabelText('Black name'), 'Mina');
+  await press('Save');
+  await screen.findByText(/^Mina vs White/);
+
+  const record = await startAndLoadRecord(services);
+  const session = await createAppScope(services).records.loadLiveSession(
+    record.id,
+  );
+  expect(record.info.blackName).toBe('Mina');
+  expect(session.value.intervalSec).toBe(5);
+});
+
+test('a failed start is shown and stays on the setup', async () => {
+  const services = await openLiveSetup(createLiveServices());
+  await screen.findByText('Board found');
+  services.failWrites(() => true);
+  await press('Start');
+  expect(await screen.findByText(/^Your phone is full/)).toBeVisible();
+  expect(screen.getByLabelText('Start')).toBeEnabled();
+});
+
+test('offers the system settings when camera access is denied', async () => {
+  const services = createLiveServices();
+  services.camera.store.setState({ permission: 'denied' });
+  await openLiveSetup(services);
+  await press('Open settings');
+  expect(services.camera.store.getState().hasOpenedSystemSettings).toBe(true);
+});
+
+test('recovers from a camera error by itself', async () => {
+  const services = createLiveServices();
+  services.camera.store.setState({ failure: 'cameraError' });
+  await openLiveSetup(services);
+  await screen.findByText(/^The camera is not working/);
+
+  act(() => services.camera.store.setState({ failure: null }));
+  expect(await screen.findByText('Board found')).toBeVisible();
+});

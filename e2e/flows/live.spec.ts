@@ -1,0 +1,65 @@
+import { expect, test } from '@playwright/test';
+import {
+  openLiveSetup,
+  playMoves,
+  recordMove,
+  startRecording,
+  waitForText,
+} from '../support/live';
+import { getCenter, getPoint, press } from '../support/preview';
+
+test('a game that the camera plays by itself is recorded without a tap', async ({
+  page,
+}) => {
+  await startRecording(page, { liveGame: 'even9', livePace: 'steady' });
+  await waitForText(page, 'Hand over board');
+  await waitForText(page, 'Move 3');
+
+  await expect(getPoint(page, 'F5')).toHaveAccessibleName(/black/);
+  await expect(getPoint(page, 'D5')).toHaveAccessibleName(/white/);
+  await expect(getPoint(page, 'E7')).toHaveAccessibleName(/black/);
+});
+
+test('a reload loses neither a move nor a proposal', async ({ page }) => {
+  await startRecording(page, { liveGame: 'even9' });
+  await recordMove(page, 1);
+  await playMoves(page, 2);
+  await waitForText(page, 'Two new stones appeared');
+
+  await page.reload();
+  await press(page, /Resume$/);
+  await press(page, 'Yes, add both');
+  await recordMove(page, 4);
+
+  await expect(getPoint(page, 'E3')).toHaveAccessibleName(/white.*last move/);
+});
+
+test('handicap stones are read wherever they stand and White plays first', async ({
+  page,
+}) => {
+  await openLiveSetup(page, { liveGame: 'handicap' });
+  await waitForText(page, /^3 handicap stones/);
+  await press(page, 'Start');
+  await recordMove(page, 1);
+
+  await expect(getPoint(page, 'D13')).toHaveAccessibleName(/black/);
+  await expect(getPoint(page, 'C4')).toHaveAccessibleName(/white.*last move/);
+});
+
+test('a move of the finished game is relocated with a tap', async ({
+  page,
+}) => {
+  await startRecording(page, { liveGame: 'even9' });
+  await recordMove(page, 1);
+  await press(page, 'Finish');
+  await press(page, 'Fix this move');
+  await waitForText(page, 'Black F5');
+
+  const { x, y } = await getCenter(getPoint(page, 'C3'));
+  await page.mouse.click(x, y);
+  await waitForText(page, 'Black C3');
+  await press(page, 'Save');
+
+  await waitForText(page, 'Moves saved');
+  await expect(getPoint(page, 'C3')).toHaveAccessibleName(/black/);
+});
