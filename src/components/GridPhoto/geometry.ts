@@ -1,5 +1,4 @@
 import type { Size } from '../../hooks/useLayoutSize';
-import { MIN_TOUCH_SIZE } from '../../theme';
 import type { Point } from '../../types/board';
 import type { Grid, GridCorners } from '../../types/image';
 import { invertHomography, projectPoint } from '../../vision/homography';
@@ -12,9 +11,13 @@ import {
 
 /** Handles stay this far inside the view, so that they remain reachable. */
 const EDGE_INSET = 8;
-/** The horizontal padding leaves room for a button beside the grid. */
-const FOCUS_PADDING = { x: 56, y: MIN_TOUCH_SIZE / 2 };
 const IMAGE_PADDING = { x: EDGE_INSET, y: EDGE_INSET };
+
+export interface GridFocus {
+  grid: Grid;
+  /** The room around `grid`, in view units. */
+  padding: Point;
+}
 
 export interface GridView {
   grid: Grid;
@@ -34,21 +37,21 @@ function isClearOfEdges({ x, y }: Point, { width, height }: Size): boolean {
   return Math.min(x, y, width - x, height - y) > EDGE_INSET + 1;
 }
 
-/** Zooms to `focusGrid` while that shows every handle; otherwise shows the whole image. */
+/** Zooms to `focus` while that shows every handle; otherwise shows the whole image. */
 export function chooseViewport(
   { grid, imageSize, viewSize }: GridView,
-  focusGrid: Grid | null,
+  focus: GridFocus | null,
 ): Viewport {
   const options = {
     imageSize,
     viewSize,
     rotation: getUprightRotation(grid, imageSize),
   };
-  if (focusGrid !== null) {
+  if (focus !== null) {
     const viewport = fitViewport({
       ...options,
-      points: focusGrid.corners,
-      padding: FOCUS_PADDING,
+      points: focus.grid.corners,
+      padding: focus.padding,
     });
     const showsEveryHandle = grid.corners.every(corner =>
       isClearOfEdges(projectPoint(viewport.matrix, corner), viewSize),

@@ -10,7 +10,12 @@ import type { PhotoFile } from '../../types/position';
 import { isValidGrid, projectPoint } from '../../vision/homography';
 import { GridLines } from '../GridOverlay/GridLines';
 import { CornerHandle } from './CornerHandle';
-import { chooseViewport, moveCorner, type CornerMove } from './geometry';
+import {
+  chooseViewport,
+  moveCorner,
+  type CornerMove,
+  type GridFocus,
+} from './geometry';
 import { Magnifier } from './Magnifier';
 import { PhotoLayer } from './PhotoLayer';
 
@@ -21,8 +26,8 @@ const UNMEASURED_VIEW_SIZE = { width: 360, height: 240 };
 interface GridPhotoProps {
   photo: PhotoFile;
   grid: Grid;
-  /** Zooms the photo to this grid; without it the whole photo shows. */
-  focusGrid?: Grid | null;
+  /** Zooms the photo to a grid; without it the whole photo shows. */
+  focus?: GridFocus | null;
   /** Called on release, and only with a valid grid. */
   onChangeGrid(grid: Grid): void;
   /** Must give the view a height. */
@@ -35,7 +40,7 @@ interface GridPhotoProps {
 export function GridPhoto({
   photo,
   grid,
-  focusGrid = null,
+  focus = null,
   onChangeGrid,
   style,
   children,
@@ -46,7 +51,7 @@ export function GridPhoto({
   const [drag, setDrag] = useState<CornerMove | null>(null);
   const viewSize = measuredSize ?? UNMEASURED_VIEW_SIZE;
   const view = { grid, imageSize: photo, viewSize };
-  const viewport = chooseViewport(view, focusGrid);
+  const viewport = chooseViewport(view, focus);
   const shownGrid = drag ? moveCorner(view, viewport, drag) : grid;
   const locations = shownGrid.corners.map(corner =>
     projectPoint(viewport.matrix, corner),

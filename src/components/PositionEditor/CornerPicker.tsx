@@ -42,7 +42,7 @@ export function CornerPicker({
       {CORNERS.map(corner => {
         const isSelected = corner === value;
         const color = isSelected ? 'onSelected' : 'text';
-        const label = t(`review.corner.${corner}`);
+        const label = t(`review.shape.corner.${corner}`);
         return (
           <PressTarget
             key={corner}

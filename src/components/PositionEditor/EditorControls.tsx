@@ -1,30 +1,28 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
-import { COLORS, type Color } from '../../types/board';
+import type { Color } from '../../types/board';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { SegmentedControl } from '../SegmentedControl';
-import { StoneIcon } from '../StoneIcon';
+import { ColorPicker } from '../ColorPicker';
 import type { DraftEditor } from './useDraftEditor';
-import { useSubmission, type EditorAction } from './useSubmission';
+import type { EditorAction, Submission } from './useSubmission';
 
 interface EditorControlsProps {
   editor: DraftEditor;
   actions: EditorAction[];
+  submission: Submission;
 }
 
 /** The side to move and the actions; a single action shares its row with the side. */
 export function EditorControls({
   editor: { draft, applyEdit },
   actions,
+  submission,
 }: EditorControlsProps): ReactElement {
   const { t } = useTranslation();
-  const submission = useSubmission(draft);
   const isSingleRow = actions.length === 1;
 
   function chooseSide(toMove: Color): void {
@@ -34,13 +32,9 @@ export function EditorControls({
   }
 
   const sidePicker = (
-    <SegmentedControl
+    <ColorPicker
       label={t('review.toPlay')}
-      options={COLORS.map(color => ({
-        value: color,
-        label: t(`common.${isSingleRow ? 'color' : 'toPlay'}.${color}`),
-        leading: <StoneIcon color={color} size={14} />,
-      }))}
+      wording={isSingleRow ? 'color' : 'toPlay'}
       value={draft.toMove}
       onChange={chooseSide}
     />
@@ -76,16 +70,6 @@ export function EditorControls({
           <ButtonRow>{buttons}</ButtonRow>
         </>
       )}
-      <ConfirmDialog
-        isVisible={submission.isConfirming}
-        icon={TriangleAlert}
-        title={t('review.warning.title')}
-        message={submission.warnings.join('\n\n')}
-        confirmLabel={t('review.warning.confirm')}
-        cancelLabel={t('common.discard.cancel')}
-        onConfirm={submission.confirm}
-        onCancel={submission.cancel}
-      />
     </View>
   );
 }

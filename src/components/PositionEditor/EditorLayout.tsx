@@ -13,14 +13,14 @@ import { ScrollContent } from '../ScrollContent';
 
 const MIN_TABLET_WIDTH = 700;
 /** Below these heights the body scrolls instead of shrinking. */
-const MIN_BOARD_HEIGHT = 200;
+const MIN_BOARD_HEIGHT = 168;
 const MIN_PHOTO_HEIGHT = 112;
 /** The largest part of the body that the board takes. */
 const BOARD_HEIGHT_SHARE = 0.68;
-const SOLE_BOARD_HEIGHT_SHARE = 0.88;
 const BOARD_WIDTH_SHARE = 0.54;
 /** The notice row with the gaps and the padding of the stacked column. */
 const NOTICE_ALLOWANCE = MIN_TOUCH_SIZE + 2 * space.sm + 2 * space.xs;
+const HINT_ALLOWANCE = 40;
 
 interface EditorLayoutProps {
   header: ReactNode;
@@ -54,16 +54,17 @@ export function EditorLayout({
   const windowSize = useWindowDimensions();
   const [measuredSize, handleLayout] = useLayoutSize();
   const { width, height } = measuredSize ?? windowSize;
-  const isTabletWithPhoto =
-    width >= MIN_TABLET_WIDTH && Boolean(photo && board);
   const photoPane = photo ? <View style={styles.photo}>{photo}</View> : null;
 
   function renderStacked(): ReactElement {
-    const share = photo ? BOARD_HEIGHT_SHARE : SOLE_BOARD_HEIGHT_SHARE;
-    const maxWidth = fitWidth(
-      { width, height: (height - NOTICE_ALLOWANCE) * share },
-      boardAspectRatio,
-    );
+    const sharedHeight = height - NOTICE_ALLOWANCE;
+    const boardHeight = photo
+      ? Math.min(
+          sharedHeight * BOARD_HEIGHT_SHARE,
+          sharedHeight - MIN_PHOTO_HEIGHT,
+        )
+      : sharedHeight - HINT_ALLOWANCE;
+    const maxWidth = fitWidth({ width, height: boardHeight }, boardAspectRatio);
     return (
       <ScrollContent
         alwaysBounceVertical={false}
@@ -79,15 +80,31 @@ export function EditorLayout({
     );
   }
 
-  function renderSideBySide(): ReactElement {
-    const boardWidth = fitWidth(
-      { width: width * BOARD_WIDTH_SHARE, height: height - space.lg },
-      boardAspectRatio,
-    );
-    // On an upright tablet the panes keep the board's height instead of the screen's.
-    const maxHeight = isLandscape ? undefined : width * BOARD_WIDTH_SHARE;
+  const boardWidth = fitWidth(
+    { width: width * BOARD_WIDTH_SHARE, height: height - space.md },
+    boardAspectRatio,
+  );
+  const sideBoard = (
+    <View style={[styles.sideBoard, { width: boardWidth }]}>{board}</View>
+  );
+
+  function renderUprightTablet(): ReactElement {
     return (
-      <View style={[styles.columns, { maxHeight }]}>
+      <View style={styles.tablet}>
+        <View
+          style={[styles.tabletPanes, { minHeight: width * BOARD_WIDTH_SHARE }]}
+        >
+          {photoPane}
+          {sideBoard}
+        </View>
+        {notice}
+      </View>
+    );
+  }
+
+  function renderLandscape(): ReactElement {
+    return (
+      <View style={styles.columns}>
         <ScrollView
           alwaysBounceVertical={false}
           style={styles.fill}
@@ -96,23 +113,26 @@ export function EditorLayout({
           {board && photoPane}
           {notice}
           {hint}
-          {isLandscape && controls}
+          {controls}
         </ScrollView>
-        {board ? (
-          <View style={[styles.sideBoard, { width: boardWidth }]}>{board}</View>
-        ) : (
-          <View style={styles.widePhoto}>{photo}</View>
-        )}
+        {board ? sideBoard : <View style={styles.widePhoto}>{photo}</View>}
       </View>
     );
+  }
+
+  function renderBody(): ReactElement {
+    if (isLandscape) {
+      return renderLandscape();
+    }
+    return width >= MIN_TABLET_WIDTH && photo && board
+      ? renderUprightTablet()
+      : renderStacked();
   }
 
   return (
     <ScreenLayout header={header} footer={!isLandscape && controls}>
       <View onLayout={handleLayout} style={styles.body}>
-        {isLandscape || isTabletWithPhoto
-          ? renderSideBySide()
-          : renderStacked()}
+        {renderBody()}
       </View>
       {children}
     </ScreenLayout>
@@ -134,5 +154,7 @@ const styles = StyleSheet.create({
   },
   sideColumn: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm },
   sideBoard: { justifyContent: 'center' },
+  tablet: { gap: space.lg, paddingHorizontal: SCREEN_MARGIN },
+  tabletPanes: { flexDirection: 'row', gap: space.lg },
   widePhoto: { flex: 1.5 },
 });

@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
@@ -7,11 +6,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getVisibleRegion } from '../../go/draft';
-import { createThemedStyles, radius, space, usePalette } from '../../theme';
+import { createThemedStyles, radius, space } from '../../theme';
 import type { PositionDraft } from '../../types/position';
-import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
 import { NoticeBanner } from '../NoticeBanner';
-import { PressTarget } from '../PressTarget';
 
 interface EditorNoticeProps {
   draft: PositionDraft;
@@ -30,7 +28,6 @@ export function EditorNotice({
 }: EditorNoticeProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const palette = usePalette();
   const { cols, rows } = getVisibleRegion(draft);
   const size = `${cols}×${rows}`;
   const shapeText = draft.region
@@ -87,28 +84,19 @@ export function EditorNotice({
     <View style={styles.row}>
       <View style={styles.alert}>{alert}</View>
       {onChangeShape && (
-        <PressTarget
+        <IconButton
+          icon={Grid3x3}
           label={`${shapeText}, ${changeLabel}`}
           onPress={onChangeShape}
           style={styles.shapeButton}
-        >
-          <AppText variant="label">{size}</AppText>
-          <ChevronDown size={14} color={palette.text} />
-        </PressTarget>
+        />
       )}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(palette => ({
-  row: { flexDirection: 'row', gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   alert: { flex: 1 },
-  shapeButton: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: space.sm,
-    borderRadius: radius.button,
-    backgroundColor: palette.track,
-  },
+  shapeButton: { borderRadius: radius.button, backgroundColor: palette.track },
 }));

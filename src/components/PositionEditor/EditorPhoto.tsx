@@ -8,13 +8,17 @@ import { GridPhoto } from '../GridPhoto';
 import { IconButton } from '../IconButton';
 import type { DraftEditor } from './useDraftEditor';
 
+const EXPANDED_PADDING = { x: 32, y: 32 };
+/** Leaves room for the button beside the grid. */
+const COMPACT_PADDING = { x: 56, y: 22 };
+
 interface EditorPhotoProps {
   editor: DraftEditor;
   isExpanded: boolean;
   onExpand(): void;
 }
 
-/** The photo zoomed to the board, or the whole photo when `isExpanded`. */
+/** The photo zoomed to the board, or the whole photo when no board was found in it. */
 export function EditorPhoto({
   editor: { photo, draft, initialDraft, applyEdit },
   isExpanded,
@@ -26,12 +30,16 @@ export function EditorPhoto({
   }
   // The initial grid keeps the photo still while a handle is adjusted.
   const focusGrid = draft.isGridManual ? initialDraft.grid : draft.grid;
-  const hasBoardLocation = !isExpanded && !initialDraft.isGridManual;
+  const padding = isExpanded ? EXPANDED_PADDING : COMPACT_PADDING;
+  const focus =
+    focusGrid && !initialDraft.isGridManual
+      ? { grid: focusGrid, padding }
+      : null;
   return (
     <GridPhoto
       photo={photo}
       grid={draft.grid}
-      focusGrid={hasBoardLocation ? focusGrid : null}
+      focus={focus}
       onChangeGrid={grid => applyEdit(current => moveGrid(current, grid))}
       style={StyleSheet.absoluteFill}
     >

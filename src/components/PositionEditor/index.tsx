@@ -19,7 +19,8 @@ import { EditorPhoto } from './EditorPhoto';
 import { FlaggedPointSheet } from './FlaggedPointSheet';
 import { ShapeSheet } from './ShapeSheet';
 import type { DraftEditor } from './useDraftEditor';
-import type { EditorAction } from './useSubmission';
+import { useSubmission, type EditorAction } from './useSubmission';
+import { WarningDialog } from './WarningDialog';
 
 export { useDraftEditor } from './useDraftEditor';
 
@@ -51,6 +52,7 @@ export function PositionEditor({
   const [isPhotoExpanded, setIsPhotoExpanded] = useState(draft.isGridManual);
   const [openSheet, setOpenSheet] = useState<'points' | 'shape' | null>(null);
   const [pointsToCheck, setPointsToCheck] = useState<Point[]>([]);
+  const submission = useSubmission(draft);
   const stonesWithoutLiberties = useMemo(
     () => findStonesWithoutLiberties(board),
     [board],
@@ -135,7 +137,11 @@ export function PositionEditor({
         isPhotoExpanded ? (
           <Button label={t('common.done')} onPress={collapsePhoto} />
         ) : (
-          <EditorControls editor={editor} actions={actions} />
+          <EditorControls
+            editor={editor}
+            actions={actions}
+            submission={submission}
+          />
         )
       }
     >
@@ -152,6 +158,7 @@ export function PositionEditor({
         isVisible={openSheet === 'shape'}
         onClose={closeSheet}
       />
+      <WarningDialog submission={submission} />
       {children}
     </EditorLayout>
   );

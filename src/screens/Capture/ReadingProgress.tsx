@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { brandColors, space } from '../../theme';
+import { brandColors, radius, space } from '../../theme';
 
 /** Covers its parent with the photo that is being recognized. */
 export function ReadingProgress({
@@ -20,19 +20,21 @@ export function ReadingProgress({
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.scrim}>
-        <ActivityIndicator
-          size="large"
-          color={brandColors.accent}
-          aria-label={t('common.loading')}
-        />
-        <AppText
-          variant="bodyStrong"
-          color="onNavy"
-          align="center"
-          aria-live="polite"
-        >
-          {t('capture.reading')}
-        </AppText>
+        <View style={styles.panel}>
+          <ActivityIndicator
+            size="large"
+            color={brandColors.accent}
+            aria-label={t('common.loading')}
+          />
+          <AppText
+            variant="bodyStrong"
+            color="onNavy"
+            align="center"
+            aria-live="polite"
+          >
+            {t('capture.reading')}
+          </AppText>
+        </View>
       </View>
     </View>
   );
@@ -47,7 +49,13 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.md,
     backgroundColor: brandColors.scrim,
+  },
+  panel: {
+    maxWidth: '90%',
+    gap: space.md,
+    padding: space.xl,
+    borderRadius: radius.card,
+    backgroundColor: brandColors.photoBackground,
   },
 });

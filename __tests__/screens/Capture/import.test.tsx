@@ -1,0 +1,77 @@
+import { act, screen } from '@testing-library/react-native';
+import { ServiceError } from '../../../src/services/ServiceError';
+import {
+  createBlankImage,
+  createRecognition,
+  createScriptedServices,
+  NINE_STONES,
+  openCapture,
+} from '../../support/capture';
+import { press } from '../../support/renderApp';
+
+const PICKED_URI = 'picked.heic';
+const DECODED_URI = 'decoded.jpg';
+
+async function importImage(image, services = createScriptedServices()) {
+  services.photoPicker.setPickedUri(PICKED_URI);
+  services.imageCodec.decodePhoto = async () => ({ uri: DECODED_URI, image });
+  await openCapture(services);
+  await press('Import');
+  return services;
+}
+
+test('opens an imported photo in Review and removes the picked copy', async () => {
+  const { removedUris } = await importImage(createBlankImage());
+
+  expect(await screen.findByText('Check the board')).toBeVisible();
+  expect(removedUris).toEqual([PICKED_URI]);
+});
+
+test('stays on the camera when the picker is canceled', async () => {
+  await openCapture();
+
+  await press('Import');
+
+  expect(screen.getByLabelText('Take photo')).toBeEnabled();
+});
+
+test('explains an unreadable photo', async () => {
+  const { photoPicker } = await openCapture();
+  photoPicker.setPickedUri('truncated.jpg');
+
+  await press('Import');
+
+  expect(await screen.findByText(/can’t be opened/)).toBeVisible();
+});
+
+test('explains a tiny photo and removes its files', async () => {
+  const { removedUris } = await importImage(createBlankImage(1));
+
+  expect(await screen.findByText(/too small to read/)).toBeVisible();
+  expect(removedUris).toEqual([PICKED_URI, DECODED_URI]);
+});
+
+test('explains denied photo access', async () => {
+  const { photoPicker } = await openCapture();
+  photoPicker.pickPhoto = () =>
+    Promise.reject(new ServiceError('photoAccessDenied', 'access denied'));
+
+  await press('Import');
+
+  expect(await screen.findByText(/Allow photo access/)).toBeVisible();
+});
+
+test('discards a recognition that finishes after the user has left', async () => {
+  const services = createScriptedServices();
+  let finishRecognition;
+  services.analyzer.runTask = () =>
+    new Promise(resolve => (finishRecognition = resolve));
+  await importImage(createBlankImage(), services);
+  await screen.findByText('Reading the board…');
+
+  await press('Back');
+  await act(async () => finishRecognition(createRecognition(NINE_STONES)));
+
+  expect(screen.queryByText('Check the board')).toBeNull();
+  expect(services.removedUris).toContain(DECODED_URI);
+});

@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+import { buildRecord, getPositionFields } from '../../../dev/samples/records';
+import { createEmptyBoard } from '../../../src/go/board';
+import { createMove } from '../../../src/go/moveEditing';
+import {
+  createGrid,
+  createScriptedServices,
+  moveHandle,
+  NINE_STONES,
+  takePhoto,
+} from '../../support/capture';
+import {
+  loadStoredRecords,
+  press,
+  pressInDialog,
+  renderApp,
+  tapPoint,
+} from '../../support/renderApp';
+import { openScoring } from '../../support/scoring';
+
+const SOLVED_PROBLEM = buildRecord({
+  type: 'problem',
+  boardSize: null,
+  region: { cols: 4, rows: 3, corner: 'tl' },
+  moves: [
+    createMove({
+      color: 'B',
+      point: { x: 1, y: 0 },
+      timestamp: '2027-01-10T10:00:00.000Z',
+    }),
+  ],
+});
+
+async function openEditor(record) {
+  const services = await renderApp({
+    services: createScriptedServices(),
+    records: [record],
+  });
+  await press(/^Untitled/);
+  await press('Edit position');
+  await screen.findByLabelText('Rotate');
+  return services;
+}
+
+async function loadSavedRecord(services) {
+  await screen.findByLabelText('Export');
+  const records = await loadStoredRecords(services);
+  expect(records).toHaveLength(1);
+  return records[0];
+}
+
+test('updates the stones and keeps the game information', async () => {
+  const services = await openEditor(
+    buildRecord({ boardSize: 9, info: { comment: 'Ladder' } }),
+  );
+
+  await tapPoint('A9');
+  await press('Save');
+
+  expect(await loadSavedRecord(services)).toMatchObject({
+    setupBlack: [{ x: 0, y: 0 }],
+    info: { comment: 'Ladder' },
+  });
+});
+
+test('reads the stored photo again under a moved handle', async () => {
+  const services = await takePhoto();
+  await press('Save');
+  await press('Edit position');
+
+  await moveHandle();
+  await services.readRequests[0].finish(createEmptyBoard(9));
+  await press('Save');
+
+  const record = await loadSavedRecord(services);
+  expect(record.setupBlack).toEqual([]);
+  expect(record.grid).toEqual(services.readRequests[0].grid);
+});
+
+test('edits a record whose photo file is missing', async () => {
+  const services = await openEditor(
+    buildRecord({
+      ...getPositionFields(NINE_STONES),
+      photoUri: 'photos/missing.jpg',
+      grid: createGrid(NINE_STONES),
+    }),
+  );
+  expect(screen.getByText(/The photo can’t be opened/)).toBeVisible();
+
+  await press(/Change$/);
+  await press('13×13');
+  await press('Done');
+  await press('Save');
+
+  expect((await loadSavedRecord(services)).boardSize).toBe(13);
+});
+
+test('leaving after an edit asks first', async () => {
+  const services = await openEditor(buildRecord({ boardSize: 9 }));
+  await tapPoint('A9');
+
+  await press('Back');
+  await pressInDialog('Discard');
+
+  expect((await loadSavedRecord(services)).setupBlack).toEqual([]);
+});
+
+test('rotates the solution with the problem', async () => {
+  const services = await openEditor(SOLVED_PROBLEM);
+
+  await press('Rotate');
+  await press('Save');
+
+  expect((await loadSavedRecord(services)).moves).toMatchObject([
+    { color: 'B', point: { x: 18, y: 1 } },
+  ]);
+});
+
+test('asks before removing a solution that no longer fits', async () => {
+  const services = await openEditor(SOLVED_PROBLEM);
+  await tapPoint('B19');
+
+  await press('Save');
+  expect(screen.getByText(/solution no longer fits/)).toBeVisible();
+  await pressInDialog('Save anyway');
+
+  expect((await loadSavedRecord(services)).moves).toEqual([]);
+});
+
+test('asks before removing a saved score', async () => {
+  await openScoring();
+  await screen.findByText('W+5.5');
+  await press('Save result');
+  await press('Edit position');
+  await screen.findByLabelText('Rotate');
+  await tapPoint('A9');
+
+  await press('Save');
+
+  expect(screen.getByText(/saved score belongs to the old/)).toBeVisible();
+});

@@ -1,0 +1,185 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { parseBoard } from '../../../src/go/board';
+import { getSetupBoard } from '../../../src/go/replay';
+import {
+  createGrid,
+  createRecognition,
+  createScriptedServices,
+  NINE_STONES,
+  openCapture,
+  takePhoto,
+} from '../../support/capture';
+import {
+  loadStoredRecords,
+  press,
+  pressInDialog,
+  tapPoint,
+} from '../../support/renderApp';
+
+async function saveRecord(services) {
+  await press('Save');
+  await screen.findByLabelText('Export');
+  return loadStoredRecords(services);
+}
+
+describe('a full board', () => {
+  test('stores the stones, the side to move, the grid and the photo', async () => {
+    const services = await takePhoto();
+    await press('White');
+
+    const [record] = await saveRecord(services);
+
+    expect(getSetupBoard(record)).toEqual(NINE_STONES);
+    expect(record).toMatchObject({
+      type: 'position',
+      toMove: 'W',
+      grid: createGrid(NINE_STONES),
+    });
+    expect([...services.fileSystem.files.keys()]).toEqual([record.photoUri]);
+  });
+
+  test('removes the temporary photo after the save', async () => {
+    const services = await takePhoto();
+    expect(services.removedUris).toEqual([]);
+
+    await saveRecord(services);
+
+    expect(services.removedUris).toEqual([
+      ...services.fileSystem.files.values(),
+    ]);
+  });
+
+  test('Back from the saved record leads to the Library', async () => {
+    await saveRecord(await takePhoto());
+
+    await press('Back');
+
+    expect(screen.getByRole('heading', { name: 'Kifulight' })).toBeVisible();
+  });
+
+  test('a double tap stores one record', async () => {
+    const services = await takePhoto();
+    const saveButton = screen.getByLabelText('Save');
+
+    await act(async () => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    await screen.findByLabelText('Export');
+    expect(await loadStoredRecords(services)).toHaveLength(1);
+  });
+
+  test.each(['copyToDocuments', 'setMany'])(
+    'a failure of %s keeps the draft for another attempt',
+    async failingOperation => {
+      const services = await takePhoto();
+      await tapPoint('A1');
+      services.failWrites(operation => operation === failingOperation);
+
+      await press('Save');
+      await screen.findByText(/Your phone is full/);
+      services.failWrites(null);
+      const records = await saveRecord(services);
+
+      expect(records).toHaveLength(1);
+      expect(records[0].setupBlack).toContainEqual({ x: 0, y: 8 });
+    },
+  );
+
+  test('a group without liberties warns and still saves', async () => {
+    const services = await takePhoto();
+    for (const coordinate of ['A1', 'A1', 'A2', 'B1']) {
+      await tapPoint(coordinate);
+    }
+    expect(screen.getByText('A group has no liberties')).toBeVisible();
+
+    await press('Save');
+    await pressInDialog('Save anyway');
+
+    await screen.findByLabelText('Export');
+    const [record] = await loadStoredRecords(services);
+    expect(record.setupWhite).toContainEqual({ x: 0, y: 8 });
+  });
+
+  test('leaving an unsaved photo asks first', async () => {
+    const services = await takePhoto();
+
+    await press('Back');
+    expect(services.removedUris).toEqual([]);
+    await pressInDialog('Discard');
+
+    expect(screen.getByLabelText('Take photo')).toBeVisible();
+    expect(services.removedUris).toHaveLength(1);
+  });
+
+  test('a position entered by hand has no photo', async () => {
+    const services = await openCapture();
+    await press('9×9');
+    await press('Enter a position by hand');
+    await tapPoint('E5');
+
+    expect(await saveRecord(services)).toMatchObject([
+      { photoUri: null, grid: null, setupBlack: [{ x: 4, y: 4 }] },
+    ]);
+  });
+});
+
+describe('a problem', () => {
+  const problem = parseBoard(`
+    . . .
+    . X O
+  `);
+  const takeProblemPhoto = () =>
+    takePhoto(
+      createScriptedServices(createRecognition(problem, { corner: 'br' })),
+      'Corner',
+    );
+
+  test('stores 19×19 coordinates inside its region', async () => {
+    expect(await saveRecord(await takeProblemPhoto())).toMatchObject([
+      {
+        boardSize: null,
+        region: { cols: 3, rows: 2, corner: 'br' },
+        setupBlack: [{ x: 17, y: 18 }],
+      },
+    ]);
+  });
+
+  test('stores a changed corner', async () => {
+    const services = await takeProblemPhoto();
+
+    await press(/Change$/);
+    await press('Top left');
+    await press('Done');
+
+    expect(await saveRecord(services)).toMatchObject([
+      { region: { corner: 'tl' }, setupBlack: [{ x: 1, y: 1 }] },
+    ]);
+  });
+
+  test('reads an added column from the photo', async () => {
+    const { readRequests } = await takeProblemPhoto();
+
+    await press(/Change$/);
+    await press('Increase Columns');
+
+    expect(readRequests).toMatchObject([
+      { name: 'readDiagram', grid: { columnCount: 4, rowCount: 2 } },
+    ]);
+  });
+
+  test('Save and next remembers the mode and the side to move', async () => {
+    const services = await takeProblemPhoto();
+    await press('White to play');
+
+    await press('Save and next');
+    await press('Take photo');
+    await screen.findByText('Check the problem');
+
+    expect(await saveRecord(services)).toMatchObject([
+      { toMove: 'W' },
+      { toMove: 'W' },
+    ]);
+  });
+});

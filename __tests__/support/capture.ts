@@ -1,0 +1,102 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createFakeServices } from '../../dev/fakeServices';
+import { parseBoard } from '../../src/go/board';
+import { createCenteredGrid } from '../../src/go/draft';
+import { press, renderApp } from './renderApp';
+
+export const NINE_STONES = parseBoard(`
+  . . . . . . . . .
+  . . . . . . . . .
+  . . X . . . O . .
+  . . . . . X O . .
+  . . . . X O . . .
+  . . . X . . . . .
+  . . X . . . O . .
+  . . . . . . . . .
+  . . . . . . . . .
+`);
+
+export function createBlankImage(side = 64) {
+  return { width: side, height: side, data: new Uint8Array(side * side * 4) };
+}
+
+export function createReading(board, uncertainPoints = []) {
+  const confidences = board.map(row => row.map(() => 1));
+  uncertainPoints.forEach(({ x, y }) => (confidences[y][x] = 0.69));
+  return { board, confidences };
+}
+
+export function createGrid(board) {
+  return createCenteredGrid(createBlankImage(), {
+    columnCount: board[0].length,
+    rowCount: board.length,
+  });
+}
+
+export function createRecognition(
+  board,
+  { uncertainPoints = [], corner = null } = {},
+) {
+  return {
+    status: 'recognized',
+    grid: createGrid(board),
+    reading: createReading(board, uncertainPoints),
+    region: corner && { cols: board[0].length, rows: board.length, corner },
+  };
+}
+
+/** Fakes whose recognizer returns `result`; each re-reading waits in `readRequests`. */
+export function createScriptedServices(
+  result = createRecognition(NINE_STONES),
+) {
+  const services = createFakeServices();
+  const readRequests = [];
+  const removedUris = [];
+  const runTask = (name, input) =>
+    name.startsWith('recognize')
+      ? Promise.resolve(result)
+      : new Promise((resolve, reject) =>
+          readRequests.push({
+            name,
+            grid: input.grid,
+            finish: board => act(async () => resolve(createReading(board))),
+            fail: error => act(async () => reject(error)),
+          }),
+        );
+  services.camera.store.setState({ scene: createBlankImage() });
+  services.fileSystem.removeTemporaryFile = async uri => removedUris.push(uri);
+  return { ...services, analyzer: { runTask }, readRequests, removedUris };
+}
+
+export async function openCapture(services = createScriptedServices()) {
+  await renderApp({ services });
+  await press('New Capture');
+  return services;
+}
+
+/** Takes a photo after choosing the size or mode `option`, and waits for Review. */
+export async function takePhoto(
+  services = createScriptedServices(),
+  option = '9×9',
+) {
+  await openCapture(services);
+  await press(option);
+  await press('Take photo');
+  await screen.findByText(/^Check the/);
+  return services;
+}
+
+/** Moves the top-left handle one step, as a screen reader does. */
+export async function moveHandle(actionName = 'moveRight') {
+  const handle = await screen.findByLabelText('Top-left corner handle');
+  await act(async () =>
+    fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+}
+
+export async function copySgf(services) {
+  await press('Export');
+  await press(/^Copy SGF/);
+  await screen.findByText('SGF copied');
+  return services.clipboard.getText();
+}

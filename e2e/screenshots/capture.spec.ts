@@ -1,0 +1,42 @@
+import { importFile, openCamera } from '../support/capture';
+import { choose, press } from '../support/preview';
+import { captureState } from '../support/screenshots';
+
+captureState('capture', async page => {
+  await openCamera(page);
+  await press(page, 'Got it');
+}, { isMainScreen: true });
+
+captureState('capture-tip', async page => {
+  await openCamera(page);
+  await page.getByText('For the best reading').waitFor();
+});
+
+captureState('capture-corner', async page => {
+  await openCamera(page, { scene: 'problem' });
+  await choose(page, 'Corner');
+  await page.getByRole('switch', { name: 'Light' }).click();
+});
+
+captureState('capture-reading', async page => {
+  // A worker that never receives its task holds the screen in this state.
+  await page.addInitScript(() => {
+    Worker.prototype.postMessage = () => undefined;
+  });
+  await openCamera(page);
+  await press(page, 'Take photo');
+  await page.getByText('Reading the board…').waitFor();
+});
+
+captureState('capture-denied', page => openCamera(page, { camera: 'denied' }), { isMainScreen: true });
+
+captureState('capture-no-camera', page => openCamera(page, { camera: 'noCamera' }));
+
+captureState('capture-camera-error', page => openCamera(page, { camera: 'cameraError' }));
+
+captureState('capture-unreadable-photo', async page => {
+  await openCamera(page);
+  await press(page, 'Got it');
+  await importFile(page, Buffer.from('not a photo'));
+  await page.getByRole('alert').waitFor();
+});
