@@ -1,4 +1,6 @@
 import type { Grid, RgbaImage } from '../types/image';
+import { isPrintedGrid } from './diagram/printedBoard';
+import { readDiagram } from './diagram/readDiagram';
 import { createPixelProjection } from './gridProjection';
 import { isValidGrid } from './homography';
 import { ImagePyramid } from './imagePyramid';
@@ -24,6 +26,9 @@ export function readBoard({
     return createUnknownReading(grid);
   }
   const pyramid = new ImagePyramid(image);
+  if (isPrintedGrid(pyramid, grid)) {
+    return readDiagram({ image, grid });
+  }
   const locate = createLocator(pyramid, locatorModel);
   const project = PROBES_PER_SIDE_BY_PASS.reduce(
     (estimate, probesPerSide) =>

@@ -8,11 +8,12 @@ import {
 } from '../raster/canvas';
 import {
   drawDisc,
+  drawLine,
   drawPolyline,
   fillPolygon,
   type Surface,
 } from '../raster/shapes';
-import { drawText } from '../raster/text';
+import { createRandomText, drawText } from '../raster/text';
 import type { DiagramStyle } from './style';
 
 /** Everything needed to draw one diagram. */
@@ -69,12 +70,18 @@ export function annotateStone(
     const text = random.getBoolean(0.1)
       ? random.pickItem(LETTERS)
       : String(random.getInteger(1, random.pickItem([9, 99, 99, 250])));
-    const { height, width, aspectRatio = 0.55 } = style.font;
-    const maxGlyphWidth = 0.56 / text.length;
+    const { width, aspectRatio = 0.55 } = style.font;
+    // The text stays inside the stone's rim.
+    const height = Math.min(
+      style.font.height,
+      style.stoneRadius * (text.length === 1 ? 1.3 : 1.05),
+    );
+    const maxGlyphWidth = (style.stoneRadius * 1.1) / text.length;
     drawText(sheet, text, center, {
       ...style.font,
       color,
-      width: Math.min(width, maxGlyphWidth * 0.42),
+      height,
+      width: Math.min(width, maxGlyphWidth * 0.4),
       aspectRatio: Math.min(aspectRatio, maxGlyphWidth / height),
     });
   } else if (random.getBoolean(style.markedShare)) {
@@ -110,13 +117,13 @@ function drawPencilMark(sheet: Sheet, point: Vector2): void {
     });
   }
   if (shape !== 'text') {
-    const radius = random.getFloat(0.2, shape === 'scribble' ? 0.32 : 0.46);
+    const radius = random.getFloat(0.18, shape === 'scribble' ? 0.32 : 0.43);
     const step = shape === 'scribble' ? 2.7 : 0.5;
     const startAngle = random.getFloat(0, 2 * Math.PI);
     const aspectRatio = random.getFloat(0.8, 1.2);
     const vertices = Array.from({ length: 14 }, (_, index) => {
       const angle = startAngle + index * step;
-      const distance = radius * (1 + random.getGaussian(0.05));
+      const distance = radius * (1 + random.getGaussian(0.07));
       return {
         x: center.x + distance * Math.cos(angle) * aspectRatio,
         y: center.y + distance * Math.sin(angle),
@@ -124,6 +131,26 @@ function drawPencilMark(sheet: Sheet, point: Vector2): void {
     });
     drawPolyline(sheet, vertices, pen);
   }
+}
+
+/** A remark such as "11 points", set over the lines. */
+function drawWord(sheet: Sheet, point: Vector2): void {
+  const { random, style } = sheet;
+  const text = createRandomText(random, random.getInteger(2, 6));
+  const height = style.font.height * random.getFloat(0.6, 0.9);
+  const center = { x: point.x + random.getFloat(-0.4, 0.4), y: point.y };
+  const halfWidth = (text.length - 1) * height * 0.38;
+  drawLine(
+    sheet,
+    { ...center, x: center.x - halfWidth },
+    { ...center, x: center.x + halfWidth },
+    { color: style.boardColor ?? style.paperColor, width: height * 1.4 },
+  );
+  drawText(sheet, text, center, {
+    color: style.inkColor,
+    height,
+    width: style.font.width * 0.75,
+  });
 }
 
 /** May draw a printed letter, a mark or a pencilled answer on an empty point. */
@@ -145,12 +172,15 @@ export function annotateEmptyPoint(sheet: Sheet, center: Vector2): void {
     ]);
     if (kind === 'mark') {
       drawMark(sheet, center, color);
+    } else if (kind === 'word') {
+      drawWord(sheet, center);
     } else if (kind === 'cross') {
       drawText(sheet, '×', center, { ...style.font, color, aspectRatio: 0.8 });
     } else {
-      const length = kind === 'word' ? 2 : 1;
-      const text = Array.from({ length }, () => random.pickItem(LETTERS));
-      drawText(sheet, text.join(''), center, { ...style.font, color });
+      drawText(sheet, random.pickItem(LETTERS), center, {
+        ...style.font,
+        color,
+      });
     }
   } else if (random.getBoolean(style.pencilledShare)) {
     drawPencilMark(sheet, center);

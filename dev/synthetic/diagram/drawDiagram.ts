@@ -21,7 +21,9 @@ import { sampleNoise } from '../raster/noise';
 import {
   drawDisc,
   drawLine,
+  drawPolyline,
   fillRectangle,
+  listVertices,
   type Rectangle,
 } from '../raster/shapes';
 import { drawText } from '../raster/text';
@@ -38,6 +40,7 @@ export interface Diagram {
 
 const COORDINATE_DISTANCE = 0.8;
 const GRAIN_CONTRAST = 0.16;
+const MAX_BOXED_STUB_LENGTH = 0.7;
 
 /** The grid's outline, grown by `margin` at edges and by the stubs at open sides. */
 export function getExtent(
@@ -67,11 +70,16 @@ function drawPanel(sheet: Sheet, diagram: Diagram, color: Rgb): void {
   const { style, random } = sheet;
   const contrast = GRAIN_CONTRAST * style.stoneShading * random.getFloat(0, 2);
   const frequency = random.getFloat(0.1, 0.6);
-  fillRectangle(sheet, getExtent(diagram, style, style.margin), {
-    color,
-    getColor: (x, y) =>
-      scaleColor(color, 1 - contrast * sampleNoise(x * frequency, y / 90)),
-  });
+  const stubLength = Math.max(style.stubLength, style.stoneRadius);
+  fillRectangle(
+    sheet,
+    getExtent(diagram, { ...style, stubLength }, style.margin),
+    {
+      color,
+      getColor: (x, y) =>
+        scaleColor(color, 1 - contrast * sampleNoise(x * frequency, y / 90)),
+    },
+  );
 }
 
 function drawLines(sheet: Sheet, diagram: Diagram): void {
@@ -108,6 +116,22 @@ function drawLines(sheet: Sheet, diagram: Diagram): void {
       });
     }
   }
+}
+
+function drawBox(sheet: Sheet, diagram: Diagram, distance: number): void {
+  const { style } = sheet;
+  // A box one cell past an open side would be the edge of a larger region.
+  const stubLength =
+    style.stubLength > MAX_BOXED_STUB_LENGTH
+      ? 1.4
+      : Math.max(0.4, style.stubLength);
+  const box = listVertices(
+    getExtent(diagram, { ...style, stubLength }, distance),
+  );
+  drawPolyline(sheet, [...box, box[0]], {
+    color: style.lineColor,
+    width: style.edgeLineWidth,
+  });
 }
 
 function drawCoordinates(sheet: Sheet, diagram: Diagram): void {
@@ -196,6 +220,9 @@ export function drawDiagram(sheet: Sheet, diagram: Diagram): void {
     drawPanel(sheet, diagram, style.boardColor);
   }
   drawLines(sheet, diagram);
+  if (style.boxDistance !== null) {
+    drawBox(sheet, diagram, style.boxDistance);
+  }
   if (style.hasCoordinates) {
     drawCoordinates(sheet, diagram);
   }

@@ -15,6 +15,8 @@ import { drawDiagram, drawStone, getExtent, type Diagram } from './drawDiagram';
 /** Lengths in this file are in cell widths. */
 const MIN_NEIGHBOR_GAP = 1.4;
 const PAGE_RADIUS = 14;
+/** Pixels darker than this 8-bit level always come out black. */
+const SOLID_INK_LEVEL = 75;
 
 function moveSheet(sheet: Sheet, offset: Vector2, mirror = 1): Sheet {
   return {
@@ -114,9 +116,10 @@ export function drawShowThrough(sheet: Sheet, diagram: Diagram): void {
 export function drawPageContent(sheet: Sheet, diagram: Diagram): void {
   const { random, style } = sheet;
   const hasMargin = style.boardColor !== null || style.hasCoordinates;
+  const stubLength = Math.max(style.stubLength, style.stoneRadius);
   const extent = getExtent(
     diagram,
-    style,
+    { ...style, stubLength },
     hasMargin ? Math.max(1, style.margin) : 0.5,
   );
   const width = extent.right - extent.left;
@@ -167,7 +170,7 @@ export function binarizeCanvas(
       data[offset] =
         data[offset + 1] =
         data[offset + 2] =
-          darkness > threshold ? 0 : 255;
+          darkness > threshold || data[offset + 1] < SOLID_INK_LEVEL ? 0 : 255;
     }
   }
 }

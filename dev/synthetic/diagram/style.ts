@@ -34,6 +34,8 @@ export interface DiagramStyle {
   stoneShading: number;
   font: Omit<TextStyle, 'color'>;
   hasCoordinates: boolean;
+  /** Distance from the edges to a box around the diagram. */
+  boxDistance: number | null;
   /** Whether other diagrams may share the page. */
   hasNeighbors: boolean;
   /** Shares of the points that carry each annotation. */
@@ -60,6 +62,7 @@ export const CLEAN_DIAGRAM_STYLE: DiagramStyle = {
   stoneShading: 0,
   font: { height: 0.5, width: 0.06 },
   hasCoordinates: false,
+  boxDistance: null,
   hasNeighbors: false,
   numberedShare: 0,
   markedShare: 0,
@@ -95,7 +98,10 @@ function createPrintStyle(random: Random, medium: Medium): DiagramStyle {
     edgeLineWidth: Math.min(0.16, lineWidth * edgeRatio),
     stubLength: isClosed
       ? 0
-      : random.getFloat(0.18, random.pickItem([0.55, 0.55, 0.75, 1])),
+      : random.getFloat(
+          0.18,
+          random.pickItem([0.55, 0.55, 0.75, hasPanel ? 0.8 : 1]),
+        ),
     cellHeight: random.getBoolean(0.7) ? 1 : random.getFloat(0.96, 1.1),
     starRadius: random.getFloat(0.04, 0.15),
     stoneRadius: random.getFloat(random.pickItem([0.39, 0.46, 0.46]), 0.515),
@@ -104,11 +110,12 @@ function createPrintStyle(random: Random, medium: Medium): DiagramStyle {
     stoneShading: hasPanel ? pickShare(0.4, 1) : 0,
     font: {
       height: random.getFloat(0.4, 0.68),
-      width: random.getFloat(0.04, 0.13),
+      width: random.getFloat(0.04, 0.125),
       aspectRatio: random.getFloat(0.42, 0.66),
       slant: pickShare(0.2, 0.25),
     },
     hasCoordinates: random.getBoolean(0.12),
+    boxDistance: random.getBoolean(0.08) ? random.getFloat(0.12, 0.75) : null,
     hasNeighbors: random.getBoolean(0.35),
     numberedShare: Math.min(1, pickShare(0.55, 1.2)),
     markedShare: pickShare(0.4, 0.3),
@@ -126,6 +133,7 @@ function createScreenshotStyle(random: Random): DiagramStyle {
   const hasCoordinates = random.getBoolean(0.45);
   return {
     ...style,
+    stubLength: random.getBoolean(0.6) ? 0.5 : random.getFloat(0.3, 0.85),
     paperColor: random.pickItem([WHITE, boardColor, createRandomColor(random)]),
     boardColor,
     margin: random.getFloat(hasCoordinates ? 1 : 0.5, 1.5),

@@ -37,7 +37,7 @@ export const evaluate: Evaluator = async options => {
     for (const entry of entries) {
       const image = await loadImage(entry.file);
       const { output: result, ...times } = await analysis.runTask(
-        'recognizeBoard',
+        entry.mode === 'corner' ? 'recognizeDiagram' : 'recognizeBoard',
         image,
       );
       const comparison = compareResult(entry, result);

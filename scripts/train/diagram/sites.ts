@@ -18,13 +18,14 @@ const SCENE_KINDS = (
   [
     ['diagram', 38],
     ['board', 6],
-    ['photo', 4],
+    ['photo', 5],
     ['negative', 2],
   ] as const
 ).flatMap(([kind, count]) => new Array<CornerScene['kind']>(count).fill(kind));
 
 const NEGATIVE_SPAN = 8;
-const FAR_MARGIN = 4;
+/** How far outside the grid some sites lie, in cells; photos show the most clutter. */
+const FAR_MARGINS = { diagram: 4, board: 4, photo: 12 };
 
 function pickPoint(random: Random, scene: CornerScene): Point {
   if (scene.kind === 'negative') {
@@ -36,7 +37,9 @@ function pickPoint(random: Random, scene: CornerScene): Point {
   const columnCount = scene.rows[0].length;
   const rowCount = scene.rows.length;
   const margin =
-    !scene.hasNeighbors && random.getBoolean(0.15) ? FAR_MARGIN : 0;
+    !scene.hasNeighbors && random.getBoolean(scene.kind === 'photo' ? 0.5 : 0.2)
+      ? FAR_MARGINS[scene.kind]
+      : 0;
   const x = random.getInteger(-margin, columnCount - 1 + margin);
   const y = random.getInteger(-margin, rowCount - 1 + margin);
   if (random.getBoolean(0.6)) {
