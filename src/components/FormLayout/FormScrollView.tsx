@@ -17,7 +17,7 @@ export const FocusedFieldContext = createContext<
   ((field: View | null) => void) | null
 >(null);
 
-/** Keeps the focused field in view together with its label, error and suggestions. */
+/** Keeps the focused field in view together with its label and error. */
 export function FormScrollView({ children }: PropsWithChildren): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);

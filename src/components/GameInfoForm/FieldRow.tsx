@@ -2,27 +2,32 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../theme';
 
-const MAX_SIDE_BY_SIDE_FONT_SCALE = 1.3;
-
 interface FieldRowProps {
-  /** The relative width of each child. */
-  weights: number[];
+  /** The width that each child needs at the default text size; spare width is shared in proportion. */
+  minWidths: number[];
   children: ReactNode;
 }
 
-/** Fields side by side; with large text they stack. */
-export function FieldRow({ weights, children }: FieldRowProps): ReactElement {
-  const isRow = useWindowDimensions().fontScale <= MAX_SIDE_BY_SIDE_FONT_SCALE;
+/** Fields side by side; they stack on a narrow screen or with large text. */
+export function FieldRow({ minWidths, children }: FieldRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={[styles.fields, isRow && styles.row]}>
-      {Children.map(children, (child, index) => (
-        <View style={isRow && { flex: weights[index] }}>{child}</View>
-      ))}
+    <View style={styles.row}>
+      {Children.map(children, (child, index) => {
+        const minWidth = minWidths[index] * Math.max(1, fontScale);
+        return (
+          <View
+            style={[styles.cell, { flexBasis: minWidth, flexGrow: minWidth }]}
+          >
+            {child}
+          </View>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: space.md },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  cell: { flexShrink: 1 },
 });

@@ -20,31 +20,35 @@ export function FormFields({ fields }: { fields: FieldSet }): ReactElement {
       <Card style={styles.card}>
         <PlayerFields />
         {hasAllFields && (
-          <FieldRow weights={[1, 1]}>
+          <FieldRow minWidths={[130, 130]}>
             <FormTextField name="capturesBlack" />
             <FormTextField name="capturesWhite" />
           </FieldRow>
         )}
       </Card>
       <Card style={styles.card}>
-        <FieldRow weights={[1, 2]}>
+        <FieldRow minWidths={[80, 160]}>
           <FormTextField name="komi" />
           <RulesField />
         </FieldRow>
-        {hasAllFields && (
+        {hasAllFields ? (
           <>
-            <FieldRow weights={[1, 1]}>
+            <FieldRow minWidths={[162, 119]}>
+              <DateField />
               <FormTextField
                 name="result"
                 placeholder={t('gameInfo.resultPlaceholder')}
               />
+            </FieldRow>
+            <FieldRow minWidths={[180, 132]}>
+              <FormTextField name="event" />
               <HandicapField />
             </FieldRow>
-            <DateField />
+            <CommentField />
           </>
+        ) : (
+          <FormTextField name="event" />
         )}
-        <FormTextField name="event" />
-        {hasAllFields && <CommentField />}
       </Card>
     </>
   );

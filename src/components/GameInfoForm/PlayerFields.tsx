@@ -1,4 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../theme';
 import { StoneIcon } from '../StoneIcon';
 import { FieldRow } from './FieldRow';
 import { FormTextField } from './FormTextField';
@@ -15,22 +17,27 @@ export function PlayerFields(): ReactElement {
   return (
     <>
       {PLAYERS.map(({ side, color, nextName }) => (
-        <FieldRow key={side} weights={[2, 1]}>
-          <FormTextField
-            name={`${side}Name`}
-            nextName={`${side}Rank`}
-            leading={<StoneIcon color={color} size={18} />}
-            onFocus={() => setSuggestedSide(side)}
-          >
-            {suggestedSide === side && <NameSuggestions side={side} />}
-          </FormTextField>
-          <FormTextField
-            name={`${side}Rank`}
-            nextName={nextName}
-            onFocus={() => setSuggestedSide(null)}
-          />
-        </FieldRow>
+        <View key={side} style={styles.player}>
+          <FieldRow minWidths={[160, 80]}>
+            <FormTextField
+              name={`${side}Name`}
+              nextName={`${side}Rank`}
+              leading={<StoneIcon color={color} size={18} />}
+              onFocus={() => setSuggestedSide(side)}
+            />
+            <FormTextField
+              name={`${side}Rank`}
+              nextName={nextName}
+              onFocus={() => setSuggestedSide(null)}
+            />
+          </FieldRow>
+          {suggestedSide === side && <NameSuggestions side={side} />}
+        </View>
       ))}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  player: { gap: space.xs },
+});

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { GameInfo } from '../../types/gameInfo';
@@ -39,6 +40,8 @@ export function GameInfoForm({
   const guard = useLeaveGuard(form.formState.isDirty);
 
   async function saveInfo(editedInfo: GameInfo): Promise<void> {
+    // The keyboard would cover the toast of a failed save.
+    Keyboard.dismiss();
     const changes = diffGameInfo(initialInfo, editedInfo);
     await onSave?.(changes);
     // The user may have left during the write.

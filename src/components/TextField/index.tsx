@@ -18,8 +18,6 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   error?: string;
   /** A picture before the text. */
   leading?: ReactNode;
-  /** Drawn under the input, such as suggestions. */
-  children?: ReactNode;
 }
 
 export function TextField({
@@ -27,7 +25,6 @@ export function TextField({
   note,
   error,
   leading,
-  children,
   onFocus,
   onBlur,
   ...inputProps
@@ -71,7 +68,6 @@ export function TextField({
           {...inputProps}
         />
       </View>
-      {children}
     </LabeledField>
   );
 }
@@ -92,7 +88,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multilineInput: {
-    minHeight: 2 * FIELD_HEIGHT,
+    minHeight: 1.5 * FIELD_HEIGHT,
     maxHeight: 4 * FIELD_HEIGHT,
     paddingTop: space.md,
     textAlignVertical: 'top',

@@ -15,8 +15,8 @@ import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScrollContent } from '../../components/ScrollContent';
 import { TitleBar } from '../../components/TitleBar';
 import { space } from '../../theme';
-import { TRAINING_DATASETS } from './credits';
-import { DatasetCredit } from './DatasetCredit';
+import { CreditEntry } from './CreditEntry';
+import { EXIF_READER, TRAINING_DATASETS } from './credits';
 
 const NOTES = [
   { id: 'privacy', icon: Shield },
@@ -54,8 +54,11 @@ export function AboutScreen(): ReactElement {
             {t('settings.about.training.text')}
           </AppText>
           {TRAINING_DATASETS.map(dataset => (
-            <DatasetCredit key={dataset.id} dataset={dataset} />
+            <CreditEntry key={dataset.id} credit={dataset} />
           ))}
+        </RowSection>
+        <RowSection title={t('settings.about.software')}>
+          <CreditEntry credit={EXIF_READER} />
         </RowSection>
       </ScrollContent>
     </ScreenLayout>

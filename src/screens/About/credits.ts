@@ -3,14 +3,14 @@ export interface Link {
   url: string;
 }
 
-export interface Dataset {
+export interface Credit {
   /** Selects the description of the changes under `settings.about.changes`. */
-  id: 'stoneDetection' | 'goBoard' | 'gobanDataSet';
+  id: 'stoneDetection' | 'goBoard' | 'gobanDataSet' | 'exifReader';
   name: string;
   author: string;
   url: string;
   license: Link;
-  /** A license text that must be reproduced with the data. */
+  /** A license text that must be reproduced with the work. */
   notice?: string;
 }
 
@@ -28,7 +28,7 @@ const GOBAN_DATA_SET_NOTICE = [
 ].join('\n\n');
 
 /** The photos that shaped the recognizer's weights. Their licenses require these credits. */
-export const TRAINING_DATASETS: Dataset[] = [
+export const TRAINING_DATASETS: Credit[] = [
   {
     id: 'stoneDetection',
     name: 'Stone Detection',
@@ -52,3 +52,12 @@ export const TRAINING_DATASETS: Dataset[] = [
     notice: GOBAN_DATA_SET_NOTICE,
   },
 ];
+
+/** The Mozilla Public License requires a pointer to this library's source. */
+export const EXIF_READER: Credit = {
+  id: 'exifReader',
+  name: 'ExifReader',
+  author: 'Mattias Wallander',
+  url: 'https://github.com/mattiasw/ExifReader',
+  license: { label: 'MPL 2.0', url: 'https://www.mozilla.org/MPL/2.0/' },
+};

@@ -4,13 +4,12 @@ import Shield from 'lucide-react-native/icons/shield';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { APP_VERSION } from '../../appVersion';
-import { ListRow } from '../../components/ListRow';
+import { ListRow, rowStyles } from '../../components/ListRow';
 import { RowSection } from '../../components/RowSection';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ToggleRow } from '../../components/ToggleRow';
 import { THEME_MODES } from '../../types/settings';
 import { LanguageRow } from './LanguageRow';
-import { settingsStyles } from './styles';
 import { useSetting } from './useSetting';
 
 export function AppSection(): ReactElement {
@@ -29,7 +28,7 @@ export function AppSection(): ReactElement {
               value,
               label: t(`settings.theme.${value}`),
             }))}
-            style={settingsStyles.picker}
+            style={rowStyles.picker}
             {...themeMode}
           />
         }

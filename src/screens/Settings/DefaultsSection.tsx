@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IntervalStepper } from '../../components/IntervalStepper';
 import { KomiStepper } from '../../components/KomiStepper';
-import { ListRow } from '../../components/ListRow';
+import { ListRow, rowStyles } from '../../components/ListRow';
 import { RowSection } from '../../components/RowSection';
 import { RulesPicker } from '../../components/RulesPicker';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { BOARD_SIZES } from '../../types/board';
-import { settingsStyles } from './styles';
 import { useSetting } from './useSetting';
 
 const SIZE_OPTIONS = BOARD_SIZES.map(value => ({
@@ -29,14 +28,14 @@ export function DefaultsSection(): ReactElement {
           <SegmentedControl
             label={t('common.boardSize')}
             options={SIZE_OPTIONS}
-            style={settingsStyles.picker}
+            style={rowStyles.picker}
             {...size}
           />
         }
       />
       <ListRow
         title={t('common.rules.label')}
-        trailing={<RulesPicker style={settingsStyles.picker} {...rules} />}
+        trailing={<RulesPicker style={rowStyles.picker} {...rules} />}
       />
       <ListRow title={t('common.komi')} trailing={<KomiStepper {...komi} />} />
       <ListRow

@@ -12,32 +12,32 @@ import {
   space,
   usePalette,
 } from '../../theme';
-import type { Dataset, Link } from './credits';
+import type { Credit, Link } from './credits';
 
-export function DatasetCredit({ dataset }: { dataset: Dataset }): ReactElement {
+export function CreditEntry({ credit }: { credit: Credit }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
   const { showError } = useToast();
   const links: Link[] = [
-    { label: t('settings.about.source'), url: dataset.url },
-    dataset.license,
+    { label: t('settings.about.source'), url: credit.url },
+    credit.license,
   ];
   return (
-    <View style={styles.credit}>
-      <AppText variant="bodyStrong">{dataset.name}</AppText>
+    <View style={styles.entry}>
+      <AppText variant="bodyStrong">{credit.name}</AppText>
       <AppText variant="secondary">
-        {t('settings.about.author', { author: dataset.author })}
+        {t('settings.about.author', { author: credit.author })}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        {t(`settings.about.changes.${dataset.id}`)}
+        {t(`settings.about.changes.${credit.id}`)}
       </AppText>
       <View style={styles.links}>
         {links.map(({ label, url }) => (
           <PressTarget
             key={url}
             role="link"
-            label={`${dataset.name}, ${label}`}
+            label={`${credit.name}, ${label}`}
             onPress={() => Linking.openURL(url).catch(showError)}
             style={styles.link}
           >
@@ -48,10 +48,10 @@ export function DatasetCredit({ dataset }: { dataset: Dataset }): ReactElement {
           </PressTarget>
         ))}
       </View>
-      {dataset.notice !== undefined && (
+      {credit.notice !== undefined && (
         <View style={styles.notice}>
           <AppText variant="caption" color="textSecondary">
-            {dataset.notice}
+            {credit.notice}
           </AppText>
         </View>
       )}
@@ -60,7 +60,7 @@ export function DatasetCredit({ dataset }: { dataset: Dataset }): ReactElement {
 }
 
 const useStyles = createThemedStyles(palette => ({
-  credit: { gap: space.xs, paddingTop: space.md },
+  entry: { gap: space.xs, paddingTop: space.md },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
   link: {
     minWidth: MIN_TOUCH_SIZE,

@@ -1,0 +1,66 @@
+import { readFile } from 'node:fs/promises';
+import { expect, test } from '@playwright/test';
+import { parse } from '@sabaki/sgf';
+import { openPreview, press } from '../support/preview';
+
+async function downloadSgf(page, label) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    press(page, label),
+  ]);
+  const text = await readFile(await download.path(), 'utf8');
+  return { name: download.suggestedFilename(), trees: parse(text) };
+}
+
+async function openEditor(page) {
+  await press(page, /^Mina vs Tomas/);
+  await press(page, 'Edit Info');
+}
+
+test.beforeEach(({ page }) => openPreview(page, { library: 'sample' }));
+
+for (const label of ['Open in another app', 'E-mail']) {
+  test(`${label} hands over a file with the edited game info`, async ({
+    page,
+  }) => {
+    await openEditor(page);
+    await page.getByRole('textbox', { name: 'White name' }).fill('To]m\\as');
+    await page.getByRole('textbox', { name: 'Result' }).fill('b + r');
+    await press(page, 'Save');
+    await press(page, 'Export');
+
+    const { name, trees } = await downloadSgf(page, label);
+
+    expect(name).toMatch(/^\d{4}-\d\d-\d\d Mina vs To m as\.sgf$/);
+    expect(trees[0].data).toMatchObject({ PW: ['To]m\\as'], RE: ['B+R'] });
+  });
+}
+
+test('selected records download as one collection, oldest first', async ({
+  page,
+}) => {
+  await press(page, 'Select');
+  await press(page, 'Select all');
+  await press(page, 'Export');
+
+  const { trees } = await downloadSgf(page, 'Open in another app');
+
+  expect(trees.map(tree => tree.data.PB?.[0])).toEqual([
+    'Jun',
+    undefined,
+    'Ada',
+    'Mina',
+  ]);
+});
+
+test('the focused field stays in view when a keyboard shrinks the screen', async ({
+  page,
+}) => {
+  await openEditor(page);
+  const eventField = page.getByRole('textbox', { name: 'Event' });
+  await eventField.click();
+
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await expect(eventField).toBeInViewport({ ratio: 1 });
+});
