@@ -1,5 +1,5 @@
 import type { Grid, RgbaImage } from '../types/image';
-import { isPrintedGrid } from './diagram/printedBoard';
+import { hasPrintedStones } from './diagram/printedBoard';
 import { readDiagram } from './diagram/readDiagram';
 import { createPixelProjection } from './gridProjection';
 import { isValidGrid } from './homography';
@@ -26,9 +26,6 @@ export function readBoard({
     return createUnknownReading(grid);
   }
   const pyramid = new ImagePyramid(image);
-  if (isPrintedGrid(pyramid, grid)) {
-    return readDiagram({ image, grid });
-  }
   const locate = createLocator(pyramid, locatorModel);
   const project = PROBES_PER_SIDE_BY_PASS.reduce(
     (estimate, probesPerSide) =>
@@ -39,5 +36,8 @@ export function readBoard({
       }).project,
     createPixelProjection(grid, image),
   );
-  return readStones({ pyramid, project }, grid);
+  const reading = readStones({ pyramid, project }, grid);
+  return hasPrintedStones(pyramid, { grid, reading })
+    ? readDiagram({ image, grid })
+    : reading;
 }

@@ -1,5 +1,8 @@
 import type { RgbaImage } from '../types/image';
-import { isPrintedGrid, recognizePrintedBoard } from './diagram/printedBoard';
+import {
+  hasPrintedStones,
+  recognizePrintedBoard,
+} from './diagram/printedBoard';
 import { createGrid } from './gridProjection';
 import { ImagePyramid } from './imagePyramid';
 import { findBoard } from './lattice/findBoard';
@@ -21,16 +24,10 @@ export function recognizeBoard(image: RgbaImage): RecognitionResult {
   const { project } = location;
   const size = { columnCount: location.size, rowCount: location.size };
   const grid = createGrid(project, size, image);
+  const reading = readStones({ pyramid, project }, size);
   // Outlined and numbered stones need the models of Corner mode.
-  const printedBoard = isPrintedGrid(pyramid, grid)
+  const printedBoard = hasPrintedStones(pyramid, { grid, reading })
     ? recognizePrintedBoard(pyramid)
     : null;
-  return (
-    printedBoard ?? {
-      status: 'recognized',
-      grid,
-      reading: readStones({ pyramid, project }, size),
-      region: null,
-    }
-  );
+  return printedBoard ?? { status: 'recognized', grid, reading, region: null };
 }

@@ -47,7 +47,8 @@ export interface DiagramScene {
   project(point: Point): Point;
 }
 
-const MEDIA: Medium[] = [
+/** Repeated in proportion to how often each is drawn. */
+export const MEDIA: Medium[] = [
   'photo',
   'photo',
   'photo',

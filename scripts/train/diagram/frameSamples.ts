@@ -2,6 +2,7 @@ import { rotateVector } from '../../../dev/synthetic/camera';
 import type { Random } from '../../../dev/synthetic';
 import {
   composeFrames,
+  createSquareFrame,
   encodeFrame,
 } from '../../../src/vision/diagram/modelInput';
 import { OFFSET_SCALE } from '../../../src/vision/lattice/locator';
@@ -53,11 +54,11 @@ function createWrongGuess(random: Random): LocalFrame {
     : random.pickItem([-1, 1]) * (0.48 + 1.3 * random.getFloat() ** 2);
   const scale = Math.exp(scaleError);
   const angle = (isDiagonal ? Math.PI / 4 : 0) + random.getGaussian(0.06);
-  return {
-    origin: { x: random.getFloat(-0.5, 0.5), y: random.getFloat(-0.5, 0.5) },
-    xAxis: rotateVector({ x: scale, y: 0 }, angle),
-    yAxis: rotateVector({ x: 0, y: scale }, angle),
+  const origin = {
+    x: random.getFloat(-0.5, 0.5),
+    y: random.getFloat(-0.5, 0.5),
   };
+  return createSquareFrame(origin, scale, angle);
 }
 
 function invertFrame(frame: LocalFrame): LocalFrame {

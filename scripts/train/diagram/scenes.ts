@@ -7,6 +7,7 @@ import {
   renderNegativeScene,
   type Random,
 } from '../../../dev/synthetic';
+import { MEDIA } from '../../../dev/synthetic/diagram/renderDiagramScene';
 import { formatBoard } from '../../../src/go/board';
 import { CORNERS, type Board } from '../../../src/types/board';
 import type { RgbaImage } from '../../../src/types/image';
@@ -31,7 +32,10 @@ const LAYOUT_STREAM = 2000;
 const FIRST_SEED = 1_000_000;
 const ALL_EDGES = [true, true, true, true];
 const NEGATIVE_SIZE = 320;
-const NEGATIVE_CELL_SIZES = [10, 14, 20, 28, 36];
+/** Image pixels for each cell; a diagram fills from half to all of its image. */
+const MIN_CELL_SIZE = 17;
+const MIN_BILEVEL_CELL_SIZE = 38;
+const MAX_CELL_SIZE = 52;
 
 /** Adds what a phone or scanner does to an image: a tone curve, sharpening and JPEG. */
 async function processImage(
@@ -89,7 +93,11 @@ async function renderDiagram(seed: number): Promise<CornerScene> {
     random.getInteger(2, 10),
     random.getInteger(3, 10),
   );
-  const cellSize = 13 * 3.6 ** random.getFloat();
+  const medium = random.pickItem(MEDIA);
+  const minCellSize =
+    medium === 'bilevelScan' ? MIN_BILEVEL_CELL_SIZE : MIN_CELL_SIZE;
+  const cellSize =
+    minCellSize * (MAX_CELL_SIZE / minCellSize) ** random.getFloat();
   const hasNeighbors = random.getBoolean(0.25);
   const { image, edges, project } = renderDiagramScene({
     board,
@@ -99,6 +107,7 @@ async function renderDiagram(seed: number): Promise<CornerScene> {
     width: Math.round((board[0].length + 2) * cellSize),
     height: Math.round((board.length + 2) * cellSize),
     difficulty: 'varied',
+    medium,
     style: { hasNeighbors },
   });
   return {
@@ -151,13 +160,13 @@ async function renderNegative(seed: number): Promise<CornerScene> {
     width: NEGATIVE_SIZE,
     height: NEGATIVE_SIZE,
   });
-  const cellSize = random.pickItem(NEGATIVE_CELL_SIZES);
+
   return {
     id: `${kind}-${seed}`,
     kind: 'negative',
     pyramid: new ImagePyramid(await processImage(image, random)),
     rows: [],
-    project: ({ x, y }) => ({ x: x * cellSize, y: y * cellSize }),
+    project: point => point,
     edges: ALL_EDGES,
     hasNeighbors: false,
   };

@@ -1,7 +1,9 @@
 import type { Random } from '../../../dev/synthetic';
 import type { Point } from '../../../src/types/board';
+import { createSquareFrame } from '../../../src/vision/diagram/modelInput';
 import {
   getLocalFrame,
+  projectOffset,
   type LocalFrame,
 } from '../../../src/vision/patchSampler';
 import type { Symmetry } from '../photos/scenes';
@@ -19,21 +21,16 @@ const SCENE_KINDS = (
     ['diagram', 38],
     ['board', 6],
     ['photo', 5],
-    ['negative', 2],
+    ['negative', 3],
   ] as const
 ).flatMap(([kind, count]) => new Array<CornerScene['kind']>(count).fill(kind));
 
-const NEGATIVE_SPAN = 8;
+const MIN_NEGATIVE_CELL_SIZE = 9;
+const MAX_NEGATIVE_CELL_SIZE = 60;
 /** How far outside the grid some sites lie, in cells; photos show the most clutter. */
-const FAR_MARGINS = { diagram: 4, board: 4, photo: 12 };
+const FAR_MARGINS = { diagram: 4, board: 4, photo: 12, negative: 0 };
 
 function pickPoint(random: Random, scene: CornerScene): Point {
-  if (scene.kind === 'negative') {
-    return {
-      x: random.getFloat(0, NEGATIVE_SPAN),
-      y: random.getFloat(0, NEGATIVE_SPAN),
-    };
-  }
   const columnCount = scene.rows[0].length;
   const rowCount = scene.rows.length;
   const margin =
@@ -61,6 +58,27 @@ function pickPoint(random: Random, scene: CornerScene): Point {
     : { x, y: random.pickItem([-1, -1, 0, rowCount - 1, rowCount, rowCount]) };
 }
 
+/** Lays a grid of any scale over an image without one; squares resemble stones most at 0° and 45°. */
+function pickNegativeSite(random: Random, scene: CornerScene): Site {
+  const cellSize = random.getFloat(
+    MIN_NEGATIVE_CELL_SIZE,
+    MAX_NEGATIVE_CELL_SIZE,
+  );
+  const angle = random.pickItem([0, Math.PI / 4]) + random.getGaussian(0.1);
+  const frame = createSquareFrame(
+    {
+      x: random.getFloat(0, scene.pyramid.width),
+      y: random.getFloat(0, scene.pyramid.height),
+    },
+    cellSize,
+    angle,
+  );
+  return {
+    scene: { ...scene, project: point => projectOffset(frame, point) },
+    point: { x: 0, y: 0 },
+  };
+}
+
 function isInsideImage({ scene, point }: Site): boolean {
   const { x, y } = scene.project(point);
   return (
@@ -72,7 +90,10 @@ export function pickSite(random: Random, scenes: CornerSceneSet): Site {
   const kind = random.pickItem(SCENE_KINDS);
   for (;;) {
     const scene = random.pickItem(scenes[kind]);
-    const site = { scene, point: pickPoint(random, scene) };
+    const site =
+      kind === 'negative'
+        ? pickNegativeSite(random, scene)
+        : { scene, point: pickPoint(random, scene) };
     if (isInsideImage(site)) {
       return site;
     }

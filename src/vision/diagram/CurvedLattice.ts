@@ -3,14 +3,7 @@ import type { ImagePyramid } from '../imagePyramid';
 import { LeastSquares } from '../linearSystem';
 import type { LocalFrame } from '../patchSampler';
 import { probePoint, type PointProbe } from './probe';
-
-/** A rectangle of lattice points; all four limits are inclusive. */
-export interface Bounds {
-  left: number;
-  right: number;
-  top: number;
-  bottom: number;
-}
+import type { Bounds } from './types';
 
 /** Weights of a neighbor by its distance in cells, on each axis. */
 const NEIGHBOR_WEIGHTS = [1, 0.8, 0.35, 0.06];

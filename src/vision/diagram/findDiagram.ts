@@ -3,30 +3,22 @@ import {
   PROBLEM_BOARD_SIZE,
   type Point,
 } from '../../types/board';
-import type { Grid } from '../../types/image';
+
 import { createGrid } from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
-import type { GridReading } from '../types';
-import { CurvedLattice, type Bounds } from './CurvedLattice';
+
+import { CurvedLattice } from './CurvedLattice';
 import {
   clampVote,
   countLines,
   growBounds,
   listSideProbes,
-  SIDES,
-  type Side,
 } from './growBounds';
 import { readProbes } from './readProbes';
 import { findSeeds, listSearchSites } from './seeds';
+import { SIDES, type Bounds, type Diagram, type Side } from './types';
+import { isGoDiagram, isLineGrid } from './verification';
 
-export interface Diagram {
-  grid: Grid;
-  reading: GridReading;
-  /** Mean log-odds that each side is an edge of the board and not an open side. */
-  edgeScores: Record<Side, number>;
-}
-
-const MIN_MEAN_PRESENCE = 0.8;
 /** Bounds the time spent on images full of things that look like grids. */
 const MAX_PROBED_POINT_COUNT = 400;
 /** The ring around a rejected rectangle is probed too. */
@@ -37,15 +29,6 @@ function scoreEdge(lattice: CurvedLattice, bounds: Bounds, side: Side): number {
     ({ edgeLogits }) => clampVote(edgeLogits[SIDES.indexOf(side)]),
   );
   return votes.reduce((sum, vote) => sum + vote) / votes.length;
-}
-
-/** Graph paper has neither stones nor a corner. */
-function hasGoFeatures({ reading, edgeScores }: Diagram): boolean {
-  const { left, right, top, bottom } = edgeScores;
-  const hasCorner = Math.max(left, right) > 0 && Math.max(top, bottom) > 0;
-  return (
-    hasCorner || reading.board.some(row => row.some(state => state !== null))
-  );
 }
 
 function readBounds(lattice: CurvedLattice, bounds: Bounds): Diagram | null {
@@ -66,10 +49,7 @@ function readBounds(lattice: CurvedLattice, bounds: Bounds): Diagram | null {
       lattice.getProbe(toLatticePoint({ x, y }), bounds),
     ),
   );
-  const totalPresence = probes
-    .flat()
-    .reduce((sum, { presence }) => sum + presence, 0);
-  if (totalPresence < MIN_MEAN_PRESENCE * columnCount * rowCount) {
+  if (!isLineGrid(probes.flat())) {
     return null;
   }
   const [left, right, top, bottom] = SIDES.map(side =>
@@ -84,7 +64,7 @@ function readBounds(lattice: CurvedLattice, bounds: Bounds): Diagram | null {
     reading: readProbes(lattice.pyramid, probes),
     edgeScores: { left, right, top, bottom },
   };
-  return hasGoFeatures(diagram) ? diagram : null;
+  return isGoDiagram(diagram) ? diagram : null;
 }
 
 /** Finds and reads the diagram nearest to the center of the image. */

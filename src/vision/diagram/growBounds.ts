@@ -1,11 +1,8 @@
 import { PROBLEM_BOARD_SIZE, type Point } from '../../types/board';
 import { DIRECTIONS } from '../lattice/locator';
-import type { Bounds, CurvedLattice } from './CurvedLattice';
+import type { CurvedLattice } from './CurvedLattice';
 import { isInsideImage, type PointProbe } from './probe';
-
-/** In the order of `DIRECTIONS`. */
-export const SIDES = ['left', 'right', 'top', 'bottom'] as const;
-export type Side = (typeof SIDES)[number];
+import { SIDES, type Bounds, type Side } from './types';
 
 /** Limits one point's say, in log-odds, so that a caption or a smudge cannot outvote a line. */
 const MAX_VOTE = 4;

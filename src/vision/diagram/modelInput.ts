@@ -1,3 +1,4 @@
+import type { Point } from '../../types/board';
 import type { ImagePyramid } from '../imagePyramid';
 import { encodeGrayPatch } from '../network/encoding';
 import { getInputSize, type LayerShape, type Tensor } from '../network/types';
@@ -36,4 +37,14 @@ export function composeFrames(
     xAxis: projectOffset(axes, change.xAxis),
     yAxis: projectOffset(axes, change.yAxis),
   };
+}
+
+export function createSquareFrame(
+  origin: Point,
+  cellSize: number,
+  angle: number,
+): LocalFrame {
+  const x = cellSize * Math.cos(angle);
+  const y = cellSize * Math.sin(angle);
+  return { origin, xAxis: { x, y }, yAxis: { x: -y, y: x } };
 }

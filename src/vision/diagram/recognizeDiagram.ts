@@ -2,7 +2,8 @@ import { PROBLEM_BOARD_SIZE, type Corner } from '../../types/board';
 import type { RgbaImage } from '../../types/image';
 import { ImagePyramid } from '../imagePyramid';
 import type { RecognitionResult } from '../types';
-import { findDiagram, type Diagram } from './findDiagram';
+import { findDiagram } from './findDiagram';
+import type { Diagram } from './types';
 
 /** Where both opposite sides are edges, the top and the left win unless the other leads by this. */
 const TIE_MARGIN = 0.25;

@@ -1,6 +1,7 @@
 import type { Point } from '../../types/board';
 import type { ImagePyramid } from '../imagePyramid';
 import { getCellArea, type LocalFrame } from '../patchSampler';
+import { createSquareFrame } from './modelInput';
 import { estimateFrame, type FrameEstimate } from './networks';
 
 /** Guesses that share a location and differ in scale or angle. */
@@ -25,16 +26,6 @@ const MIN_GUESS_LOGIT = -1.5;
 const MIN_SEED_LOGIT = 1;
 const MAX_CANDIDATE_COUNT = 2;
 const REFINEMENT_COUNT = 2;
-
-function createGuess(
-  origin: Point,
-  cellSize: number,
-  angle: number,
-): LocalFrame {
-  const x = cellSize * Math.cos(angle);
-  const y = cellSize * Math.sin(angle);
-  return { origin, xAxis: { x, y }, yAxis: { x: -y, y: x } };
-}
 
 function listLocations({ width, height }: ImagePyramid): Point[] {
   const offsets: Point[] = [];
@@ -71,14 +62,14 @@ export function listSearchSites(pyramid: ImagePyramid): SearchSite[] {
         Math.hypot(x - location.x, y - location.y) < MIN_GUESS_DISTANCE * size;
       if (!visited.some(isNear)) {
         visited.push(location);
-        guesses.push(createGuess(location, size, 0));
+        guesses.push(createSquareFrame(location, size, 0));
       }
     }
   }
   // A page held diagonally is rare, so only the center is searched for one.
   const [{ location, guesses }] = sites;
   const diagonalGuesses = guesses.map(({ xAxis }) =>
-    createGuess(location, xAxis.x, Math.PI / 4),
+    createSquareFrame(location, xAxis.x, Math.PI / 4),
   );
   return [...sites, { location, guesses: diagonalGuesses }];
 }

@@ -1,0 +1,43 @@
+import { BOARD_SIZES } from '../../types/board';
+import { computeSoftmax } from '../network/inference';
+import { POINT_STATES } from './modelInput';
+import type { PointProbe } from './probe';
+import type { Diagram } from './types';
+
+const MIN_MEAN_PRESENCE = 0.88;
+/** Rows of coins, letters or squares pass for stones, but never for crossing lines. */
+const MIN_CROSSING_SHARE = 0.1;
+const MIN_CROSSING_PROBABILITY = 0.95;
+const EMPTY_CLASS = POINT_STATES.indexOf(null);
+
+/** Whether `probes` look like intersections, and enough of them like bare ones. */
+export function isLineGrid(probes: readonly PointProbe[]): boolean {
+  const totalPresence = probes.reduce((sum, { presence }) => sum + presence, 0);
+  const crossingCount = probes.filter(
+    ({ classLogits }) =>
+      computeSoftmax(classLogits)[EMPTY_CLASS] > MIN_CROSSING_PROBABILITY,
+  ).length;
+  return (
+    totalPresence >= MIN_MEAN_PRESENCE * probes.length &&
+    crossingCount >= MIN_CROSSING_SHARE * probes.length
+  );
+}
+
+/** One edge and one open side, or two edges as far apart as a board's. */
+function isBoardSpan(edgeScores: number[], lineCount: number): boolean {
+  const edgeCount = edgeScores.filter(score => score > 0).length;
+  return (
+    edgeCount === 1 ||
+    (edgeCount === 2 && BOARD_SIZES.some(size => size === lineCount))
+  );
+}
+
+/** Without stones, only its edges tell a diagram from graph paper, a table or a sudoku. */
+export function isGoDiagram({ grid, reading, edgeScores }: Diagram): boolean {
+  const { left, right, top, bottom } = edgeScores;
+  return (
+    reading.board.some(row => row.some(state => state !== null)) ||
+    (isBoardSpan([left, right], grid.columnCount) &&
+      isBoardSpan([top, bottom], grid.rowCount))
+  );
+}
