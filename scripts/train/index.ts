@@ -5,6 +5,7 @@ import { trainPhotoModel } from './photos';
 const TRAINERS: Record<string, (manifestPath: string) => Promise<void>> = {
   locator: manifestPath => trainPhotoModel('locator', manifestPath),
   classifier: manifestPath => trainPhotoModel('classifier', manifestPath),
+  expert: manifestPath => trainPhotoModel('expert', manifestPath),
   diagram: trainDiagramModels,
   moveOrder: trainMoveOrderModel,
 };

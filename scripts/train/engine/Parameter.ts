@@ -1,48 +1,15 @@
-import { allocateArray, type Kernels } from './kernels';
-
-const MEAN_DECAY = 0.9;
-const VARIANCE_DECAY = 0.99;
-const EPSILON = 1e-16;
+/** Added to gradients so that the state of inactive units stays out of the slow denormal range. */
+export const DENORMAL_GUARD = 1e-12;
 
 export interface UpdateOptions {
   learningRate: number;
   weightDecay: number;
 }
 
-/** Trainable values with their AdamW state. */
-export class Parameter {
+/** Trainable values with the state of their optimizer. */
+export interface Parameter {
   readonly values: Float32Array;
   readonly gradients: Float32Array;
-  private readonly means: Float32Array;
-  private readonly variances: Float32Array;
-  private updateCount = 0;
-
-  constructor(kernels: Kernels, length: number) {
-    this.values = allocateArray(kernels, length);
-    this.gradients = allocateArray(kernels, length);
-    this.means = new Float32Array(length);
-    this.variances = new Float32Array(length);
-  }
-
   /** Takes one step and clears `gradients`. */
-  applyGradients({ learningRate, weightDecay }: UpdateOptions): void {
-    const { values, gradients, means, variances } = this;
-    this.updateCount++;
-    const stepSize =
-      (learningRate * Math.sqrt(1 - VARIANCE_DECAY ** this.updateCount)) /
-      (1 - MEAN_DECAY ** this.updateCount);
-    const retention = 1 - learningRate * weightDecay;
-    for (let index = 0; index < values.length; index++) {
-      // EPSILON keeps the state of inactive units out of the slow denormal range.
-      const gradient = gradients[index] + EPSILON;
-      const mean = gradient + MEAN_DECAY * (means[index] - gradient);
-      const square = gradient * gradient + EPSILON;
-      const variance = square + VARIANCE_DECAY * (variances[index] - square);
-      means[index] = mean;
-      variances[index] = variance;
-      values[index] =
-        values[index] * retention - (stepSize * mean) / Math.sqrt(variance);
-    }
-    gradients.fill(0);
-  }
+  applyGradients(options: UpdateOptions): void;
 }

@@ -3,8 +3,10 @@ import {
   getOutputSize,
   type LayerShape,
 } from '../../../src/vision/network/types';
+import { AdamParameter } from './AdamParameter';
 import { allocateArray, type Kernels } from './kernels';
-import { Parameter } from './Parameter';
+import { MuonParameter } from './MuonParameter';
+import type { Parameter } from './Parameter';
 
 /** The square activations of one sample, indexed `[y][x][channel]`. */
 export interface FeatureMap {
@@ -45,11 +47,12 @@ export class TrainableLayer {
     const { kernelSize, channelCount } = shape;
     const outputSize = getOutputSize(shape, input.size);
     this.output = createFeatureMap(kernels, outputSize, channelCount);
-    this.weights = new Parameter(
+    this.weights = new MuonParameter(
       kernels,
-      kernelSize ** 2 * input.channelCount * channelCount,
+      kernelSize ** 2 * input.channelCount,
+      channelCount,
     );
-    this.biases = new Parameter(kernels, channelCount);
+    this.biases = new AdamParameter(kernels, channelCount);
   }
 
   initializeWeights(random: Random): void {

@@ -14,6 +14,7 @@ export interface Kernels {
   allocateFloats(count: number): number;
   selectLayer(...geometry: number[]): void;
   runForward(...parameters: number[]): void;
+  multiplyMatrices(...parameters: number[]): void;
   runBackward(...addresses: number[]): void;
   resetToSparsityGradients(...parameters: number[]): void;
 }

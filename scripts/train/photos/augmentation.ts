@@ -47,7 +47,7 @@ function createLight(random: Random, radius: number): Light {
 function createColorMatrix(random: Random): number[] {
   const exposure = random.getBoolean(0.2)
     ? random.getFloat(0.35, 0.8)
-    : random.getFloat(0.8, 1.2);
+    : random.getFloat(0.8, 1.3);
   const saturation = random.getBoolean(0.15)
     ? random.getFloat(0, 0.6)
     : random.getFloat(0.6, 1.35);

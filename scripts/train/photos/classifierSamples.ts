@@ -1,10 +1,15 @@
 import type { Random } from '../../../dev/synthetic';
 import type { Point } from '../../../src/types/board';
-import { encodeColorPatch } from '../../../src/vision/network/encoding';
-import { getInputSize } from '../../../src/vision/network/types';
+import { addPoints } from '../../../src/vision/lattice/Lattice';
+import {
+  COLOR_BLOCK_SIZE,
+  encodeColorPatch,
+} from '../../../src/vision/network/encoding';
+import { getInputSize, type Tensor } from '../../../src/vision/network/types';
 import { sampleProjectedPatch } from '../../../src/vision/patchSampler';
 import type { Sample, TrainingSettings } from '../engine/trainModel';
 import { augmentPatch } from './augmentation';
+import { paintOccluder } from './occluder';
 import {
   getSymbol,
   OFF_BOARD_SYMBOL,
@@ -22,7 +27,14 @@ const CLASS_SYMBOLS = ['.', 'X', 'O', OCCLUDED_SYMBOL, OFF_BOARD_SYMBOL];
 const MIN_HARD_LOSS = 0.3;
 const MAX_HARD_LOSS = 5;
 const HARD_POINT_CAPACITY = 4000;
-const HARD_POINT_SHARE = 0.4;
+const HARD_POINT_SHARE = 0.5;
+const OCCLUDER_SHARE = 0.06;
+/** A point this near an occluder, in cells, may be read or not. */
+const OCCLUDER_FRINGE = 0.35;
+const OCCLUDED_CLASS = CLASS_SYMBOLS.indexOf(OCCLUDED_SYMBOL);
+
+/** The mean of a whole board differs from that of a crop by about this much, by channel. */
+const MEAN_DEVIATIONS = [45, 15, 25];
 
 interface ScenePoint {
   scene: Scene;
@@ -50,7 +62,26 @@ function pickScenePoint(random: Random, scenes: SceneSet): ScenePoint {
   const scene = random.pickItem(
     random.getBoolean(0.55) ? scenes.photos : scenes.synthetic,
   );
-  return { scene, point: pickPoint(random, scene, -1) };
+  return { scene, point: pickPoint(random, scene, 0) };
+}
+
+/** Maps a crop of `cropSize` points a side onto the scene, over `point` and at most 1 cell off the board. */
+function placeCrop(
+  { scene, point }: ScenePoint,
+  cropSize: number,
+  random: Random,
+): (cropPoint: Point) => Point {
+  const radius = (cropSize - 1) / 2;
+  const pickCenter = (coordinate: number): number => {
+    const start = coordinate - random.getInteger(0, cropSize - 1);
+    return (
+      radius + Math.max(-1, Math.min(scene.rows.length + 1 - cropSize, start))
+    );
+  };
+  const center = { x: pickCenter(point.x), y: pickCenter(point.y) };
+  const symmetry = pickSymmetry(random);
+  return ({ x, y }) =>
+    addPoints(center, symmetry({ x: x - radius, y: y - radius }));
 }
 
 function getTarget({ scene, point }: ScenePoint): number {
@@ -58,11 +89,34 @@ function getTarget({ scene, point }: ScenePoint): number {
   return classIndex < 0 ? NaN : classIndex;
 }
 
+function shiftMeans(input: Tensor, random: Random): Tensor {
+  const { data, channelCount } = input;
+  MEAN_DEVIATIONS.forEach((deviation, channel) => {
+    const shift = Math.round(random.getGaussian(deviation));
+    for (let index = channel; index < data.length; index += channelCount) {
+      data[index] += shift;
+    }
+  });
+  return input;
+}
+
+/** The target of a point at `distance` cells outside an occluder. */
+function getOccludedTarget(target: number, distance: number): number {
+  if (distance < 0) {
+    return target < OCCLUDED_CLASS ? OCCLUDED_CLASS : NaN;
+  }
+  return distance < OCCLUDER_FRINGE ? NaN : target;
+}
+
 export function createClassifierSampler(
   scenes: SceneSet,
   { layers, pixelsPerCell, outputSize }: TrainingSettings,
 ): (random: Random) => Sample {
-  const size = getInputSize(layers, outputSize);
+  const size = COLOR_BLOCK_SIZE * getInputSize(layers, outputSize);
+  const points = Array.from({ length: outputSize ** 2 }, (_, index) => ({
+    x: index % outputSize,
+    y: Math.floor(index / outputSize),
+  }));
   const hardPoints: ScenePoint[] = [];
   let hardPointCount = 0;
 
@@ -72,13 +126,11 @@ export function createClassifierSampler(
     const { scene, point: anchor } = isReplay
       ? random.pickItem(hardPoints)
       : pickScenePoint(random, scenes);
-    const symmetry = pickSymmetry(random);
-    const anchorX = random.getInteger(0, outputSize - 1);
-    const anchorY = random.getInteger(0, outputSize - 1);
-    const toScenePoint = ({ x, y }: Point): Point => {
-      const step = symmetry({ x: x - anchorX, y: y - anchorY });
-      return { x: anchor.x + step.x, y: anchor.y + step.y };
-    };
+    const toScenePoint = placeCrop(
+      { scene, point: anchor },
+      outputSize,
+      random,
+    );
     const getGridError = createGridError(random);
     const project = (point: Point): Point => {
       const { x, y } = getGridError(point);
@@ -87,27 +139,41 @@ export function createClassifierSampler(
     const center = { x: (outputSize - 1) / 2, y: (outputSize - 1) / 2 };
     const layout = { width: size, height: size, pixelsPerCell, center };
     const patch = sampleProjectedPatch(scene.pyramid, project, layout);
+    const getOccluderDistance =
+      !isReplay && random.getBoolean(OCCLUDER_SHARE)
+        ? paintOccluder(
+            patch,
+            { pixelsPerCell, textureScene: random.pickItem(scenes.photos) },
+            random,
+          )
+        : null;
     augmentPatch(patch, pixelsPerCell, random);
 
-    const scenePoints = Array.from({ length: outputSize ** 2 }, (_, index) => ({
+    const scenePoints = points.map(point => ({
       scene,
-      point: toScenePoint({
-        x: index % outputSize,
-        y: Math.floor(index / outputSize),
-      }),
+      point: toScenePoint(point),
     }));
+    const targets = points.map(({ x, y }, index) =>
+      getOccludedTarget(
+        getTarget(scenePoints[index]),
+        getOccluderDistance?.({ x: x - center.x, y: y - center.y }) ?? Infinity,
+      ),
+    );
     const collectHardPoints = (losses: number[]): void =>
       losses.forEach((loss, index) => {
-        const isStoneClass = getTarget(scenePoints[index]) < 3;
-        if (isStoneClass && loss > MIN_HARD_LOSS && loss < MAX_HARD_LOSS) {
+        if (
+          targets[index] < OCCLUDED_CLASS &&
+          loss > MIN_HARD_LOSS &&
+          loss < MAX_HARD_LOSS
+        ) {
           hardPoints[hardPointCount++ % HARD_POINT_CAPACITY] =
             scenePoints[index];
         }
       });
     return {
-      input: encodeColorPatch(patch),
-      targets: scenePoints.map(scenePoint => [getTarget(scenePoint)]),
-      onLoss: isReplay ? undefined : collectHardPoints,
+      input: shiftMeans(encodeColorPatch(patch), random),
+      targets: targets.map(target => [target]),
+      onLoss: isReplay || getOccluderDistance ? undefined : collectHardPoints,
     };
   };
 }

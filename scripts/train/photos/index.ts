@@ -3,7 +3,11 @@ import { trainModel } from '../engine/trainModel';
 import { createClassifierSampler } from './classifierSamples';
 import { createLocatorSampler } from './locatorSamples';
 import { loadSceneSet } from './scenes';
-import { CLASSIFIER_SETTINGS, LOCATOR_SETTINGS } from './settings';
+import {
+  CLASSIFIER_SETTINGS,
+  EXPERT_SETTINGS,
+  LOCATOR_SETTINGS,
+} from './settings';
 
 const RECIPES = {
   locator: { settings: LOCATOR_SETTINGS, createSampler: createLocatorSampler },
@@ -11,6 +15,7 @@ const RECIPES = {
     settings: CLASSIFIER_SETTINGS,
     createSampler: createClassifierSampler,
   },
+  expert: { settings: EXPERT_SETTINGS, createSampler: createClassifierSampler },
 };
 
 /** Trains one of the models that read photos of physical boards. */

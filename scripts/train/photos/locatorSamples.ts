@@ -121,6 +121,11 @@ export function createLocatorSampler(
       random,
     );
     frame.origin = projectOffset(frame, { x: -offset.x, y: -offset.y });
+    if (axes !== TRUE_AXES) {
+      // A wrong lattice must also be rejected between the points of the true one.
+      const phase = { x: random.getInteger(0, 1), y: random.getInteger(0, 1) };
+      frame.origin = projectOffset(frame, phase);
+    }
     const patch = sampleAffinePatch(scene.pyramid, frame, layout);
     augmentPatch(patch, pixelsPerCell, random);
 

@@ -7,21 +7,17 @@ import {
   NEGATIVE_KINDS,
   renderBoardScene,
   renderNegativeScene,
-  type Random,
 } from '../../../dev/synthetic';
-import {
-  createVariedBoardStyle,
-  type BoardStyle,
-} from '../../../dev/synthetic/board/style';
 import { formatBoard } from '../../../src/go/board';
 import type { RgbaImage } from '../../../src/types/image';
 import type { ImageEntry } from '../../support/imageManifest';
 import { openImage } from '../../support/loadImage';
+import { createTrainingStyle } from './trainingStyles';
 
 /** Marks a point of `rows` that a hand hides. */
 export const OCCLUDED_SYMBOL = 'H';
 
-const BOARD_SCENE_COUNT = 1500;
+const BOARD_SCENE_COUNT = 2000;
 const NEGATIVE_SCENE_COUNT = 60;
 const STYLE_STREAM = 1000;
 /** Small boards dominate because they give more styles for the same rendering time. */
@@ -31,18 +27,6 @@ const HAND_SIDES = ['bottom', 'top', 'left', 'right'] as const;
 interface RenderedScene {
   image: RgbaImage;
   labels: Omit<ImageEntry, 'id' | 'file'>;
-}
-
-/** Widens the renderer's styles with careless placement. */
-function createStyle(random: Random): BoardStyle {
-  const style = createVariedBoardStyle(random);
-  const { stones } = style;
-  return {
-    ...style,
-    stones: random.getBoolean(0.25)
-      ? { ...stones, scatter: random.getFloat(0.1, 0.2) }
-      : stones,
-  };
 }
 
 function renderBoard(seed: number): RenderedScene {
@@ -61,7 +45,7 @@ function renderBoard(seed: number): RenderedScene {
     seed,
     width: side,
     height: side,
-    style: createStyle(random),
+    style: createTrainingStyle(random),
     hand: random.getBoolean(0.25) ? hand : undefined,
   });
   const symbols = formatBoard(board)

@@ -16,6 +16,8 @@ import { DIRECTIONS, type Locator, type Probe } from './locator';
 /** A probed point: `source` is in lattice coordinates, `target` in image pixels. */
 export interface LatticeNode extends Correspondence {
   probe: Probe;
+  /** High for a certain match close to its prediction; at most 1. */
+  weight: number;
   /** Where the probe was centered, in image pixels. */
   origin: Point;
   /** Whether the locator found a point of the board near `origin`. */
@@ -27,6 +29,8 @@ const MAX_COORDINATE = 19;
 const KEY_STRIDE = 256;
 const MAX_NODE_COUNT = 700;
 const MAX_MATCH_OFFSET = 0.4;
+const HALF_WEIGHT_OFFSET = 0.25;
+const CERTAIN_WEIGHT = 0.7;
 
 /** The homography is refitted whenever the matches have grown by this factor. */
 const REFIT_GROWTH = 1.3;
@@ -54,11 +58,21 @@ export function probeNode(
     source,
     target: projectOffset(frame, probe.offset),
     probe,
+    weight:
+      1 /
+      (1 + Math.exp(-probe.latticeLogit)) /
+      (1 + (x * x + y * y) / HALF_WEIGHT_OFFSET ** 2),
     origin: frame.origin,
     isMatch:
       probe.latticeLogit > 0 &&
       Math.max(Math.abs(x), Math.abs(y)) < MAX_MATCH_OFFSET,
   };
+}
+
+/** Removes and returns the oldest certain node of `frontier`, or else the oldest. */
+function takeMostCertain(frontier: LatticeNode[]): LatticeNode {
+  const index = frontier.findIndex(node => node.weight >= CERTAIN_WEIGHT);
+  return frontier.splice(Math.max(0, index), 1)[0];
 }
 
 /** The points of a board that a flood fill reaches from a seed at (0, 0). */
@@ -112,9 +126,9 @@ export class Lattice {
         const neighbor = this.getNode({ x, y });
         if (neighbor?.isMatch) {
           const predicted = this.project(neighbor.source);
-          shift.x += neighbor.target.x - predicted.x;
-          shift.y += neighbor.target.y - predicted.y;
-          weight++;
+          shift.x += neighbor.weight * (neighbor.target.x - predicted.x);
+          shift.y += neighbor.weight * (neighbor.target.y - predicted.y);
+          weight += neighbor.weight;
         }
       }
     }
@@ -143,21 +157,20 @@ export class Lattice {
     );
   }
 
+  /** Grows from the most certain match first, so that doubtful points meet a settled fit. */
   private growFromSeed(): void {
     const matches = [this.probePoint({ x: 0, y: 0 }, this.seed)];
+    const frontier = [...matches];
     let fittedCount = DIRECTIONS.length - 1;
-    // `matches` doubles as the queue of a breadth-first search.
-    for (
-      let index = 0;
-      index < matches.length && this.nodeCount < MAX_NODE_COUNT;
-      index++
-    ) {
+    while (frontier.length > 0 && this.nodeCount < MAX_NODE_COUNT) {
+      const { source } = takeMostCertain(frontier);
       for (const direction of DIRECTIONS) {
-        const point = addPoints(matches[index].source, direction);
+        const point = addPoints(source, direction);
         if (this.isUnvisited(point)) {
           const node = this.probePoint(point, this.predictFrame(point));
           if (node.isMatch) {
             matches.push(node);
+            frontier.push(node);
           }
         }
       }

@@ -7,6 +7,13 @@ const ANGLES = INDICES.map(index => (2 * Math.PI * index) / SIGNAL_SIZE);
 const COSINES = Float64Array.from(ANGLES, angle => Math.cos(angle));
 const SINES = Float64Array.from(ANGLES, angle => Math.sin(angle));
 const HANN_WINDOW = COSINES.map(cosine => (1 - cosine) / 2);
+const WEIGHTS = Float64Array.from(
+  { length: SIGNAL_SIZE ** 2 },
+  (_, index) =>
+    HANN_WINDOW[index % SIGNAL_SIZE] *
+    HANN_WINDOW[Math.floor(index / SIGNAL_SIZE)],
+);
+const WEIGHT_SUM = WEIGHTS.reduce((sum, weight) => sum + weight);
 const REVERSED_INDICES = Uint8Array.from(INDICES, index => {
   let reversed = 0;
   for (let bit = 0; bit < BIT_COUNT; bit++) {
@@ -53,31 +60,54 @@ function transformColumns(input: ComplexSignal): ComplexSignal {
   return { real, imaginary };
 }
 
-function transformSignal(real: Float64Array): ComplexSignal {
-  const imaginary = new Float64Array(real.length);
-  return transformColumns(transformColumns({ real, imaginary }));
+function transformSignal(signal: ComplexSignal): ComplexSignal {
+  return transformColumns(transformColumns(signal));
+}
+
+/** Removes the mean of `signal`, fades it toward its borders and scales it to an energy of 1. */
+function normalizeSignal(signal: Float64Array): Float64Array {
+  let sum = 0;
+  for (let index = 0; index < signal.length; index++) {
+    sum += signal[index] * WEIGHTS[index];
+  }
+  const mean = sum / WEIGHT_SUM;
+  let energy = Number.EPSILON;
+  for (let index = 0; index < signal.length; index++) {
+    const value = (signal[index] - mean) * WEIGHTS[index];
+    signal[index] = value;
+    energy += value * value;
+  }
+  const scale = 1 / Math.sqrt(energy);
+  for (let index = 0; index < signal.length; index++) {
+    signal[index] *= scale;
+  }
+  return signal;
 }
 
 /** The autocorrelation at an integer lag; 1 at lag 0. */
 export type Autocorrelation = (x: number, y: number) => number;
 
-/** Autocorrelates the row-major, zero-mean `signal`, weighted toward its center. */
+/**
+ * The mean autocorrelation of two row-major signals, which are overwritten. As
+ * the parts of one complex signal they cost no more than one.
+ */
 export function computeAutocorrelation(
-  signal: ArrayLike<number>,
+  first: Float64Array,
+  second: Float64Array,
 ): Autocorrelation {
-  const windowed = new Float64Array(signal.length);
-  for (let y = 0, index = 0; y < SIGNAL_SIZE; y++) {
-    for (let x = 0; x < SIGNAL_SIZE; x++, index++) {
-      windowed[index] = signal[index] * HANN_WINDOW[x] * HANN_WINDOW[y];
-    }
-  }
-  const { real: power, imaginary } = transformSignal(windowed);
+  const { real: power, imaginary } = transformSignal({
+    real: normalizeSignal(first),
+    imaginary: normalizeSignal(second),
+  });
   for (let index = 0; index < power.length; index++) {
     power[index] =
       power[index] * power[index] + imaginary[index] * imaginary[index];
   }
-  // The power spectrum is symmetric, so the forward transform also inverts it.
-  const { real: values } = transformSignal(power);
+  // For a real spectrum, the forward and inverse transforms have the same real part.
+  const { real: values } = transformSignal({
+    real: power,
+    imaginary: imaginary.fill(0),
+  });
   const scale = values[0] > 0 ? 1 / values[0] : 0;
   const mask = SIGNAL_SIZE - 1;
   return (x, y) => scale * values[(y & mask) * SIGNAL_SIZE + (x & mask)];

@@ -1,5 +1,5 @@
 import { BOARD_SIZES, type Point } from '../../types/board';
-import type { Lattice } from './Lattice';
+import { addPoints, type Lattice, type LatticeNode } from './Lattice';
 
 /** A square of lattice points that may be the board. */
 export interface BoardWindow {
@@ -27,6 +27,22 @@ export function listSides({ left, top, size }: BoardWindow): Point[][] {
     steps.map(step => ({ x: left + step, y: top })),
     steps.map(step => ({ x: left + step, y: top + size - 1 })),
   ];
+}
+
+/** The matches inside `boardWindow`, in its own coordinates. */
+export function listWindowMatches(
+  lattice: Lattice,
+  { left, top, size }: BoardWindow,
+): LatticeNode[] {
+  return lattice
+    .listMatches()
+    .map(node => ({
+      ...node,
+      source: addPoints(node.source, { x: -left, y: -top }),
+    }))
+    .filter(
+      ({ source: { x, y } }) => Math.min(x, y) >= 0 && Math.max(x, y) < size,
+    );
 }
 
 function scoreEdges(lattice: Lattice, boardWindow: BoardWindow): number {

@@ -38,6 +38,13 @@ function listResiduals(
   });
 }
 
+/** The number of `matches`, each weighted by how well one homography explains it. */
+export function countInliers(matches: readonly Correspondence[]): number {
+  const homography = fitHomography(matches);
+  const residuals = homography ? listResiduals(homography, matches) : [];
+  return residuals.reduce((sum, { weight }) => sum + weight, 0);
+}
+
 /** Convolves each row with `SMOOTHING_KERNEL` and returns the transpose. */
 function smoothRows(values: Float64Array, columnCount: number): Float64Array {
   const rowCount = values.length / columnCount;

@@ -26,19 +26,20 @@ interface Peak extends Point {
 const MIN_PERIOD = 3.5;
 const MAX_PERIOD = 17;
 const MAX_PEAK_COUNT = 10;
-const MAX_PROPOSAL_COUNT = 3;
+const MAX_PROPOSAL_COUNT = 4;
 const MIN_AXIS_SINE = 0.5;
 const MAX_ASPECT_RATIO = 2.7;
 const MIN_PROPOSAL_SCORE = 0.15;
 
-/** Ridge responses saturate near this value, so that faint lines count as much as stones. */
+/** Responses saturate near these values, so that faint lines count as much as stones. */
 const RIDGE_SATURATION = 60;
+const GRADIENT_SATURATION = 150;
 
-/** A compressed Laplacian: high on dark lines and in the gaps between stones. */
-function computeRidgeSignal(
+/** Ridges are high on dark lines; gradients are high around stones of either color. */
+function computeSignals(
   pyramid: ImagePyramid,
   area: SearchArea,
-): Float64Array {
+): { ridges: Float64Array; gradients: Float64Array } {
   const width = SIGNAL_SIZE + 2;
   const frame = {
     origin: area.center,
@@ -52,26 +53,24 @@ function computeRidgeSignal(
       pixelsPerCell: 1,
     }),
   );
-  const signal = new Float64Array(SIGNAL_SIZE ** 2);
-  let sum = 0;
+  const ridges = new Float64Array(SIGNAL_SIZE ** 2);
+  const gradients = new Float64Array(SIGNAL_SIZE ** 2);
+  const { abs } = Math;
   for (let y = 0, index = 0; y < SIGNAL_SIZE; y++) {
     let center = (y + 1) * width + 1;
-    for (let x = 0; x < SIGNAL_SIZE; x++, center++) {
-      const ridge =
-        luminances[center - 1] +
-        luminances[center + 1] +
-        luminances[center - width] +
-        luminances[center + width] -
-        4 * luminances[center];
-      sum += signal[index++] =
-        ridge / (RIDGE_SATURATION + (ridge < 0 ? -ridge : ridge));
+    for (let x = 0; x < SIGNAL_SIZE; x++, center++, index++) {
+      const value = luminances[center];
+      const left = luminances[center - 1] - value;
+      const right = luminances[center + 1] - value;
+      const up = luminances[center - width] - value;
+      const down = luminances[center + width] - value;
+      const ridge = left + right + up + down;
+      const gradient = abs(left) + abs(right) + abs(up) + abs(down);
+      ridges[index] = ridge / (RIDGE_SATURATION + abs(ridge));
+      gradients[index] = gradient / (GRADIENT_SATURATION + gradient);
     }
   }
-  const mean = sum / signal.length;
-  for (let index = 0; index < signal.length; index++) {
-    signal[index] -= mean;
-  }
-  return signal;
+  return { ridges, gradients };
 }
 
 /** The offset of the vertex of the parabola through three equally spaced values. */
@@ -110,20 +109,19 @@ function findPeaks(correlate: Autocorrelation): Peak[] {
     .slice(0, MAX_PEAK_COUNT);
 }
 
-/** High when the cell's corners correlate and its middle does not. */
+/** High when the sides and the diagonals of the cell are all periods. */
 function scoreAxes(
   correlate: Autocorrelation,
   first: Peak,
   second: Peak,
 ): number {
-  const sampleLag = (firstStep: number, secondStep: number): number =>
+  const sampleDiagonal = (sign: number): number =>
     correlate(
-      Math.round(firstStep * first.x + secondStep * second.x),
-      Math.round(firstStep * first.y + secondStep * second.y),
+      Math.round(first.x + sign * second.x),
+      Math.round(first.y + sign * second.y),
     );
-  const diagonals = sampleLag(1, 1) + sampleLag(1, -1);
-  const middles = sampleLag(0.5, 0.5) + sampleLag(0.5, -0.5);
-  return first.value + second.value + (diagonals - middles) / 2;
+  const diagonals = sampleDiagonal(1) + sampleDiagonal(-1);
+  return first.value + second.value + diagonals / 2;
 }
 
 function isPlausibleCell(frame: LocalFrame): boolean {
@@ -143,7 +141,8 @@ export function proposeFrames(
   pyramid: ImagePyramid,
   area: SearchArea,
 ): LocalFrame[] {
-  const correlate = computeAutocorrelation(computeRidgeSignal(pyramid, area));
+  const { ridges, gradients } = computeSignals(pyramid, area);
+  const correlate = computeAutocorrelation(ridges, gradients);
   const toAxis = ({ x, y }: Point): Point => ({
     x: x * area.spacing,
     y: y * area.spacing,

@@ -10,8 +10,8 @@ const LOG_INTENSITIES = Int16Array.from({ length: 256 }, (_, intensity) =>
   Math.round(2 * ACTIVATION_SCALE * Math.log(intensity + BLACK_LEVEL)),
 );
 
-/** The share of the mean tint that is removed; the rest tells wood from white. */
-const WHITE_BALANCE_STRENGTH = 0.5;
+/** The share of the mean that luminance and the two color ratios lose. The remaining tint tells wood from white. */
+const MEAN_REMOVAL_STRENGTHS = [1, 0.5, 0.5];
 
 /** Red + 2 × green + blue of each pixel. */
 export function getLuminances({ pixels }: Patch): Int16Array {
@@ -44,32 +44,86 @@ export function encodeGrayPatch(patch: Patch): Tensor {
   return { width: patch.width, height: patch.height, channelCount: 1, data };
 }
 
+/** `encodeColorPatch` turns each square of this many pixels a side into one position. */
+export const COLOR_BLOCK_SIZE = 2;
+export const COLOR_CHANNEL_COUNT = 6;
+
+/** Differences saturate toward `MAX_DETAIL`, so that a faint outline counts beside a black stone. */
+const MAX_DETAIL = 300;
+const DETAIL_SATURATION = 40;
+const DETAIL_RANGE = 2048;
+const COMPRESSED_DETAILS = Int16Array.from(
+  { length: 2 * DETAIL_RANGE },
+  (_, index) => {
+    const detail = index - DETAIL_RANGE;
+    return (MAX_DETAIL * detail) / (DETAIL_SATURATION + Math.abs(detail));
+  },
+);
+
+function subtractMean(
+  data: Int16Array,
+  channel: number,
+  strength: number,
+): void {
+  let sum = 0;
+  for (let index = channel; index < data.length; index += COLOR_CHANNEL_COUNT) {
+    sum += data[index];
+  }
+  const mean = Math.round((strength * sum * COLOR_CHANNEL_COUNT) / data.length);
+  for (let index = channel; index < data.length; index += COLOR_CHANNEL_COUNT) {
+    data[index] -= mean;
+  }
+}
+
 /**
- * Three channels: log luminance and two log color ratios, relative to the mean
- * of the patch. In logarithms a shadow is an offset and leaves contrast alone.
+ * For each block of 2×2 pixels: luminance and two color ratios relative to the
+ * mean of the patch, then the three Haar differences of luminance. All are
+ * logarithmic, so a shadow is an offset and leaves contrast alone.
  */
-export function encodeColorPatch({ width, height, pixels }: Patch): Tensor {
-  const { length } = pixels;
-  const data = new Int16Array(length * 3);
-  let luminanceSum = 0;
-  let rednessSum = 0;
-  let bluenessSum = 0;
-  for (let index = 0, offset = 0; index < length; index++) {
-    const pixel = pixels[index];
-    const red = LOG_INTENSITIES[pixel & 0xff];
-    const green = LOG_INTENSITIES[(pixel >> 8) & 0xff];
-    const blue = LOG_INTENSITIES[(pixel >> 16) & 0xff];
-    luminanceSum += data[offset++] = (red + 2 * green + blue) >> 2;
-    rednessSum += data[offset++] = red - green;
-    bluenessSum += data[offset++] = blue - green;
+export function encodeColorPatch(patch: Patch): Tensor {
+  const { pixels } = patch;
+  const width = patch.width / COLOR_BLOCK_SIZE;
+  const height = patch.height / COLOR_BLOCK_SIZE;
+  const data = new Int16Array(width * height * COLOR_CHANNEL_COUNT);
+  const logIntensities = LOG_INTENSITIES;
+  let redness = 0;
+  let blueness = 0;
+  const readLuminance = (pixel: number): number => {
+    const red = logIntensities[pixel & 0xff];
+    const green = logIntensities[(pixel >> 8) & 0xff];
+    const blue = logIntensities[(pixel >> 16) & 0xff];
+    redness += red - green;
+    blueness += blue - green;
+    return (red + 2 * green + blue) >> 2;
+  };
+  for (let y = 0, offset = 0; y < height; y++) {
+    let upper = y * COLOR_BLOCK_SIZE * patch.width;
+    for (let x = 0; x < width; x++, upper += COLOR_BLOCK_SIZE) {
+      redness = 0;
+      blueness = 0;
+      const topLeft = readLuminance(pixels[upper]);
+      const topRight = readLuminance(pixels[upper + 1]);
+      const bottomLeft = readLuminance(pixels[upper + patch.width]);
+      const bottomRight = readLuminance(pixels[upper + patch.width + 1]);
+      data[offset++] = (topLeft + topRight + bottomLeft + bottomRight) >> 2;
+      data[offset++] = redness >> 1;
+      data[offset++] = blueness >> 1;
+      data[offset++] =
+        COMPRESSED_DETAILS[
+          DETAIL_RANGE + topLeft - topRight + bottomLeft - bottomRight
+        ];
+      data[offset++] =
+        COMPRESSED_DETAILS[
+          DETAIL_RANGE + topLeft + topRight - bottomLeft - bottomRight
+        ];
+      data[offset++] =
+        COMPRESSED_DETAILS[
+          DETAIL_RANGE + topLeft - topRight - bottomLeft + bottomRight
+        ];
+    }
   }
-  const luminance = Math.round(luminanceSum / length);
-  const redness = Math.round((WHITE_BALANCE_STRENGTH * rednessSum) / length);
-  const blueness = Math.round((WHITE_BALANCE_STRENGTH * bluenessSum) / length);
-  for (let offset = 0; offset < data.length; offset += 3) {
-    data[offset] -= luminance;
-    data[offset + 1] -= redness;
-    data[offset + 2] -= blueness;
-  }
-  return { width, height, channelCount: 3, data };
+  MEAN_REMOVAL_STRENGTHS.forEach((strength, channel) =>
+    subtractMean(data, channel, strength),
+  );
+  return { width, height, channelCount: COLOR_CHANNEL_COUNT, data };
 }

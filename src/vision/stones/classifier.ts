@@ -1,5 +1,5 @@
 import type { ImagePyramid } from '../imagePyramid';
-import { encodeColorPatch } from '../network/encoding';
+import { COLOR_BLOCK_SIZE, encodeColorPatch } from '../network/encoding';
 import { readChannels, runModel } from '../network/inference';
 import { getInputSize, type Model } from '../network/types';
 import { sampleProjectedPatch, type Projection } from '../patchSampler';
@@ -37,8 +37,8 @@ export function classifyRange(
   { left, top, columnCount, rowCount }: PointRange,
 ): number[][] {
   const patch = sampleProjectedPatch(pyramid, project, {
-    width: getInputSize(model.layers, columnCount),
-    height: getInputSize(model.layers, rowCount),
+    width: COLOR_BLOCK_SIZE * getInputSize(model.layers, columnCount),
+    height: COLOR_BLOCK_SIZE * getInputSize(model.layers, rowCount),
     pixelsPerCell: model.pixelsPerCell,
     center: { x: left + (columnCount - 1) / 2, y: top + (rowCount - 1) / 2 },
   });

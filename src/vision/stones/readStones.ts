@@ -1,13 +1,35 @@
 import { createEmptyBoard } from '../../go/board';
-import type { PointState } from '../../types/board';
+import type { Point } from '../../types/board';
 import type { GridSize } from '../lattice/fitProjection';
-import { computeSoftmax } from '../network/inference';
+import { DIRECTIONS } from '../lattice/locator';
 import type { GridReading } from '../types';
 import classifierModel from '../weights/classifier.json';
 import { classifyRange, type GridView } from './classifier';
+import { consultExpert } from './consultExpert';
+import { interpretLogits, type PointReading } from './pointReading';
 
-/** The states of the first three of `POINT_CLASSES`. */
-const STATES: readonly PointState[] = [null, 'B', 'W'];
+/** The weight of the fast classifier's logits, relative to one view of the expert. */
+const CLASSIFIER_WEIGHT = 0.5;
+
+const UNKNOWN_POINT: PointReading = { state: null, confidence: 0 };
+/** Part of a stone still shows when its point is this far outside the image, in cells. */
+const VISIBLE_MARGIN = 0.25;
+
+function isInImage({ pyramid, project }: GridView, point: Point): boolean {
+  const containsPoint = ({ x, y }: Point): boolean =>
+    x >= 0 && y >= 0 && x <= pyramid.width && y <= pyramid.height;
+  return (
+    containsPoint(project(point)) ||
+    DIRECTIONS.some(({ x, y }) =>
+      containsPoint(
+        project({
+          x: point.x + VISIBLE_MARGIN * x,
+          y: point.y + VISIBLE_MARGIN * y,
+        }),
+      ),
+    )
+  );
+}
 
 function splitRows<T>(
   values: readonly T[],
@@ -18,22 +40,38 @@ function splitRows<T>(
   );
 }
 
+/** Classifies every point with the fast network, then the doubtful ones with the expert. */
 export function readStones(view: GridView, size: GridSize): GridReading {
-  const logits = classifyRange(classifierModel, view, {
+  const { columnCount } = size;
+  const points = classifyRange(classifierModel, view, {
     left: 0,
     top: 0,
     ...size,
+  }).map((logits, index) => {
+    const point = {
+      x: index % columnCount,
+      y: Math.floor(index / columnCount),
+    };
+    return {
+      point,
+      logits,
+      weight: CLASSIFIER_WEIGHT,
+      isVisible: isInImage(view, point),
+    };
   });
-  const probabilities = logits.map(values =>
-    computeSoftmax(values).slice(0, STATES.length),
+  consultExpert(
+    view,
+    points.filter(({ isVisible }) => isVisible),
   );
-  const confidences = probabilities.map(values => Math.max(...values));
-  const states = probabilities.map(
-    (values, index) => STATES[values.indexOf(confidences[index])],
+  const rows = splitRows(
+    points.map(({ logits, isVisible }) =>
+      isVisible ? interpretLogits(logits) : UNKNOWN_POINT,
+    ),
+    size,
   );
   return {
-    board: splitRows(states, size),
-    confidences: splitRows(confidences, size),
+    board: rows.map(row => row.map(({ state }) => state)),
+    confidences: rows.map(row => row.map(({ confidence }) => confidence)),
   };
 }
 

@@ -9,6 +9,7 @@ const MAX_WINDOW_LENGTH = 4096;
 /** For each nonzero input of a window: its address and the offset of its weights. */
 const ENTRY_BYTES = 8;
 const ENTRIES = memory.data(MAX_WINDOW_LENGTH * ENTRY_BYTES);
+const ZEROS = memory.data(MAX_WINDOW_LENGTH * sizeof<f32>());
 
 let inputSize: usize = 0;
 let outputSize: usize = 0;
@@ -199,5 +200,22 @@ export function runBackward(
       );
       store<f32>(target, load<f32>(target) + product);
     }
+  }
+}
+
+/** Sets `output` to the product of the row-major matrices `left` and `right`. */
+export function multiplyMatrices(
+  left: usize,
+  right: usize,
+  output: usize,
+  rowCount: usize,
+  innerCount: usize,
+  columnCount: usize,
+): void {
+  // Each row of `left` is the single position of a dense layer without biases.
+  selectLayer(1, innerCount, 1, 1, columnCount);
+  for (let row: usize = 0; row < rowCount; row++) {
+    const target = output + row * outputPixelBytes;
+    runForward(left + row * inputPixelBytes, right, ZEROS, target, -Infinity);
   }
 }

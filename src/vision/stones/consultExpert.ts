@@ -1,0 +1,79 @@
+import type { Point } from '../../types/board';
+import expertModel from '../weights/expert.json';
+import { classifyRange, type GridView } from './classifier';
+import { interpretLogits } from './pointReading';
+
+/** A point and the running weighted mean of the logits that the networks gave it. */
+export interface PointEvidence {
+  point: Point;
+  logits: number[];
+  /** The sum of the weights behind `logits`; one view of the expert weighs 1. */
+  weight: number;
+}
+
+interface Round {
+  /** Turns or mirrors the patch, so that each round errs differently. */
+  transform(offset: Point): Point;
+  /** Points with a confidence below this take part. */
+  maxConfidence: number;
+  /** Bounds the time; the least certain points go first. */
+  maxPointCount: number;
+}
+
+const ROUNDS: readonly Round[] = [
+  {
+    transform: ({ x, y }) => ({ x: y, y: x }),
+    maxConfidence: 0.99,
+    maxPointCount: 40,
+  },
+  {
+    transform: ({ x, y }) => ({ x: -x, y: -y }),
+    maxConfidence: 0.97,
+    maxPointCount: 16,
+  },
+  {
+    transform: ({ x, y }) => ({ x: y, y: -x }),
+    maxConfidence: 0.9,
+    maxPointCount: 8,
+  },
+];
+
+const ORIGIN_RANGE = { left: 0, top: 0, columnCount: 1, rowCount: 1 };
+
+function addExpertView(
+  view: GridView,
+  evidence: PointEvidence,
+  { transform }: Round,
+): void {
+  const { point, logits, weight } = evidence;
+  const project = (offset: Point): Point => {
+    const { x, y } = transform(offset);
+    return view.project({ x: point.x + x, y: point.y + y });
+  };
+  const [expertLogits] = classifyRange(
+    expertModel,
+    { ...view, project },
+    ORIGIN_RANGE,
+  );
+  evidence.logits = logits.map(
+    (logit, index) => (weight * logit + expertLogits[index]) / (weight + 1),
+  );
+  evidence.weight++;
+}
+
+/** Updates the doubtful elements of `points` with a larger network at a higher resolution. */
+export function consultExpert(
+  view: GridView,
+  points: readonly PointEvidence[],
+): void {
+  let doubtfulPoints = points;
+  for (const round of ROUNDS) {
+    doubtfulPoints = doubtfulPoints
+      .map(evidence => ({ evidence, ...interpretLogits(evidence.logits) }))
+      .filter(({ confidence }) => confidence < round.maxConfidence)
+      .sort((first, second) => first.confidence - second.confidence)
+      .slice(0, round.maxPointCount)
+      .map(({ evidence }) => evidence);
+    doubtfulPoints.forEach(evidence => addExpertView(view, evidence, round));
+  }
+}
