@@ -2,15 +2,19 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { name as appName } from '../app.json';
 import { DROPBOX_REDIRECT_URI } from '../src/services/dropbox/config';
+import { PHOTO_DIRECTORY } from '../src/storage/photoRepository';
 
 const readText = path => readFileSync(path, 'utf8');
 const infoPlist = readText('ios/Kifulight/Info.plist');
 const fontNames = readdirSync('src/assets/fonts').filter(name =>
   name.endsWith('.otf'),
 );
+const swiftFileNames = readdirSync('ios/Kifulight').filter(name =>
+  name.endsWith('.swift'),
+);
 
 test('both projects start the component that index.js registers', () => {
-  expect(readText('ios/Kifulight/AppDelegate.swift')).toContain(
+  expect(readText('ios/Kifulight/SceneDelegate.swift')).toContain(
     `withModuleName: "${appName}"`,
   );
   expect(
@@ -35,3 +39,18 @@ test.each(fontNames)('the iOS project links %s', fontName => {
     `${fontName} in Resources`,
   );
 });
+
+test.each(swiftFileNames)('the iOS project compiles %s', fileName => {
+  expect(readText('ios/Kifulight.xcodeproj/project.pbxproj')).toContain(
+    `${fileName} in Sources */,`,
+  );
+});
+
+test.each(['backup_rules', 'data_extraction_rules'])(
+  'Android %s keeps the photo directory out of cloud backups',
+  ruleFileName => {
+    expect(
+      readText(`android/app/src/main/res/xml/${ruleFileName}.xml`),
+    ).toContain(`<exclude domain="file" path="${PHOTO_DIRECTORY}" />`);
+  },
+);

@@ -3,7 +3,8 @@ import type { GameRecord } from '../types/record';
 import { getKey, listRecordIds } from './recordKeys';
 import type { RecordRepository } from './recordRepository';
 
-const PHOTO_DIRECTORY = 'photos';
+/** Also named in Android's backup rules. */
+export const PHOTO_DIRECTORY = 'photos';
 
 export interface PhotoRepository {
   /** Copies a temporary photo; resolves with the path to store in the record. */

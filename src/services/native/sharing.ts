@@ -18,6 +18,7 @@ async function openShareSheet(
     failOnCancel: false,
     ...options,
   });
+  // On Android `success` is the receiving app's result code, which most apps leave as canceled.
   return success ? 'completed' : 'cancelled';
 }
 
