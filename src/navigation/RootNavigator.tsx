@@ -25,11 +25,17 @@ import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which competes with dragging a handle or the slider.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootNavigator(): ReactElement {
   const theme = useAppearance() === 'dark' ? DarkTheme : DefaultTheme;
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Library" component={LibraryScreen} />
         <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
         <Stack.Screen name="Scoring" component={ScoringScreen} />

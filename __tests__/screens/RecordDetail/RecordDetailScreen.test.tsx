@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeServices } from '../../../dev/fakeServices';
 import { parseMoves } from '../../../dev/samples/games';
 import { buildRecord } from '../../../dev/samples/records';
@@ -34,6 +35,26 @@ test('stepping back restores a captured stone and the capture count', async () =
 
   expect(screen.getByLabelText('A9, black')).toBeVisible();
   expect(screen.getByText('0 captured · komi 7.5')).toBeVisible();
+});
+
+test('VoiceOver announces a step, but not the move that a game opens at', async () => {
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+  announce.mockClear();
+  await openRecord(game);
+
+  await press('Previous move');
+
+  expect(announce.mock.calls).toEqual([['Move 3', { queue: true }]]);
+});
+
+test('a screen reader can adjust the slider', async () => {
+  await openRecord(game);
+
+  fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+
+  expect(screen.getByText('Move 3 of 4')).toBeVisible();
 });
 
 test('First move shows the empty board', async () => {

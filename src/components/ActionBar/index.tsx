@@ -20,9 +20,14 @@ const MAX_LABEL_SCALE = 1.5;
 
 export function ActionBar({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingBottom: Math.max(bottom, space.sm),
+    paddingLeft: Math.max(left, space.md),
+    paddingRight: Math.max(right, space.md),
+  };
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(bottom, space.sm) }]}>
+    <View style={[styles.bar, safeAreaPadding]}>
       <View style={styles.items}>{children}</View>
     </View>
   );
@@ -76,7 +81,6 @@ const useStyles = createThemedStyles(palette => ({
   bar: {
     alignItems: 'center',
     paddingTop: space.sm,
-    paddingHorizontal: space.md,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
     backgroundColor: palette.actionBar,

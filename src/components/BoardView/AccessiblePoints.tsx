@@ -38,6 +38,8 @@ const AccessiblePoint = memo(function AccessiblePoint({
       )}, ${description}`}
       accessibilityActions={onActivate && ACTIVATE_ACTIONS}
       onAccessibilityAction={() => onActivate?.({ x, y })}
+      // VoiceOver's double tap calls this instead of the activate action.
+      onAccessibilityTap={onActivate && (() => onActivate({ x, y }))}
       style={getCellFrame(geometry, { x, y })}
     />
   );

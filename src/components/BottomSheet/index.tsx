@@ -33,12 +33,13 @@ interface BottomSheetProps {
 }
 
 export function BottomSheet(props: BottomSheetProps): ReactElement {
+  const { left, right } = useSafeAreaInsets();
   return (
     <ModalLayer
       isVisible={props.isVisible}
       label={props.title}
       onClose={props.onClose}
-      style={layerStyles.bottom}
+      style={[layerStyles.bottom, { paddingLeft: left, paddingRight: right }]}
     >
       <SheetPanel {...props} />
     </ModalLayer>
@@ -79,7 +80,6 @@ function SheetPanel({
 
   return (
     <Animated.View
-      onAccessibilityEscape={onClose}
       style={[
         styles.panel,
         { marginTop: insets.top + space.xl, paddingBottom: insets.bottom },

@@ -48,7 +48,8 @@ export function ListRow({
     return (
       <View style={[styles.row, styles.wrappingRow]}>
         {description}
-        {trailing}
+        {/* Without the wrapper, Yoga stretches a segmented control across the row. */}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
     );
   }
@@ -88,4 +89,5 @@ const styles = StyleSheet.create({
     gap: space.md,
   },
   text: { flexShrink: 1 },
+  trailing: { maxWidth: '100%' },
 });

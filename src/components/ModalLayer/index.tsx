@@ -1,6 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Modal,
+  Pressable,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { brandColors } from '../../theme';
@@ -11,11 +17,11 @@ interface ModalLayerProps {
   label: string;
   onClose(): void;
   /** Positions `children` on the scrim. */
-  style: ViewStyle;
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** A scrim above the screen; a tap on it or Android back calls `onClose`. */
+/** A scrim above the screen; a tap on it, Android back or VoiceOver's escape calls `onClose`. */
 export function ModalLayer({
   isVisible,
   label,
@@ -35,7 +41,11 @@ export function ModalLayer({
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={[styles.layer, style]}>
+      <GestureHandlerRootView
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.layer, style]}
+      >
         <Pressable
           role="button"
           aria-label={t('common.close')}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, space, usePalette } from '../../theme';
 import { AppText } from '../AppText';
+import { LiveText } from '../LiveText';
 import { PressTarget } from '../PressTarget';
 import { TONES, type Tone } from '../StatusPill/tones';
 
@@ -27,14 +28,14 @@ export function NoticeBanner({
   const message = (
     <>
       <Icon size={18} color={palette[content]} />
-      <AppText
+      <LiveText
+        isAnnouncedOnMount
         variant="label"
         color={content}
-        aria-live="polite"
         style={styles.text}
       >
         {text}
-      </AppText>
+      </LiveText>
     </>
   );
 

@@ -84,6 +84,8 @@ function PhotoViewer({
               accessible
               aria-label={t('detail.photo')}
               resizeMode="contain"
+              // Android would otherwise decode too few pixels for the zoom.
+              resizeMethod="scale"
               style={styles.fill}
             />
           </Animated.View>

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { formatScoreResult } from '../../go/scoring';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { brandColors, radius, space } from '../../theme';
 import type { ScoreResult } from '../../types/score';
 import { AppText } from '../AppText';
@@ -26,6 +27,7 @@ export function ScoreBanner({ score }: { score: ScoreResult }): ReactElement {
           color: t(`common.color.${winner}`),
           count: margin,
         });
+  useAnnouncement(description);
 
   return (
     <>

@@ -10,7 +10,7 @@ import {
   radius,
   usePalette,
 } from '../../theme';
-import { AppText } from '../AppText';
+import { LiveText } from '../LiveText';
 import { PressTarget } from '../PressTarget';
 
 interface StepperProps {
@@ -62,14 +62,9 @@ export function Stepper({
   return (
     <View style={styles.stepper}>
       {renderButton(Minus, t('common.decrease', { label }), -step)}
-      <AppText
-        variant="bodyStrong"
-        align="center"
-        aria-live="polite"
-        style={styles.value}
-      >
+      <LiveText variant="bodyStrong" align="center" style={styles.value}>
         {valueText}
-      </AppText>
+      </LiveText>
       {renderButton(Plus, t('common.increase', { label }), step)}
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radius, space } from '../../theme';
 import { AppText } from '../AppText';
+import { LiveText } from '../LiveText';
 
 export const FIELD_HEIGHT = 46;
 
@@ -43,14 +44,14 @@ export function LabeledField({
       </View>
       {children}
       {error !== undefined && (
-        <AppText
+        <LiveText
+          isAnnouncedOnMount
           role="alert"
-          aria-live="polite"
           variant="caption"
           color="errorText"
         >
           {error}
-        </AppText>
+        </LiveText>
       )}
     </View>
   );

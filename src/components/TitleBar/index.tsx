@@ -27,6 +27,7 @@ export function TitleBar({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [actionsSize, handleActionsLayout] = useLayoutSize();
+  const actionsWidth = actionsSize?.width ?? MIN_TOUCH_SIZE;
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
@@ -36,6 +37,9 @@ export function TitleBar({
           onPress={onBack ?? navigation.goBack}
         />
       </View>
+      <View
+        style={[styles.spacer, { maxWidth: actionsWidth - MIN_TOUCH_SIZE }]}
+      />
       <AppText
         role="heading"
         variant="title"
@@ -46,13 +50,7 @@ export function TitleBar({
       >
         {title}
       </AppText>
-      <View
-        style={[
-          styles.side,
-          styles.trailingSide,
-          actionsSize && { minWidth: actionsSize.width },
-        ]}
-      >
+      <View style={[styles.side, styles.trailingSide]}>
         <View onLayout={handleActionsLayout} style={styles.actions}>
           {actions}
         </View>
@@ -68,9 +66,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: space.sm,
   },
-  // The sides share the room that the title leaves, which centers it.
-  side: { flex: 1, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row' },
-  trailingSide: { justifyContent: 'flex-end' },
-  actions: { flexDirection: 'row' },
+  // Spare room first matches the back button to the actions' width, and the
+  // sides share the rest, which centers the title.
+  spacer: { flexGrow: 1000 },
+  side: { flexGrow: 1 },
+  trailingSide: { alignItems: 'flex-end' },
+  actions: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row' },
   title: { flexShrink: 1 },
 });

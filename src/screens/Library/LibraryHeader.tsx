@@ -10,6 +10,7 @@ import { AppLogo } from '../../components/AppLogo';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { LiveText } from '../../components/LiveText';
 import {
   createThemedStyles,
   MAX_CONTENT_WIDTH,
@@ -18,6 +19,7 @@ import {
   SCREEN_MARGIN,
   space,
   textStyles,
+  useAppearance,
   usePalette,
 } from '../../theme';
 
@@ -92,6 +94,7 @@ export function SearchHeader({
         autoCorrect={false}
         aria-label={t('library.search')}
         enterKeyHint="search"
+        keyboardAppearance={useAppearance()}
         placeholder={t('library.searchPlaceholder')}
         placeholderTextColor={palette.textSecondary}
         value={query}
@@ -118,14 +121,9 @@ export function SelectionHeader({
   const styles = useStyles();
   return (
     <View style={styles.bar}>
-      <AppText
-        role="heading"
-        variant="title"
-        aria-live="polite"
-        style={styles.title}
-      >
+      <LiveText role="heading" variant="title" style={styles.title}>
         {t('library.selectedCount', { value: selectedCount })}
-      </AppText>
+      </LiveText>
       <Button
         variant="plain"
         label={t('library.selectAll')}
@@ -154,7 +152,9 @@ const useStyles = createThemedStyles(palette => ({
   appName: { flex: 1, marginLeft: 10 },
   title: { flex: 1 },
   searchField: {
-    ...textStyles.body,
+    // No line height: with one, iOS moves the text of a single-line input off center.
+    fontFamily: textStyles.body.fontFamily,
+    fontSize: textStyles.body.fontSize,
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_SIZE,

@@ -57,7 +57,8 @@ export const SwipeableRecord = memo(function SwipeableRecord(
       {isSwiping && <DeleteHint />}
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <Animated.View style={slideStyle}>
-          <View style={isSwiping && styles.untouchable}>
+          {/* A flattened view would remount the touched card when the swipe starts. */}
+          <View collapsable={false} style={isSwiping && styles.untouchable}>
             <RecordCard {...props} />
           </View>
         </Animated.View>

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { NoticeBanner } from '../../components/NoticeBanner';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { space } from '../../theme';
 import type { Move } from '../../types/record';
 import { MoveSlider } from './MoveSlider';
@@ -40,6 +41,8 @@ export function MoveNavigator({
   ]
     .filter(Boolean)
     .join(' · ');
+  const moveLabel = t('detail.navigation.move', { value: moveNumber });
+  useAnnouncement(`${moveLabel} ${note}`.trim());
 
   return (
     <>
@@ -62,9 +65,9 @@ export function MoveNavigator({
             isDisabled={isAtStart}
             onPress={() => onChange(moveNumber - 1)}
           />
-          <View style={styles.caption} aria-live="polite">
+          <View accessible aria-live="polite" style={styles.caption}>
             <AppText variant="bodyStrong" align="center">
-              {t('detail.navigation.move', { value: moveNumber })}
+              {moveLabel}
               <AppText variant="secondary" color="textSecondary">
                 {t('detail.navigation.total', { value: moveCount })}
               </AppText>

@@ -51,7 +51,8 @@ export function MoveSlider({
     <GestureDetector gesture={useCompetingGestures(dragGesture, tapGesture)}>
       <View
         accessible
-        role="slider"
+        // On iOS, role="slider" does not make a view adjustable.
+        accessibilityRole="adjustable"
         aria-label={t('detail.navigation.slider')}
         aria-valuemin={0}
         aria-valuemax={moveCount}
