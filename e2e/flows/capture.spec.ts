@@ -40,7 +40,9 @@ function createPhoto() {
 
 async function getStoneSummary(page: Page) {
   await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
-  return page.getByLabel(/^Go board/).getAttribute('aria-label');
+  return page
+    .getByRole('group', { name: /^Go board/ })
+    .getAttribute('aria-label');
 }
 
 test('an imported photo survives a reload and is copied as SGF', async ({

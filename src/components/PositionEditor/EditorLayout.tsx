@@ -12,6 +12,7 @@ import { ScreenLayout } from '../ScreenLayout';
 import { ScrollContent } from '../ScrollContent';
 
 const MIN_TABLET_WIDTH = 700;
+const MIN_TABLET_PANE_HEIGHT = 280;
 /** Below these heights the body scrolls instead of shrinking. */
 const MIN_BOARD_HEIGHT = 168;
 const MIN_PHOTO_HEIGHT = 112;
@@ -91,9 +92,7 @@ export function EditorLayout({
   function renderUprightTablet(): ReactElement {
     return (
       <View style={styles.tablet}>
-        <View
-          style={[styles.tabletPanes, { minHeight: width * BOARD_WIDTH_SHARE }]}
-        >
+        <View style={styles.tabletPanes}>
           {photoPane}
           {sideBoard}
         </View>
@@ -155,6 +154,10 @@ const styles = StyleSheet.create({
   sideColumn: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm },
   sideBoard: { justifyContent: 'center' },
   tablet: { gap: space.lg, paddingHorizontal: SCREEN_MARGIN },
-  tabletPanes: { flexDirection: 'row', gap: space.lg },
+  tabletPanes: {
+    minHeight: MIN_TABLET_PANE_HEIGHT,
+    flexDirection: 'row',
+    gap: space.lg,
+  },
   widePhoto: { flex: 1.5 },
 });
