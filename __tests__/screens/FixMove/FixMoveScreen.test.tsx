@@ -10,6 +10,8 @@ import {
   tapPoint,
 } from '../../support/renderApp';
 
+jest.useFakeTimers();
+
 /** White's second move captures A1. */
 const MOVES = parseMoves(9, 'A1 B1 E5 A2 G7');
 
