@@ -24,7 +24,7 @@ export async function* recordFrames(
   images: AsyncIterable<RgbaImage> | Iterable<RgbaImage>,
 ): AsyncIterable<RecordedFrame> {
   let state = start;
-  let time = 0;
+  let time = Date.parse(start.lastTimestamp);
   for await (const image of images) {
     time += FRAME_INTERVAL_MS;
     const { output, elapsedMs, cpuMs } = await analysis.runTask(

@@ -4,7 +4,7 @@ import type { Board, PointChange } from '../types/board';
 import type { Move } from '../types/record';
 import { decodeState, toPoint } from './cells';
 import { listLikelyMoves } from './proposal';
-import { listDifferences } from './reading';
+import { listDifferences, MIN_WEIGHT } from './reading';
 import { getToleratedState } from './search/position';
 import { createSearchWindow } from './search/window';
 import { commitGame, getNextColor, type CommittedGame } from './state';
@@ -21,7 +21,7 @@ export function commitEdit(state: LiveState, game: CommittedGame): LiveState {
 }
 
 /** Lists the readings that the search tolerates in its most likely position. */
-export function listToleratedReadings({ search }: LiveState): PointChange[] {
+function listToleratedReadings({ search }: LiveState): PointChange[] {
   const readings: PointChange[] = [];
   search.finalCells.forEach((cell, index) => {
     const state = getToleratedState(cell);
@@ -42,7 +42,7 @@ export function acceptProposal(state: LiveState): LiveState {
   // Stones that the accepted position has and the camera does not see.
   const missingStones = (
     state.lastReading && state.unclear?.reason !== 'boardRearranged'
-      ? listDifferences(board, state.lastReading)
+      ? listDifferences(board, state.lastReading, MIN_WEIGHT)
       : []
   ).filter(({ point }) => board[point.y][point.x] !== null);
   return commitEdit(state, {

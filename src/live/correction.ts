@@ -1,20 +1,20 @@
-import { diffBoards, isSamePoint } from '../go/board';
-import {
-  createMove,
-  deleteMove,
-  relocateMove,
-  type EditResult,
-  type Game,
-} from '../go/moveEditing';
-import { applyMove } from '../go/replay';
-import type { Board, Color, Point } from '../types/board';
+import { diffBoards } from '../go/board';
+import { createMove, type Game } from '../go/moveEditing';
+import type { Board, Color } from '../types/board';
 import type { Grid } from '../types/image';
 import type { Move } from '../types/record';
 import { createTrackerState } from '../vision/tracking/trackBoard';
 import { commitEdit } from './actions';
 import { listLikelyMoves } from './proposal';
-import { createCertainReading, listDifferences } from './reading';
+import { createCertainReading, listDifferences, MIN_WEIGHT } from './reading';
+import {
+  countDifferences,
+  getFinalBoard,
+  replacePasses,
+  rewriteMisplacedMoves,
+} from './rewriteMoves';
 import { findBestHypothesis } from './search/beamSearch';
+import { createKeyFrame } from './search/keyFrames';
 import { createStartHypothesis, listMoves } from './search/moveList';
 import { createSearchWindow } from './search/window';
 import { assertGridMatchesBoard, getNextColor } from './state';
@@ -27,75 +27,8 @@ export interface Correction {
   nextColor?: Color;
 }
 
-/** Each edit replays the whole game, so a correction tries only this many. */
-const MAX_EDIT_COUNT = 8;
 /** Enough weight to outweigh the cost of any legal move or pass. */
 const TARGET_REPEAT_COUNT = 4;
-
-function getFinalBoard({ setup, moves }: Game): Board {
-  return moves.reduce(applyMove, setup);
-}
-
-function countDifferences(game: Game, target: Board): number {
-  return diffBoards(getFinalBoard(game), target).length;
-}
-
-function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
-/** Removes the stone of the move at `index` and keeps the colors alternating. */
-function withdrawMove(game: Game, index: number): EditResult {
-  const { moves } = game;
-  const passIndex = [index + 1, index - 1].find(
-    other => moves[other]?.point === null,
-  );
-  if (passIndex === undefined) {
-    return index === moves.length - 1
-      ? deleteMove(game, index)
-      : relocateMove(game, index, null);
-  }
-  const result = deleteMove(game, index);
-  return result.status === 'edited'
-    ? deleteMove({ ...game, moves: result.moves }, Math.min(index, passIndex))
-    : result;
-}
-
-/** Relocates or withdraws the moves whose stones `target` lacks, latest first. */
-function rewriteMoves(source: Game, target: Board): Game {
-  let game = source;
-  let editCount = 0;
-  for (let index = game.moves.length - 1; index >= 0; index--) {
-    const { point, color } = game.moves[index] ?? {};
-    if (!point || target[point.y][point.x] === color) {
-      continue;
-    }
-    const isLatestAtPoint = !game.moves.some(
-      (move, other) =>
-        other >= index &&
-        move.captured.some(stone => isSamePoint(stone, point)),
-    );
-    if (!isLatestAtPoint || editCount++ >= MAX_EDIT_COUNT) {
-      continue;
-    }
-    const changes = diffBoards(getFinalBoard(game), target);
-    const destination = changes
-      .filter(change => change.state === color)
-      .map(change => change.point)
-      .sort((a, b) => getDistance(a, point) - getDistance(b, point))[0];
-    const result = destination
-      ? relocateMove(game, index, destination)
-      : withdrawMove(game, index);
-    if (
-      result.status === 'edited' &&
-      countDifferences({ ...game, moves: result.moves }, target) <=
-        changes.length
-    ) {
-      game = { ...game, moves: result.moves };
-    }
-  }
-  return game;
-}
 
 /** Appends the legal moves that bring `game` closest to `target`. */
 function appendMoves(
@@ -111,11 +44,8 @@ function appendMoves(
     ignoredReadings: [],
   });
   window.frames.push({
-    reading: createCertainReading(target),
-    firstTimestamp: timestamp,
-    lastTimestamp: timestamp,
+    ...createKeyFrame(createCertainReading(target), timestamp),
     repeatCount: TARGET_REPEAT_COUNT,
-    missingCount: 0,
   });
   const start = createStartHypothesis(window);
   const best = findBestHypothesis(start, window.frames, window.size);
@@ -153,8 +83,21 @@ export function correctBoard(
   const proposed = { setup, moves: listLikelyMoves(state) };
   let game: Game =
     countDifferences(committed, board) === 0 ? committed : proposed;
-  game = rewriteMoves(game, board);
-  game = appendMoves(game, board, { firstColor: state.firstColor, timestamp });
+  game = rewriteMisplacedMoves(game, board);
+  const guessedPassIndices = game.moves
+    .filter(
+      ({ point, index }) =>
+        point === null && state.moves[index]?.point !== null,
+    )
+    .map(({ index }) => index);
+  game = replacePasses(game, board, guessedPassIndices);
+  // The search may take a stone for a misreading, which the second round rules out.
+  for (let round = 0; round < 2; round++) {
+    game = appendMoves(game, board, {
+      firstColor: state.firstColor,
+      timestamp,
+    });
+  }
   game = addCorrections(game, board);
 
   const moves: Move[] = [...game.moves];
@@ -166,7 +109,7 @@ export function correctBoard(
     moves.push(createMove({ index, color, point: null, timestamp }));
   }
   const ignoredReadings = state.lastReading
-    ? listDifferences(board, state.lastReading)
+    ? listDifferences(board, state.lastReading, MIN_WEIGHT)
     : [];
   return commitEdit(
     {

@@ -2,19 +2,16 @@ import { isSamePoint } from '../go/board';
 import { playMove } from '../go/rules';
 import type { Board, Color, Point, PointChange } from '../types/board';
 
-export type MoveRuleResult =
-  | { status: 'unchanged' }
-  | { status: 'move'; point: Point; captured: Point[]; board: Board }
-  | { status: 'unclear' };
-
-export function includesChange(
-  changes: readonly PointChange[],
-  { point, state }: PointChange,
-): boolean {
-  return changes.some(
-    change => change.state === state && isSamePoint(change.point, point),
-  );
+export interface PlayedMove {
+  point: Point;
+  captured: Point[];
+  board: Board;
 }
+
+export type MoveRuleResult =
+  | ({ status: 'move' } & PlayedMove)
+  | { status: 'unchanged' }
+  | { status: 'unclear' };
 
 /**
  * Decides whether `changes` to `board` are exactly one new stone of `color`

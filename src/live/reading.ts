@@ -7,8 +7,9 @@ import {
 } from '../vision/tracking/pointStates';
 import { decodeState, encodeBoard, encodeState, toPoint } from './cells';
 
-/** The weight of a point that is read with certainty. */
-export const MAX_WEIGHT = 8;
+/** The weights of a visible point, from a guess to certainty. */
+export const MIN_WEIGHT = 1;
+const MAX_WEIGHT = 8;
 /** From this weight on, a point counts toward the move rule. */
 export const CONFIDENT_WEIGHT = 4;
 
@@ -32,7 +33,7 @@ function getWeight(probability: number): number {
   const certainty =
     (probability - UNINFORMATIVE_PROBABILITY) /
     (CERTAIN_PROBABILITY - UNINFORMATIVE_PROBABILITY);
-  return Math.max(1, Math.round(MAX_WEIGHT * Math.min(1, certainty)));
+  return Math.max(MIN_WEIGHT, Math.round(MAX_WEIGHT * Math.min(1, certainty)));
 }
 
 export function createReading(observation: BoardObservation): Reading {
@@ -73,14 +74,18 @@ export function createCertainReading(board: Board): Reading {
   return { states, weights, isObstructed: false };
 }
 
-/** Lists the confidently read points that differ from `board`. */
-export function listDifferences(board: Board, reading: Reading): PointChange[] {
+/** Lists the points that differ from `board` and have at least `minWeight`. */
+export function listDifferences(
+  board: Board,
+  reading: Reading,
+  minWeight: number,
+): PointChange[] {
   const differences: PointChange[] = [];
   const size = board.length;
   for (let index = 0; index < reading.states.length; index++) {
     const state = board[Math.floor(index / size)][index % size];
     if (
-      reading.weights[index] >= CONFIDENT_WEIGHT &&
+      reading.weights[index] >= minWeight &&
       reading.states[index] !== encodeState(state)
     ) {
       differences.push({

@@ -64,7 +64,7 @@ export interface LiveState {
   ignoredReadings: PointChange[];
   /** The points of the moves that first appeared in the latest frame. */
   newMovePoints: Point[];
-  /** The latest frame in which the board was found. */
+  /** The latest frame that was not black; null if the board was not found in it. */
   lastReading: Reading | null;
   /** True when `lastReading` is the previous frame and shows no hand or motion. */
   isLastFrameClear: boolean;

@@ -5,15 +5,13 @@ import { findDiscrepancies, listSuccessors } from './successors';
 import { getMismatchCost } from './transitions';
 import type { FrameEvidence, Hypothesis, KeyFrame } from './types';
 
-const MAX_BEAM_WIDTH = 16;
+const MAX_BEAM_WIDTH = 8;
 /** Hypotheses that cost this much more than the best are dropped. */
-const MAX_COST_GAP = 14;
+const MAX_COST_GAP = 9;
 /** The beam narrows so that one step tries about this many moves. */
-const MAX_SUCCESSOR_COUNT = 120;
+const MAX_SUCCESSOR_COUNT = 80;
 /** The most moves that can be inferred between two key frames. */
 const MAX_STEP_COUNT = 80;
-/** Steps tried after the last one that lowered the best cost. */
-const MAX_UNPRODUCTIVE_STEP_COUNT = 3;
 
 function collectEvidence(
   frames: readonly KeyFrame[],
@@ -52,10 +50,7 @@ function pruneBeam(hypotheses: Hypothesis[], width: number): Hypothesis[] {
   hypotheses.sort((first, second) => first.cost - second.cost);
   const beam: Hypothesis[] = [];
   for (const hypothesis of hypotheses) {
-    if (
-      beam.length === width ||
-      hypothesis.cost > hypotheses[0].cost + MAX_COST_GAP
-    ) {
+    if (beam.length === width) {
       break;
     }
     const isDuplicate = beam.some(
@@ -74,13 +69,18 @@ function pruneBeam(hypotheses: Hypothesis[], width: number): Hypothesis[] {
 function enterFrame(previous: Hypothesis, evidence: FrameEvidence): Hypothesis {
   const { cells } = previous;
   const { states } = evidence;
-  let { cost } = previous;
+  let mismatchCost = 0;
   for (let index = 0; index < cells.length; index++) {
     if (cells[index] !== states[index]) {
-      cost += getMismatchCost(cells[index], index, evidence);
+      mismatchCost += getMismatchCost(cells[index], index, evidence);
     }
   }
-  return { ...previous, cost, previous };
+  return {
+    ...previous,
+    cost: previous.cost + mismatchCost,
+    mismatchCost,
+    previous,
+  };
 }
 
 /** Stops tolerating the readings that this frame no longer shows. */
@@ -112,29 +112,18 @@ function explainFrame(
   );
   let frontier = previousBeam.map(previous => enterFrame(previous, evidence));
   let beam = pruneBeam([...frontier], MAX_BEAM_WIDTH);
-  let lastProductiveStep = 0;
-  for (
-    let step = 1;
-    frontier.length > 0 &&
-    step <=
-      Math.min(
-        MAX_STEP_COUNT,
-        lastProductiveStep + MAX_UNPRODUCTIVE_STEP_COUNT,
-      );
-    step++
-  ) {
-    frontier = pruneBeam(
-      frontier.flatMap(hypothesis =>
-        listSuccessors(hypothesis, discrepancies, evidence),
-      ),
-      stepWidth,
-    ).filter(({ cost }) => cost <= beam[0].cost + 2 * MAX_COST_GAP);
-    if (frontier.length > 0 && frontier[0].cost < beam[0].cost) {
-      lastProductiveStep = step;
-    }
+  const canCompete = ({ cost, mismatchCost }: Hypothesis): boolean =>
+    cost - mismatchCost <= beam[0].cost + MAX_COST_GAP;
+  for (let step = 0; frontier.length > 0 && step < MAX_STEP_COUNT; step++) {
+    const successors = frontier.flatMap(hypothesis =>
+      listSuccessors(hypothesis, discrepancies, evidence),
+    );
+    frontier = pruneBeam(successors.filter(canCompete), stepWidth);
     beam = pruneBeam([...beam, ...frontier], MAX_BEAM_WIDTH);
   }
-  return beam.map(hypothesis => leaveFrame(hypothesis, evidence));
+  return beam
+    .filter(({ cost }) => cost <= beam[0].cost + MAX_COST_GAP)
+    .map(hypothesis => leaveFrame(hypothesis, evidence));
 }
 
 /** Finds the continuation of `start` that explains `frames` at the lowest cost. */

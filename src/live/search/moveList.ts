@@ -25,7 +25,15 @@ export function createStartHypothesis(window: SearchWindow): Hypothesis {
     }),
     null,
   );
-  return { cells, hash: 0, turn, lastMove, cost: 0, previous: null };
+  return {
+    cells,
+    hash: 0,
+    turn,
+    lastMove,
+    cost: 0,
+    mismatchCost: 0,
+    previous: null,
+  };
 }
 
 export function listMoveNodes({ lastMove }: Hypothesis): MoveNode[] {

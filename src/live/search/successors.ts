@@ -10,6 +10,7 @@ import {
   isUpcoming,
   nudgeStone,
   playCandidate,
+  readStoneTwice,
   takeBackMove,
   type Candidate,
 } from './transitions';
@@ -65,6 +66,11 @@ function listUnseenMoveIndices(
     .map(index => traceChain(cells, index, size).liberties)
     .filter(liberties => liberties.length === 1)
     .flat();
+  const selfAtaris = vanishedIndices
+    .filter(index => cells[index] === turn)
+    .map(index => traceChain(cells, index, size).liberties)
+    .filter(liberties => liberties.length === 2)
+    .flat();
   const throwIns = newStones
     .filter(({ index, color }) => color === opponent && cells[index] === EMPTY)
     .flatMap(({ index }) =>
@@ -77,7 +83,7 @@ function listUnseenMoveIndices(
       ),
     )
     .filter(index => isInAtariAfterMove(cells, { index, color: turn }, size));
-  return [...recaptures, ...captures, ...throwIns];
+  return [...recaptures, ...captures, ...selfAtaris, ...throwIns];
 }
 
 function isInAtariAfterMove(
@@ -99,7 +105,10 @@ export function listSuccessors(
   const { newStones, vanishedIndices } = discrepancies;
   const successors = [takeBackMove(hypothesis, evidence)];
   for (const stone of newStones) {
-    successors.push(playCandidate(hypothesis, stone, evidence));
+    successors.push(
+      playCandidate(hypothesis, stone, evidence),
+      readStoneTwice(hypothesis, stone, evidence),
+    );
     if (vanishedIndices.length === 0) {
       continue;
     }

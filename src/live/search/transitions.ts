@@ -4,6 +4,7 @@ import { getMoveCost } from './movePrior';
 import {
   createCell,
   isExplained,
+  listNeighbors,
   placeStone,
   STATE_MASK,
   type Placement,
@@ -21,6 +22,7 @@ const REPEATED_PASS_COST = 4;
 const UNSEEN_MOVE_COST = 3;
 const TAKEBACK_COST = 7;
 const NUDGE_COST = 9;
+const DOUBLE_READING_COST = 9;
 const KO_VIOLATION_COST = 8;
 
 export interface Candidate {
@@ -58,18 +60,24 @@ function accountForChanges(
   changedIndices: readonly number[],
   evidence: FrameEvidence,
 ): Hypothesis {
-  let { cost, hash } = next;
+  let { hash } = next;
+  let costChange = 0;
   for (const index of changedIndices) {
     const before = source.cells[index];
     const after = next.cells[index];
-    cost +=
+    costChange +=
       getMismatchCost(after, index, evidence) -
       getMismatchCost(before, index, evidence);
     hash ^=
       hashCell(before & STATE_MASK, index) ^
       hashCell(after & STATE_MASK, index);
   }
-  return { ...next, cost, hash };
+  return {
+    ...next,
+    hash,
+    cost: next.cost + costChange,
+    mismatchCost: next.mismatchCost + costChange,
+  };
 }
 
 function playPass(hypothesis: Hypothesis, frameIndex: number): Hypothesis {
@@ -190,6 +198,49 @@ export function takeBackMove(
   return accountForChanges(source, next, changedIndices, evidence);
 }
 
+/** Sets cells that keep their stones and tolerate another reading. */
+function tolerateReadings(
+  source: Hypothesis,
+  {
+    changes,
+    cost,
+  }: { changes: { index: number; cell: number }[]; cost: number },
+  evidence: FrameEvidence,
+): Hypothesis {
+  const cells = source.cells.slice();
+  let { hash } = source;
+  for (const { index, cell } of changes) {
+    cells[index] = cell;
+    hash ^= hashCell(cell, index);
+  }
+  const next = { ...source, cells, hash, cost: source.cost + cost };
+  const changedIndices = changes.map(({ index }) => index);
+  return accountForChanges(source, next, changedIndices, evidence);
+}
+
+/** Explains the stone of `candidate` as the last move, which lies between two points. */
+export function readStoneTwice(
+  source: Hypothesis,
+  { index, color }: Candidate,
+  evidence: FrameEvidence,
+): Hypothesis | null {
+  const { lastMove } = source;
+  if (
+    lastMove?.color !== color ||
+    lastMove.frameIndex !== evidence.frameIndex ||
+    source.cells[index] !== EMPTY ||
+    !listNeighbors(index, evidence.size).includes(lastMove.index)
+  ) {
+    return null;
+  }
+  const change = { index, cell: createCell(EMPTY, color) };
+  return tolerateReadings(
+    source,
+    { changes: [change], cost: DOUBLE_READING_COST },
+    evidence,
+  );
+}
+
 /** Explains the stone of `candidate` as the one from `originIndex`, pushed aside. */
 export function nudgeStone(
   source: Hypothesis,
@@ -200,14 +251,9 @@ export function nudgeStone(
   if (source.cells[originIndex] !== color || source.cells[index] !== EMPTY) {
     return null;
   }
-  const cells = source.cells.slice();
-  cells[originIndex] = createCell(color, EMPTY);
-  cells[index] = createCell(EMPTY, color);
-  const next = {
-    ...source,
-    cells,
-    hash: source.hash ^ hashCell(cells[index], index),
-    cost: source.cost + NUDGE_COST,
-  };
-  return accountForChanges(source, next, [originIndex, index], evidence);
+  const changes = [
+    { index: originIndex, cell: createCell(color, EMPTY) },
+    { index, cell: createCell(EMPTY, color) },
+  ];
+  return tolerateReadings(source, { changes, cost: NUDGE_COST }, evidence);
 }

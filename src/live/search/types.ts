@@ -8,6 +8,8 @@ export interface KeyFrame {
   lastTimestamp: string;
   /** The number of merged frames, up to a limit. */
   repeatCount: number;
+  /** True when the frame showed something that no move explained yet. */
+  hasChange: boolean;
   /** Stones that had vanished without a capture when the frame was added. */
   missingCount: number;
 }
@@ -52,6 +54,8 @@ export interface Hypothesis {
   lastMove: MoveNode | null;
   /** The negative log-likelihood, the current frame's mismatches included. */
   cost: number;
+  /** The part of `cost` that further moves in the current frame can remove. */
+  mismatchCost: number;
   /** This hypothesis as it stood after the previous key frame. */
   previous: Hypothesis | null;
 }

@@ -4,14 +4,17 @@ import { EMPTY } from '../../vision/tracking/pointStates';
 import { encodeBoard, encodeState, toIndex } from '../cells';
 import { CONFIDENT_WEIGHT, type Reading } from '../reading';
 import { findBestHypothesis } from './beamSearch';
+import { appendReading } from './keyFrames';
 import { createStartHypothesis, listMoveNodes, listMoves } from './moveList';
 import { createCell, STATE_MASK } from './position';
-import type { Continuation, Hypothesis, KeyFrame, SearchWindow } from './types';
+import type { Continuation, Hypothesis, SearchWindow } from './types';
 
-const MAX_FRAME_COUNT = 12;
+const MAX_FRAME_COUNT = 10;
 const MAX_TAKEBACK_COUNT = 10;
-/** Repeated frames repeat their errors too, so their evidence is capped. */
-const MAX_REPEAT_COUNT = 2;
+/** While stones are missing, frames stay open for longer: counting may have begun. */
+const MAX_HELD_FRAME_COUNT = 30;
+/** One missing stone is more often misread or knocked away than removed as dead. */
+const MAX_ORDINARY_MISSING_COUNT = 1;
 /** This many stones gone without a capture mean that play has ended. */
 const REARRANGED_STONE_COUNT = 5;
 
@@ -54,10 +57,6 @@ export function createSearchWindow(start: WindowStart): SearchWindow {
   };
 }
 
-function haveSameStates(first: Reading, second: Reading): boolean {
-  return first.states.every((state, index) => state === second.states[index]);
-}
-
 /** Lists the stones of `cells` that `reading` confidently contradicts. */
 function listVanishedStones(cells: Uint8Array, reading: Reading): number[] {
   const indices: number[] = [];
@@ -95,16 +94,29 @@ function searchWindow(window: SearchWindow): Hypothesis {
   return findBestHypothesis(createStartHypothesis(window), frames, size);
 }
 
-/** Fixes the explanation of the oldest frame, which keeps the window bounded. */
-function settleOldestFrame(
+function countExcessFrames({ frames }: SearchWindow): number {
+  const holdIndex = frames.findIndex(
+    frame => frame.missingCount > MAX_ORDINARY_MISSING_COUNT,
+  );
+  const excessCount = frames.length - MAX_FRAME_COUNT;
+  return Math.max(
+    frames.length - MAX_HELD_FRAME_COUNT,
+    holdIndex < 0 ? excessCount : Math.min(excessCount, holdIndex),
+  );
+}
+
+/** Fixes the explanation of the oldest frames, which keeps the window bounded. */
+function settleOldFrames(
   window: SearchWindow,
   best: Hypothesis,
   moves: readonly Move[],
 ): SearchWindow {
-  let settled = best;
-  while (settled.previous?.previous) {
-    settled = settled.previous;
+  const excessCount = countExcessFrames(window);
+  if (excessCount <= 0) {
+    return window;
   }
+  const frames = window.frames.slice(excessCount);
+  const settled = frames.reduce(later => later.previous ?? later, best);
   const bestNodes = listMoveNodes(best);
   const settledNodes = listMoveNodes(settled);
   const settledMoves = listMoves(settled, window).map((move, offset) =>
@@ -113,13 +125,14 @@ function settleOldestFrame(
   const droppedCount = Math.max(0, settledMoves.length - MAX_TAKEBACK_COUNT);
 
   // A stone that was missing throughout the window is accepted as missing.
+  const { reading } = window.frames[excessCount - 1];
   const cells = settled.cells.slice();
-  for (const index of listVanishedStones(cells, window.frames[0].reading)) {
-    if (best.cells[index] === cells[index]) {
-      cells[index] = createCell(
-        cells[index],
-        window.frames[0].reading.states[index],
-      );
+  for (const index of listVanishedStones(cells, reading)) {
+    const isStillMissing = frames.every(
+      frame => frame.reading.states[index] !== cells[index],
+    );
+    if (isStillMissing && best.cells[index] === cells[index]) {
+      cells[index] = createCell(cells[index], reading.states[index]);
     }
   }
   return {
@@ -128,16 +141,24 @@ function settleOldestFrame(
     turn: settled.turn,
     recentMoves: settledMoves.slice(droppedCount),
     startIndex: window.startIndex + droppedCount,
-    frames: window.frames.slice(1),
+    frames,
   };
 }
 
 /** Explains only the frames from before the stones began to vanish. */
 function searchBeforeRearrangement(window: SearchWindow): SearchResult {
   const counts = window.frames.map(frame => frame.missingCount);
-  const frameCount = counts.lastIndexOf(Math.min(...counts)) + 1;
+  const frameCount =
+    counts.lastIndexOf(Math.min(MAX_ORDINARY_MISSING_COUNT, ...counts)) + 1;
   const earlier = { ...window, frames: window.frames.slice(0, frameCount) };
-  const moves = listMoves(searchWindow(earlier), earlier);
+  // A last stone that left the board was removed as dead, not taken back.
+  let moves: Move[] = [];
+  let hypothesis: Hypothesis | null = searchWindow(earlier);
+  for (; hypothesis !== null; hypothesis = hypothesis.previous) {
+    if (listMoveNodes(hypothesis).length > moves.length) {
+      moves = listMoves(hypothesis, earlier);
+    }
+  }
   const continuation = { startIndex: window.startIndex, moves };
   return { window, continuation, isRearranged: true };
 }
@@ -148,34 +169,22 @@ export function addFrame(
   reading: Reading,
   timestamp: string,
 ): SearchResult {
-  const frames = [...previous.frames];
-  const lastFrame = frames.at(-1);
-  const frame: KeyFrame = {
-    reading,
-    firstTimestamp: timestamp,
-    lastTimestamp: timestamp,
-    repeatCount: 1,
-    missingCount: 0,
-  };
-  if (lastFrame && haveSameStates(lastFrame.reading, reading)) {
-    frames.pop();
-    frame.firstTimestamp = lastFrame.firstTimestamp;
-    frame.repeatCount = Math.min(MAX_REPEAT_COUNT, lastFrame.repeatCount + 1);
-  }
-  const extended = { ...previous, frames: [...frames, frame] };
+  const frames = appendReading(previous, reading, timestamp);
+  const extended = { ...previous, frames };
   const best = searchWindow(extended);
-  frame.missingCount = countMissingStones(best, previous, reading);
-  if (frame.missingCount >= REARRANGED_STONE_COUNT) {
+  const missingCount = countMissingStones(best, previous, reading);
+  if (missingCount >= REARRANGED_STONE_COUNT) {
     return searchBeforeRearrangement(previous);
   }
+  frames[frames.length - 1].missingCount = missingCount;
 
   const moves = listMoves(best, extended);
-  const window = { ...extended, finalCells: best.cells };
   return {
-    window:
-      window.frames.length > MAX_FRAME_COUNT
-        ? settleOldestFrame(window, best, moves)
-        : window,
+    window: settleOldFrames(
+      { ...extended, finalCells: best.cells },
+      best,
+      moves,
+    ),
     continuation: { startIndex: previous.startIndex, moves },
     isRearranged: false,
   };

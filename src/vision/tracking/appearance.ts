@@ -1,9 +1,11 @@
 import type { Patch } from '../patchSampler';
 import { MARGIN_CELLS, PIXELS_PER_CELL } from './boardPatch';
+import { listSurroundingIndices } from './pointStates';
 
 /** A cell's rim belongs to neighboring stones as much as to its own point. */
 const RIM_PIXELS = 1;
 const CORE_SIDE = PIXELS_PER_CELL - 2 * RIM_PIXELS;
+const CORE_AREA = CORE_SIDE ** 2;
 const CHANNEL_SHIFTS = [0, 8, 16];
 /** Added to each channel, so that noise in the dark is no large ratio. */
 const DARK_LEVEL = 16;
@@ -17,7 +19,7 @@ function getCellOffset(patch: Patch, x: number, y: number): number {
 
 /** Lists the indices of the core pixels of every point, point by point. */
 function listCoreIndices(patch: Patch, size: number): Int32Array {
-  const indices = new Int32Array(size * size * CORE_SIDE ** 2);
+  const indices = new Int32Array(size * size * CORE_AREA);
   for (let point = 0, cursor = 0; point < size * size; point++) {
     const offset = getCellOffset(patch, point % size, Math.floor(point / size));
     for (let row = RIM_PIXELS; row < RIM_PIXELS + CORE_SIDE; row++) {
@@ -35,11 +37,10 @@ function sumChannel(
   coreIndices: Int32Array,
   shift: number,
 ): Float32Array {
-  const coreArea = CORE_SIDE ** 2;
-  const sums = new Float32Array(coreIndices.length / coreArea);
+  const sums = new Float32Array(coreIndices.length / CORE_AREA);
   for (let point = 0, cursor = 0; point < sums.length; point++) {
-    let sum = DARK_LEVEL * coreArea;
-    for (const end = cursor + coreArea; cursor < end; cursor++) {
+    let sum = DARK_LEVEL * CORE_AREA;
+    for (const end = cursor + CORE_AREA; cursor < end; cursor++) {
       sum += (pixels[coreIndices[cursor]] >> shift) & 0xff;
     }
     sums[point] = sum;
@@ -51,11 +52,60 @@ function getQuantile(values: Float32Array, fraction: number): number {
   return values.slice().sort()[Math.floor(values.length * fraction)];
 }
 
+interface Channel {
+  referenceSums: Float32Array;
+  currentSums: Float32Array;
+  ratios: Float32Array;
+}
+
 export interface Comparison {
   /** For each point, the mean difference as a share of the board's brightness. */
   differences: Float32Array;
   /** For each channel, the factor from the reference's light to the current one. */
   gains: number[];
+  /** The change of a point's color beyond that of its neighbors, on the scale of `differences`. */
+  getLocalChange(index: number): number;
+}
+
+/** Adds the absolute differences of one channel to `sums`, point by point. */
+function addDifferences(
+  sums: Float32Array,
+  {
+    reference,
+    current,
+    coreIndices,
+  }: { reference: Patch; current: Patch; coreIndices: Int32Array },
+  { shift, gain }: { shift: number; gain: number },
+): void {
+  const { pixels: referencePixels } = reference;
+  const { pixels: currentPixels } = current;
+  const fixedGain = Math.round(gain * 256);
+  for (let point = 0, cursor = 0; point < sums.length; point++) {
+    let sum = 0;
+    for (const end = cursor + CORE_AREA; cursor < end; cursor++) {
+      const index = coreIndices[cursor];
+      const before = ((referencePixels[index] >> shift) & 0xff) + DARK_LEVEL;
+      const expected = (before * fixedGain) >> 8;
+      const actual = ((currentPixels[index] >> shift) & 0xff) + DARK_LEVEL;
+      sum += actual > expected ? actual - expected : expected - actual;
+    }
+    sums[point] += sum;
+  }
+}
+
+function sumLocalChange(
+  channels: Channel[],
+  index: number,
+  size: number,
+): number {
+  const neighbors = listSurroundingIndices(index, size);
+  return channels.reduce((sum, { referenceSums, currentSums, ratios }) => {
+    const gain = getQuantile(
+      Float32Array.from(neighbors, neighbor => ratios[neighbor]),
+      0.5,
+    );
+    return sum + Math.abs(currentSums[index] - gain * referenceSums[index]);
+  }, 0);
 }
 
 /** Compares every point with the reference, apart from exposure and white balance. */
@@ -65,35 +115,31 @@ export function compareAppearance(
   size: number,
 ): Comparison {
   const coreIndices = listCoreIndices(reference, size);
-  const coreArea = CORE_SIDE ** 2;
-  const differences = new Float32Array(size * size);
-  const { pixels: referencePixels } = reference;
-  const { pixels: currentPixels } = current;
-  let brightness = 0;
-  const gains = CHANNEL_SHIFTS.map(shift => {
+  const channels = CHANNEL_SHIFTS.map((shift): Channel => {
     const referenceSums = sumChannel(reference, coreIndices, shift);
     const currentSums = sumChannel(current, coreIndices, shift);
     const ratios = currentSums.map((sum, point) => sum / referenceSums[point]);
-    const gain = getQuantile(ratios, 0.5);
-    const fixedGain = Math.round(gain * 256);
-    // The upper quartile is wood or white stones, however many stones are black.
-    brightness += getQuantile(currentSums, 0.75);
-    for (let point = 0, cursor = 0; point < differences.length; point++) {
-      let sum = 0;
-      for (const end = cursor + coreArea; cursor < end; cursor++) {
-        const index = coreIndices[cursor];
-        const expected =
-          ((((referencePixels[index] >> shift) & 0xff) + DARK_LEVEL) *
-            fixedGain) >>
-          8;
-        const actual = ((currentPixels[index] >> shift) & 0xff) + DARK_LEVEL;
-        sum += actual > expected ? actual - expected : expected - actual;
-      }
-      differences[point] += sum;
-    }
-    return gain;
+    return { referenceSums, currentSums, ratios };
   });
-  return { differences: differences.map(sum => sum / brightness), gains };
+  const gains = channels.map(({ ratios }) => getQuantile(ratios, 0.5));
+  // The upper quartile is wood or white stones, however many stones are black.
+  const brightness = channels.reduce(
+    (sum, { currentSums }) => sum + getQuantile(currentSums, 0.75),
+    0,
+  );
+  const sums = new Float32Array(size * size);
+  CHANNEL_SHIFTS.forEach((shift, channel) =>
+    addDifferences(
+      sums,
+      { reference, current, coreIndices },
+      { shift, gain: gains[channel] },
+    ),
+  );
+  return {
+    differences: sums.map(sum => sum / brightness),
+    gains,
+    getLocalChange: index => sumLocalChange(channels, index, size) / brightness,
+  };
 }
 
 function removeGains(pixel: number, gains: readonly number[]): number {

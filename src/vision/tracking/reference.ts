@@ -1,7 +1,7 @@
 import type { Grid } from '../../types/image';
 import type { ImagePyramid } from '../imagePyramid';
 import type { Patch } from '../patchSampler';
-import { compareAppearance, copyCells } from './appearance';
+import { compareAppearance, copyCells, type Comparison } from './appearance';
 import { classifyPoints } from './classifyPoints';
 import { doubtChangesNearHand, resolveSmallOcclusions } from './occlusion';
 import {
@@ -13,6 +13,8 @@ import { CLASS_COUNT, type Reference } from './types';
 
 /** A point whose appearance differs by less than this has kept its state. */
 const MAX_UNCHANGED_DIFFERENCE = 0.07;
+const MIN_STONE_DIFFERENCE = 0.15;
+const COMPARISON_ODDS = 20;
 const MIN_REFERENCE_PROBABILITY = 0.9;
 
 interface BoardView {
@@ -47,6 +49,44 @@ export function createReference(
   return { patch, states: getReliableStates(probabilities) };
 }
 
+/** How much likelier the comparison makes it that a point has kept its state. */
+function getPersistenceOdds(
+  { differences, getLocalChange }: Comparison,
+  index: number,
+  size: number,
+): number {
+  if (differences[index] <= MAX_UNCHANGED_DIFFERENCE) {
+    return 1;
+  }
+  // Light changes a whole area, and a stone a single point.
+  const localChange = getLocalChange(index);
+  if (localChange <= MAX_UNCHANGED_DIFFERENCE) {
+    return COMPARISON_ODDS;
+  }
+  const isIsolated = listSurroundingIndices(index, size).every(
+    neighbor => differences[neighbor] < differences[index] / 2,
+  );
+  return isIsolated && localChange >= MIN_STONE_DIFFERENCE
+    ? 1 / COMPARISON_ODDS
+    : 1;
+}
+
+/** Multiplies the odds of `state` against the other visible states by `factor`. */
+function scaleOdds(
+  probabilities: Float32Array,
+  { index, state }: { index: number; state: number },
+  factor: number,
+): void {
+  const offset = index * CLASS_COUNT;
+  const values = probabilities.subarray(offset, offset + HIDDEN);
+  const visibleProbability = values[0] + values[1] + values[2];
+  const scaledTotal = visibleProbability + (factor - 1) * values[state];
+  if (scaledTotal > 0) {
+    values[state] *= factor;
+    values.set(values.map(value => (value * visibleProbability) / scaledTotal));
+  }
+}
+
 /**
  * Classifies only the points that look different from `reference` or that the
  * game contradicts; the others keep their state whatever the classifier says.
@@ -57,11 +97,8 @@ export function readAgainstReference(
   expectedStates: Uint8Array,
 ): { reference: Reference; probabilities: Float32Array } {
   const size = grid.columnCount;
-  const { differences, gains } = compareAppearance(
-    reference.patch,
-    patch,
-    size,
-  );
+  const comparison = compareAppearance(reference.patch, patch, size);
+  const { differences, gains } = comparison;
   const isKnown = (index: number): boolean =>
     differences[index] <= MAX_UNCHANGED_DIFFERENCE &&
     reference.states[index] === expectedStates[index];
@@ -72,6 +109,16 @@ export function readAgainstReference(
     const offset = index * CLASS_COUNT;
     probabilities.fill(0, offset, offset + CLASS_COUNT);
     probabilities[offset + reference.states[index]] = 1;
+  }
+  for (const index of openIndices) {
+    const state = reference.states[index];
+    if (state !== HIDDEN) {
+      scaleOdds(
+        probabilities,
+        { index, state },
+        getPersistenceOdds(comparison, index, size),
+      );
+    }
   }
 
   resolveSmallOcclusions(probabilities, size);

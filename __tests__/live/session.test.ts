@@ -1,0 +1,76 @@
+import {
+  acceptProposal,
+  applyRecordingToRecord,
+  createLiveSession,
+  resumeRecording,
+  undoLastMove,
+} from '../../src/live';
+import { liveSessionSchema } from '../../src/types/liveSession';
+import {
+  formatMoves,
+  playSteps,
+  setPoints,
+  showStable,
+  startGame,
+} from './helpers';
+
+const RECORD = { id: 'record', boardSize: 9, info: {} };
+const OPTIONS = {
+  id: 'session',
+  recordId: 'record',
+  intervalSec: 4,
+  isPaused: false,
+};
+
+function saveAndResume(state, recordState = state) {
+  const json = JSON.stringify(createLiveSession(state, OPTIONS));
+  return resumeRecording(
+    liveSessionSchema.parse(JSON.parse(json)),
+    applyRecordingToRecord(RECORD, recordState),
+  );
+}
+
+test('writes the captures of each color into the record', () => {
+  const state = playSteps(
+    startGame(setPoints('B A1, W A2'), 'W'),
+    'W B1, - A1',
+  );
+
+  expect(applyRecordingToRecord(RECORD, state).info).toEqual({
+    capturesBlack: 0,
+    capturesWhite: 1,
+  });
+});
+
+test('resumes after the committed moves', () => {
+  const state = saveAndResume(
+    playSteps(startGame(setPoints('B C3, B G7'), 'W'), 'W E5'),
+  );
+
+  expect(formatMoves(playSteps(state, 'B E3').moves)).toBe('W E5, B E3');
+});
+
+test('resumes with the proposal, which keeps growing', () => {
+  const state = saveAndResume(playSteps(startGame(), 'B E5', 'W C3, B G7'));
+
+  expect(state.status).toBe('unclear');
+  expect(formatMoves(playSteps(state, 'W C7').proposal.moves)).toBe(
+    'W C3, B G7, W C7',
+  );
+});
+
+test('still ignores an undone stone after resuming', () => {
+  const played = playSteps(startGame(), 'B E5');
+
+  expect(
+    showStable(saveAndResume(undoLastMove(played)), played.board).moves,
+  ).toEqual([]);
+});
+
+test('drops a stored proposal that the record already holds', () => {
+  const unclear = playSteps(startGame(), 'B E5, W C3');
+  const state = saveAndResume(unclear, acceptProposal(unclear));
+
+  expect(state.proposal).toBeNull();
+  expect(state.moves).toHaveLength(2);
+});
