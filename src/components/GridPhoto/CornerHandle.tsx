@@ -45,7 +45,11 @@ export function CornerHandle({
     onDeactivate: ({ translationX: x, translationY: y, canceled }) =>
       onRelease(canceled || Math.hypot(x, y) < 1 ? null : { x, y }),
   });
-  const transform = [{ translateX: location.x }, { translateY: location.y }];
+  // Not a transform: the native detector view follows only its child's layout.
+  const position = {
+    left: location.x - MIN_TOUCH_SIZE / 2,
+    top: location.y - MIN_TOUCH_SIZE / 2,
+  };
 
   return (
     <GestureDetector gesture={gesture}>
@@ -62,7 +66,7 @@ export function CornerHandle({
         onAccessibilityAction={({ nativeEvent }) =>
           onRelease(ACTION_OFFSETS[nativeEvent.actionName as ActionName])
         }
-        style={[styles.target, { transform }]}
+        style={[styles.target, position]}
       >
         <View style={styles.ring}>
           <View style={styles.dot} />
@@ -75,8 +79,6 @@ export function CornerHandle({
 const styles = StyleSheet.create({
   target: {
     position: 'absolute',
-    top: -MIN_TOUCH_SIZE / 2,
-    left: -MIN_TOUCH_SIZE / 2,
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',

@@ -7,9 +7,9 @@ import { getGridOrigin, setPointState } from '../../go/draft';
 import { useServices } from '../../store';
 import { space } from '../../theme';
 import { COLORS, type Point, type PointState } from '../../types/board';
-import { AppText } from '../AppText';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
+import { LiveText } from '../LiveText';
 import { StoneIcon } from '../StoneIcon';
 import { PointCrop } from './PointCrop';
 import type { DraftEditor } from './useDraftEditor';
@@ -57,12 +57,12 @@ export function FlaggedPointSheet({
         point: formatPoint(point, draft.board.length),
       })}
       trailing={
-        <AppText variant="secondary" color="textSecondary" aria-live="polite">
+        <LiveText variant="secondary" color="textSecondary">
           {t('review.point.progress', {
             number: index + 1,
             total: points.length,
           })}
-        </AppText>
+        </LiveText>
       }
       onClose={onClose}
     >

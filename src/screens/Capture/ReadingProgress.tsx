@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
+import { LiveText } from '../../components/LiveText';
 import { brandColors, radius, space } from '../../theme';
 
 /** Covers its parent with the photo that is being recognized. */
@@ -26,14 +26,14 @@ export function ReadingProgress({
             color={brandColors.accent}
             aria-label={t('common.loading')}
           />
-          <AppText
+          <LiveText
+            isAnnouncedOnMount
             variant="bodyStrong"
             color="onNavy"
             align="center"
-            aria-live="polite"
           >
             {t('capture.reading')}
-          </AppText>
+          </LiveText>
         </View>
       </View>
     </View>

@@ -2,10 +2,10 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ColorPicker } from '../../components/ColorPicker';
 import { IconButton } from '../../components/IconButton';
+import { LiveText } from '../../components/LiveText';
 import { space } from '../../theme';
 import { SUMMARY_HEIGHT } from './MoveSummary';
 import type { Insertion, MoveEditor } from './useMoveEditor';
@@ -23,9 +23,9 @@ export function InsertionCard({
   return (
     <Card style={styles.card}>
       <View style={styles.titleLine}>
-        <AppText variant="title" aria-live="polite" style={styles.title}>
+        <LiveText isAnnouncedOnMount variant="title" style={styles.title}>
           {t('moves.insert.newMove', { value: insertion.index + 1 })}
-        </AppText>
+        </LiveText>
         <IconButton
           icon={X}
           label={t('common.cancel')}

@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { PhotoButton } from '../../components/PhotoButton';
 import { StoneIcon } from '../../components/StoneIcon';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getMoveName } from '../../i18n/moveName';
 import { space } from '../../theme';
 import type { MoveEditor } from './useMoveEditor';
@@ -20,6 +21,9 @@ export function MoveSummary({ editor }: { editor: MoveEditor }): ReactElement {
   const { t } = useTranslation();
   const { moves, index } = editor.draft;
   const move = moves.at(index);
+  const moveLabel = t('moves.number', { value: index + 1 });
+  const moveName = move && getMoveName(move, editor.board.length, t);
+  useAnnouncement(move ? `${moveLabel}, ${moveName}` : t('moves.empty'));
 
   if (move === undefined) {
     return (
@@ -44,7 +48,7 @@ export function MoveSummary({ editor }: { editor: MoveEditor }): ReactElement {
         />
         <View accessible aria-live="polite" style={styles.description}>
           <AppText variant="heading" align="center">
-            {t('moves.number', { value: index + 1 })}
+            {moveLabel}
           </AppText>
           <View style={styles.name}>
             <StoneIcon color={move.color} size={14} />
@@ -53,7 +57,7 @@ export function MoveSummary({ editor }: { editor: MoveEditor }): ReactElement {
               color="textSecondary"
               style={styles.nameText}
             >
-              {getMoveName(move, editor.board.length, t)}
+              {moveName}
             </AppText>
           </View>
         </View>

@@ -10,6 +10,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { StatusPill } from '../../components/StatusPill';
 import { StoneIcon } from '../../components/StoneIcon';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { getNextColor, type LiveState } from '../../live';
 import { space } from '../../theme';
 import type { GameInfo } from '../../types/gameInfo';
@@ -41,16 +42,16 @@ export function StatusCard({
   const pendingCount = shownMoves.length - live.moves.length;
   const nextColor = getNextColor({ ...live, moves: shownMoves });
   const name = nextColor === 'B' ? info.blackName : info.whiteName;
+  const moveLabel = t('moves.number', { value: live.moves.length });
+  useAnnouncement(moveLabel);
   return (
     <Card accessible style={styles.card}>
       <StatusPill
         text={t(`live.status.${status}`)}
         {...STATUS_STYLES[status]}
       />
-      <View aria-live="polite" style={styles.countLine}>
-        <AppText variant="display">
-          {t('moves.number', { value: live.moves.length })}
-        </AppText>
+      <View collapsable={false} aria-live="polite" style={styles.countLine}>
+        <AppText variant="display">{moveLabel}</AppText>
         {pendingCount > 0 && (
           <AppText variant="bodyStrong" color="warningText">
             +{pendingCount}

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { space } from '../../theme';
 import type { Question } from './describeUnclear';
 
@@ -21,6 +22,7 @@ export function UnclearCard({
   onCorrect,
 }: UnclearCardProps): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(`${title} ${message}`, { isAnnouncedOnMount: true });
   return (
     <Card style={styles.card}>
       <View accessible aria-live="polite" style={styles.text}>

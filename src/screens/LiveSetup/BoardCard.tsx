@@ -12,6 +12,7 @@ import {
   type FrameCameraControl,
 } from '../../components/FrameCamera';
 import { StatusPill } from '../../components/StatusPill';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import {
   isBoardMissing,
   type BoardFinderState,
@@ -52,6 +53,8 @@ export function BoardCard({
 }: BoardCardProps): ReactElement {
   const { t } = useTranslation();
   const status = getStatus(finder);
+  const statusText = t(`live.setup.status.${status}`);
+  useAnnouncement(statusText);
   return (
     <Card style={styles.card}>
       <FrameCamera
@@ -62,10 +65,7 @@ export function BoardCard({
       />
       <View style={styles.details}>
         <View accessible aria-live="polite" style={styles.description}>
-          <StatusPill
-            text={t(`live.setup.status.${status}`)}
-            {...STATUS_STYLES[status]}
-          />
+          <StatusPill text={statusText} {...STATUS_STYLES[status]} />
           <AppText variant="secondary" color="textSecondary">
             {t(`live.setup.opening.${opening}`, {
               black: stoneCounts.B,
