@@ -11,16 +11,14 @@ import { EMPTY_BOARD, formatMoves, parsePoint } from '../live/helpers';
 const TIMESTAMP = '2026-01-01T00:00:00.000Z';
 
 function createGame(text) {
-  const moves = text
-    .split(', ')
-    .map(entry =>
-      createMove({
-        color: entry[0],
-        point: parsePoint(entry.slice(2)),
-        timestamp: TIMESTAMP,
-        isOrderGuessed: true,
-      }),
-    );
+  const moves = text.split(', ').map(entry =>
+    createMove({
+      color: entry[0],
+      point: parsePoint(entry.slice(2)),
+      timestamp: TIMESTAMP,
+      isOrderGuessed: true,
+    }),
+  );
   const game = { setup: EMPTY_BOARD, moves };
   return { ...game, moves: recomputeMoves(game).moves };
 }

@@ -4,7 +4,8 @@ import {
 } from '../../dev/simulation/observation';
 import { applyChanges, createEmptyBoard } from '../../src/go/board';
 import { formatPoint } from '../../src/go/coordinates';
-import { advanceRecording, startRecording } from '../../src/live';
+import { applyFrameResult, startRecording } from '../../src/live';
+import { interpretObservation } from '../../src/live/frameAnalysis';
 
 const SIZE = 9;
 const FRAME_INTERVAL_MS = 1000;
@@ -43,7 +44,8 @@ export function startGame(board = EMPTY_BOARD, firstColor = 'B') {
 
 export function observe(state, observation) {
   const time = Date.parse(state.lastTimestamp) + FRAME_INTERVAL_MS;
-  return advanceRecording(state, observation, new Date(time).toISOString());
+  const context = { ...state, timestamp: new Date(time).toISOString() };
+  return applyFrameResult(state, interpretObservation(context, observation));
 }
 
 /** One frame of `board`, with a hand over the points named in `hidden`. */

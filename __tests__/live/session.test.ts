@@ -14,7 +14,12 @@ import {
   startGame,
 } from './helpers';
 
-const RECORD = { id: 'record', boardSize: 9, info: {} };
+const RECORD = {
+  id: 'record',
+  boardSize: 9,
+  info: {},
+  updatedAt: '2026-01-01T00:00:00.000Z',
+};
 const OPTIONS = {
   id: 'session',
   recordId: 'record',

@@ -17,6 +17,14 @@ export function isSamePoint(first: Point, second: Point): boolean {
   return first.x === second.x && first.y === second.y;
 }
 
+export function includesPoint(points: readonly Point[], point: Point): boolean {
+  return points.some(other => isSamePoint(other, point));
+}
+
+export function getDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
 export function createEmptyBoard(
   columnCount: number,
   rowCount: number = columnCount,

@@ -1,6 +1,7 @@
 import type { Board, Point } from '../types/board';
 import type { Move } from '../types/record';
 import { applyChanges } from './board';
+import { applyMove } from './replay';
 import { playMove } from './rules';
 
 export interface Game {
@@ -18,6 +19,10 @@ export type EditResult =
     };
 
 export type NewMove = Pick<Move, 'color' | 'point' | 'timestamp'>;
+
+export function getFinalBoard({ setup, moves }: Game): Board {
+  return moves.reduce(applyMove, setup);
+}
 
 /** Creates a move whose `index` and `captured` are not computed yet. */
 export function createMove(fields: NewMove & Partial<Move>): Move {

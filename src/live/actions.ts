@@ -1,7 +1,6 @@
 import { diffBoards } from '../go/board';
-import { applyMove } from '../go/replay';
-import type { Board, PointChange } from '../types/board';
-import type { Move } from '../types/record';
+import { getFinalBoard } from '../go/moveEditing';
+import type { PointChange } from '../types/board';
 import { decodeState, toPoint } from './cells';
 import { listLikelyMoves } from './proposal';
 import { listDifferences, MIN_WEIGHT } from './reading';
@@ -9,7 +8,7 @@ import { getToleratedState } from './search/position';
 import { createSearchWindow } from './search/window';
 import { commitGame, getNextColor, type CommittedGame } from './state';
 import type { LiveState } from './types';
-import { describeUnclear } from './unclear';
+import { classifyUnclear } from './unclear';
 
 /** Commits a player's edit, which invalidates the frame under analysis. */
 export function commitEdit(state: LiveState, game: CommittedGame): LiveState {
@@ -52,10 +51,6 @@ export function acceptProposal(state: LiveState): LiveState {
   });
 }
 
-function replayGame({ setup }: LiveState, moves: readonly Move[]): Board {
-  return moves.reduce(applyMove, setup);
-}
-
 /**
  * Withdraws the last move, proposed or committed. Its stone is ignored for as
  * long as it stays on the board.
@@ -71,7 +66,7 @@ export function undoLastMove(state: LiveState): LiveState {
     return state;
   }
   const moves = gameMoves.slice(0, -1);
-  const board = replayGame(state, moves);
+  const board = getFinalBoard({ setup: state.setup, moves });
   const ignoredReadings = [
     ...(isProposalShown ? listToleratedReadings(state) : state.ignoredReadings),
     ...diffBoards(board, isProposalShown ? proposal.board : state.board),
@@ -95,7 +90,7 @@ export function undoLastMove(state: LiveState): LiveState {
     ],
     search: createSearchWindow({ board, moves, nextColor, ignoredReadings }),
   };
-  return { ...next, unclear: describeUnclear(next) };
+  return { ...next, unclear: classifyUnclear(next) };
 }
 
 /** Accepts or drops the proposal, and drops the passes that end the game. */

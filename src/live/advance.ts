@@ -1,24 +1,13 @@
 import type { RgbaImage } from '../types/image';
-import type { FrameObservation } from '../vision/tracking/types';
-import {
-  interpretObservation,
-  type FrameContext,
-  type FrameRequest,
-  type FrameResult,
-} from './frameAnalysis';
+import type { FrameRequest, FrameResult } from './frameAnalysis';
 import { reviseProposal } from './proposal';
 import { isSceneStill } from './search/keyFrames';
 import { applyStableFrame, isStableReading } from './stableFrame';
 import type { LiveState } from './types';
-import { describeUnclear } from './unclear';
+import { classifyUnclear } from './unclear';
 
 /** In fast play no two frames agree; a proposal this long is shown anyway. */
 const UNSTABLE_PROPOSAL_LENGTH = 3;
-
-function createFrameContext(state: LiveState, timestamp: string): FrameContext {
-  const { revision, tracker, search } = state;
-  return { revision, timestamp, tracker, search };
-}
 
 /** Creates the input of the `analyzeLiveFrame` task. */
 export function createFrameRequest(
@@ -26,7 +15,8 @@ export function createFrameRequest(
   image: RgbaImage,
   timestamp: string,
 ): FrameRequest {
-  return { ...createFrameContext(state, timestamp), image };
+  const { revision, tracker, search } = state;
+  return { revision, timestamp, tracker, search, image };
 }
 
 /** Keeps `unclear` in step with the proposal until two frames agree again. */
@@ -39,7 +29,7 @@ function applyUnstableFrame(state: LiveState): LiveState {
     return state;
   }
   const description =
-    unclear !== null || isProposalLong ? describeUnclear(state) : null;
+    unclear !== null || isProposalLong ? classifyUnclear(state) : null;
   return {
     ...state,
     unclear: description?.reason === 'stonesChanged' ? null : description,
@@ -106,14 +96,4 @@ export function applyFrameResult(
     return { ...state, status: 'handOverBoard' };
   }
   return { ...state, status: state.unclear ? 'unclear' : 'watching' };
-}
-
-/** Advances by an observation, running the move search on the calling thread. */
-export function advanceRecording(
-  state: LiveState,
-  observation: FrameObservation,
-  timestamp: string,
-): LiveState {
-  const context = createFrameContext(state, timestamp);
-  return applyFrameResult(state, interpretObservation(context, observation));
 }

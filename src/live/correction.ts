@@ -1,5 +1,5 @@
 import { diffBoards } from '../go/board';
-import { createMove, type Game } from '../go/moveEditing';
+import { createMove, getFinalBoard, type Game } from '../go/moveEditing';
 import type { Board, Color } from '../types/board';
 import type { Grid } from '../types/image';
 import type { Move } from '../types/record';
@@ -9,7 +9,6 @@ import { listLikelyMoves } from './proposal';
 import { createCertainReading, listDifferences, MIN_WEIGHT } from './reading';
 import {
   countDifferences,
-  getFinalBoard,
   replacePasses,
   rewriteMisplacedMoves,
 } from './rewriteMoves';
@@ -27,6 +26,8 @@ export interface Correction {
   nextColor?: Color;
 }
 
+/** The search may take a stone for a misreading; a second round adds that one too. */
+const APPEND_ROUND_COUNT = 2;
 /** Enough weight to outweigh the cost of any legal move or pass. */
 const TARGET_REPEAT_COUNT = 4;
 
@@ -91,8 +92,7 @@ export function correctBoard(
     )
     .map(({ index }) => index);
   game = replacePasses(game, board, guessedPassIndices);
-  // The search may take a stone for a misreading, which the second round rules out.
-  for (let round = 0; round < 2; round++) {
+  for (let round = 0; round < APPEND_ROUND_COUNT; round++) {
     game = appendMoves(game, board, {
       firstColor: state.firstColor,
       timestamp,

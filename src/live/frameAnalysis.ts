@@ -7,7 +7,7 @@ import type { SearchWindow } from './search/types';
 import { addFrame, type SearchResult } from './search/window';
 
 /** The bounded part of the state that the analysis of a frame needs. */
-export interface FrameContext {
+interface FrameContext {
   revision: number;
   timestamp: string;
   tracker: TrackerState;

@@ -1,9 +1,5 @@
 export { acceptProposal, finishRecording, undoLastMove } from './actions';
-export {
-  advanceRecording,
-  applyFrameResult,
-  createFrameRequest,
-} from './advance';
+export { applyFrameResult, createFrameRequest } from './advance';
 export { correctBoard } from './correction';
 export { attachPhoto, isPhotoNeeded, listPhotoUris } from './photos';
 export {

@@ -1,4 +1,4 @@
-import { isSamePoint } from '../go/board';
+import { includesPoint } from '../go/board';
 import { playMove } from '../go/rules';
 import type { Board, Color, Point, PointChange } from '../types/board';
 
@@ -36,8 +36,7 @@ export function applyMoveRule(
   }
   const areRemovalsLegal = changes.every(
     change =>
-      change.state !== null ||
-      result.captured.some(stone => isSamePoint(stone, change.point)),
+      change.state !== null || includesPoint(result.captured, change.point),
   );
   return areRemovalsLegal
     ? { status: 'move', point, captured: result.captured, board: result.board }

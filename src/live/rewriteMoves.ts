@@ -1,26 +1,18 @@
-import { diffBoards, isSamePoint } from '../go/board';
+import { diffBoards, getDistance, includesPoint } from '../go/board';
 import {
   deleteMove,
+  getFinalBoard,
   relocateMove,
   type EditResult,
   type Game,
 } from '../go/moveEditing';
-import { applyMove } from '../go/replay';
 import type { Board, Color, Point } from '../types/board';
 
 /** Each edit replays the whole game, so a correction tries only this many. */
 const MAX_EDIT_COUNT = 8;
 
-export function getFinalBoard({ setup, moves }: Game): Board {
-  return moves.reduce(applyMove, setup);
-}
-
 export function countDifferences(game: Game, target: Board): number {
   return diffBoards(getFinalBoard(game), target).length;
-}
-
-function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
 /** Removes the stone of the move at `index` and keeps the colors alternating. */
@@ -64,7 +56,7 @@ function listMisplacedIndices({ moves }: Game, target: Board): number[] {
     if (
       point !== null &&
       target[point.y][point.x] !== color &&
-      !capturedPoints.some(stone => isSamePoint(stone, point))
+      !includesPoint(capturedPoints, point)
     ) {
       indices.push(index);
     }

@@ -1,11 +1,12 @@
 import { diffBoards, listPoints } from '../go/board';
-import { applyMove, countCaptures, getSetupBoard } from '../go/replay';
+import { getFinalBoard } from '../go/moveEditing';
+import { countCaptures, getSetupBoard } from '../go/replay';
 import type { LiveSession } from '../types/liveSession';
 import type { GameRecord } from '../types/record';
 import { createSearchWindow } from './search/window';
 import { commitGame, getNextColor, startRecording } from './state';
 import type { LiveState } from './types';
-import { describeUnclear } from './unclear';
+import { classifyUnclear } from './unclear';
 
 export type SessionOptions = Pick<
   LiveSession,
@@ -61,28 +62,31 @@ export function resumeRecording(
   const { grid, proposal, ignoredReadings } = session;
   const setup = getSetupBoard(record);
   const committed = commitGame(
-    startRecording({ grid, board: setup, firstColor: record.toMove }),
+    {
+      ...startRecording({ grid, board: setup, firstColor: record.toMove }),
+      lastTimestamp: record.updatedAt,
+    },
     {
       moves: record.moves,
-      board: record.moves.reduce(applyMove, setup),
+      board: getFinalBoard({ setup, moves: record.moves }),
       ignoredReadings,
     },
   );
-  // A crash between two writes can leave a proposal that the record already holds.
+  // The proposal does not fit a record that was edited since the session was stored.
   if (proposal === null || !isProposalCurrent(session, committed)) {
     return committed;
   }
   const moves = record.moves
     .slice(0, proposal.keptMoveCount)
     .concat(proposal.moves);
-  const board = moves.reduce(applyMove, setup);
+  const board = getFinalBoard({ setup, moves });
   const nextColor = getNextColor({ ...committed, moves });
   const state: LiveState = {
     ...committed,
     proposal: { ...proposal, board },
     search: createSearchWindow({ board, moves, nextColor, ignoredReadings }),
   };
-  return { ...state, status: 'unclear', unclear: describeUnclear(state) };
+  return { ...state, status: 'unclear', unclear: classifyUnclear(state) };
 }
 
 function isProposalCurrent(session: LiveSession, state: LiveState): boolean {

@@ -11,7 +11,7 @@ import {
 } from './reading';
 import { commitGame, getNextColor } from './state';
 import type { LiveState } from './types';
-import { describeUnclear } from './unclear';
+import { classifyUnclear } from './unclear';
 
 function isSameChange(first: PointChange, second: PointChange): boolean {
   return first.state === second.state && isSamePoint(first.point, second.point);
@@ -126,5 +126,5 @@ export function applyStableFrame(
     return commitMove(state, result, reading);
   }
   const points = changes.map(({ point }) => point);
-  return { ...state, unclear: describeUnclear(state, points) };
+  return { ...state, unclear: classifyUnclear(state, points) };
 }

@@ -19,7 +19,7 @@ function getProposalReason({ moves, proposal }: LiveState): UnclearReason {
 }
 
 /** Describes the proposal; `changedPoints` differ in a stable frame, if there is one. */
-export function describeUnclear(
+export function classifyUnclear(
   state: LiveState,
   changedPoints?: Point[],
 ): Unclear {

@@ -1,7 +1,7 @@
 import { createObservation } from '../../../dev/simulation/observation';
 import { parseBoard } from '../../../src/go/board';
 import {
-  doubtChangesNearHand,
+  lowerConfidenceNearHand,
   resolveSmallOcclusions,
 } from '../../../src/vision/tracking/occlusion';
 import {
@@ -40,7 +40,7 @@ test('keeps three connected hidden points', () => {
 
 test('doubts a new stone that is connected to a hand, and no other', () => {
   const { probabilities } = createObservation(BOARD, { hiddenPoints: TOP_ROW });
-  doubtChangesNearHand(probabilities, {
+  lowerConfidenceNearHand(probabilities, {
     size: 4,
     expectedStates: new Uint8Array(16),
     isChanged: index => index === 5 || index === 15,

@@ -5,7 +5,7 @@ import type { ScriptedGame } from '../../../dev/simulation/script';
 import { readGame } from '../../support/readGame';
 
 const CACHE_DIRECTORY = 'build/self-play';
-const GAME_COUNT = 200;
+const GAME_COUNT = 250;
 const GNUGO_ARGUMENTS =
   '--quiet --never-resign --level 1 --boardsize 13 --benchmark 300'.split(' ');
 

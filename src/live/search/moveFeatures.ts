@@ -1,8 +1,7 @@
 import { ACTIVATION_SCALE, type Tensor } from '../../vision/network/types';
-import { EMPTY } from '../../vision/tracking/pointStates';
 import { getOpponentCode } from '../cells';
 import {
-  ENOUGH_LIBERTIES,
+  MAX_TRACED_LIBERTY_COUNT,
   listNeighbors,
   STATE_MASK,
   traceChain,
@@ -30,6 +29,7 @@ const LAST_MOVE_RADIUS = 1;
 /** The last move's exact offset is encoded up to this many lines away. */
 const MAX_EXACT_OFFSET = 3;
 const DISTANCE_LIMITS = [1, 1.5, 2, 2.5, 3.2, 4.5, 6.5, 9];
+const OFF_BOARD = -1;
 const LINE_COUNT = 5;
 const SIDES = [
   [1, 0],
@@ -88,17 +88,17 @@ function addPattern(
   neighborhood: Neighborhood,
   radius: number,
 ): void {
+  const patternStates = [color, getOpponentCode(color), OFF_BOARD];
   for (let dy = -radius; dy <= radius; dy++) {
     for (let dx = -radius; dx <= radius; dx++) {
       const index = getOffsetIndex(neighborhood, dx, dy);
-      const state = index < 0 ? -1 : cells[index] & STATE_MASK;
-      const value = state === color ? 0 : state < 0 ? 2 : 1;
-      writer.addGroup(state === EMPTY ? -1 : value, 3);
+      const state = index < 0 ? OFF_BOARD : cells[index] & STATE_MASK;
+      writer.addGroup(patternStates.indexOf(state), patternStates.length);
     }
   }
 }
 
-/** Returns `ENOUGH_LIBERTIES` or more unless a stone of `color` is at `index`. */
+/** Returns `MAX_TRACED_LIBERTY_COUNT` or more unless a stone of `color` is at `index`. */
 function countLiberties(
   { cells, size }: MoveContext,
   index: number,
@@ -106,7 +106,7 @@ function countLiberties(
 ): number {
   return index >= 0 && (cells[index] & STATE_MASK) === color
     ? traceChain(cells, index, size).liberties.length
-    : ENOUGH_LIBERTIES;
+    : MAX_TRACED_LIBERTY_COUNT;
 }
 
 function getDistanceClass(first: number, second: number, size: number): number {
@@ -130,7 +130,7 @@ export function encodeMove(context: MoveContext): Tensor {
   const around = { origin: index, size, symmetry: getSymmetry(dx, dy) };
   const writer = new FeatureWriter();
   const addLiberties = (count: number): void =>
-    writer.addGroup(count - 1, ENOUGH_LIBERTIES - 1);
+    writer.addGroup(count - 1, MAX_TRACED_LIBERTY_COUNT - 1);
 
   addPattern(writer, context, around, MOVE_RADIUS);
   addPattern(writer, context, { ...around, origin: anchor }, LAST_MOVE_RADIUS);

@@ -39,14 +39,14 @@ export function listNeighbors(index: number, size: number): number[] {
 }
 
 export interface Chain {
-  /** Complete only when fewer than `ENOUGH_LIBERTIES` liberties were found. */
+  /** Complete only when fewer than `MAX_TRACED_LIBERTY_COUNT` liberties were found. */
   stones: number[];
   liberties: number[];
 }
 
-export const ENOUGH_LIBERTIES = 3;
+export const MAX_TRACED_LIBERTY_COUNT = 3;
 
-/** Follows the chain at `index` until `ENOUGH_LIBERTIES` liberties are found. */
+/** Follows the chain at `index` until `MAX_TRACED_LIBERTY_COUNT` liberties are found. */
 export function traceChain(
   cells: Uint8Array,
   index: number,
@@ -57,7 +57,7 @@ export function traceChain(
   const liberties: number[] = [];
   for (
     let cursor = 0;
-    cursor < stones.length && liberties.length < ENOUGH_LIBERTIES;
+    cursor < stones.length && liberties.length < MAX_TRACED_LIBERTY_COUNT;
     cursor++
   ) {
     const neighbors = listNeighbors(stones[cursor], size);

@@ -54,7 +54,7 @@ function hashCell(cell: number, index: number): number {
 }
 
 /** Adds the cost and hash of the cells at `changedIndices` to `next`. */
-function accountForChanges(
+function updateCostAndHash(
   source: Hypothesis,
   next: Hypothesis,
   changedIndices: readonly number[],
@@ -160,7 +160,7 @@ export function playCandidate(
     (isKoRecapture(lastMove) ? KO_VIOLATION_COST : 0);
   const turn = getOpponentCode(color);
   const next = { ...parent, cells, turn, lastMove, cost };
-  return accountForChanges(source, next, [index, ...captured], evidence);
+  return updateCostAndHash(source, next, [index, ...captured], evidence);
 }
 
 /** Withdraws the last stone, and the passes next to it, if it left the board. */
@@ -195,7 +195,7 @@ export function takeBackMove(
     cost: source.cost + TAKEBACK_COST,
   };
   const changedIndices = [move.index, ...move.captured];
-  return accountForChanges(source, next, changedIndices, evidence);
+  return updateCostAndHash(source, next, changedIndices, evidence);
 }
 
 /** Sets cells that keep their stones and tolerate another reading. */
@@ -215,7 +215,7 @@ function tolerateReadings(
   }
   const next = { ...source, cells, hash, cost: source.cost + cost };
   const changedIndices = changes.map(({ index }) => index);
-  return accountForChanges(source, next, changedIndices, evidence);
+  return updateCostAndHash(source, next, changedIndices, evidence);
 }
 
 /** Explains the stone of `candidate` as the last move, which lies between two points. */

@@ -74,7 +74,7 @@ function computeSignals(
 }
 
 /** The offset of the vertex of the parabola through three equally spaced values. */
-function interpolateVertex(
+export function interpolateVertex(
   before: number,
   peak: number,
   after: number,

@@ -9,7 +9,7 @@ import { consultExpert } from './consultExpert';
 import { interpretLogits, type PointReading } from './pointReading';
 
 /** The weight of the fast classifier's logits, relative to one view of the expert. */
-const CLASSIFIER_WEIGHT = 0.5;
+export const CLASSIFIER_WEIGHT = 0.5;
 
 const UNKNOWN_POINT: PointReading = { state: null, confidence: 0 };
 /** Part of a stone still shows when its point is this far outside the image, in cells. */

@@ -1,9 +1,8 @@
+import { getDistance } from '../../go/board';
 import type { Point } from '../../types/board';
-import type { Grid, GridCorners } from '../../types/image';
+import type { Grid } from '../../types/image';
 import {
-  createGridProjection,
   fitHomography,
-  listCornerPoints,
   projectPoint,
   type Correspondence,
 } from '../homography';
@@ -13,27 +12,25 @@ import {
   correlateBlock,
   extractDetail,
   findNearestPeak,
+  getBlockCenter,
   listBlocks,
-  type Block,
+  type AlignmentInput,
   type Detail,
 } from './blockMatching';
 import {
   cropPatch,
   PIXELS_PER_CELL,
   sampleBoardPatch,
-  toGridCoordinate,
+  transformGrid,
 } from './boardPatch';
+import { searchWideAlignment } from './wideAlignment';
 
 const MIN_CORRELATION = 0.55;
 const MAX_PEAK_DISTANCE = 2;
 const NEAR_MARGIN = PIXELS_PER_CELL;
-/** A bump is searched for within this many pixels and radians. */
-const WIDE_MARGIN = 2 * PIXELS_PER_CELL;
-const MAX_ROTATION = 0.1;
-const ROTATION_STEP = 0.02;
 /** Shares of matching blocks: below the first, a bump is searched for; below the second, the board is lost. */
-const ALIGNED_SHARE = 0.5;
-const FOUND_SHARE = 0.3;
+const ALIGNED_RATIO = 0.5;
+const FOUND_RATIO = 0.3;
 /** In cells. Smaller displacements are noise, and following them would drift. */
 const MIN_DISPLACEMENT = 0.04;
 const MAX_RESIDUAL = 0.12;
@@ -50,37 +47,11 @@ export interface Alignment {
   /** The board as `grid` rectifies it. */
   patch: Patch;
   /** The share of blocks that match the reference. */
-  matchedShare: number;
-}
-
-interface Scene {
-  pyramid: ImagePyramid;
-  reference: Detail;
-  blocks: Block[];
-}
-
-function getBlockCenter({ left, top, side }: Block): Point {
-  return {
-    x: toGridCoordinate(left + side / 2),
-    y: toGridCoordinate(top + side / 2),
-  };
-}
-
-function getDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
-}
-
-/** Applies `transform`, which is in grid coordinates, to the corners of `grid`. */
-function moveGrid(grid: Grid, transform: (point: Point) => Point): Grid {
-  const project = createGridProjection(grid);
-  const corners = listCornerPoints(grid).map(point =>
-    project(transform(point)),
-  );
-  return { ...grid, corners: corners as GridCorners };
+  matchRatio: number;
 }
 
 function matchBlocks(
-  { reference, blocks }: Scene,
+  { reference, blocks }: AlignmentInput,
   current: Detail,
 ): Correspondence[] {
   return blocks.flatMap(block => {
@@ -118,29 +89,29 @@ function fitDisplacedGrid(grid: Grid, matches: Correspondence[]): Grid | null {
   const fit =
     inliers.length > matches.length / 2 &&
     fitHomography(inliers, AFFINE_WEIGHT);
-  return fit ? moveGrid(grid, point => projectPoint(fit, point)) : null;
+  return fit ? transformGrid(grid, point => projectPoint(fit, point)) : null;
 }
 
 /** Follows a displacement of up to a third of a cell. */
 function refineAlignment(
-  scene: Scene,
+  input: AlignmentInput,
   start: Grid,
 ): Alignment & { detail: Detail } {
   let grid = start;
   for (let count = 0; ; count++) {
-    const patch = sampleBoardPatch(scene.pyramid, grid, NEAR_MARGIN);
+    const patch = sampleBoardPatch(input.pyramid, grid, NEAR_MARGIN);
     const detail = extractDetail(patch);
-    const matches = matchBlocks(scene, detail);
-    const matchedShare = matches.length / scene.blocks.length;
+    const matches = matchBlocks(input, detail);
+    const matchRatio = matches.length / input.blocks.length;
     const displacedGrid =
-      count < MAX_REFINEMENT_COUNT && matchedShare >= FOUND_SHARE
+      count < MAX_REFINEMENT_COUNT && matchRatio >= FOUND_RATIO
         ? fitDisplacedGrid(grid, matches)
         : null;
     if (displacedGrid === null) {
       return {
         grid,
         patch: cropPatch(patch, NEAR_MARGIN),
-        matchedShare,
+        matchRatio,
         detail,
       };
     }
@@ -150,7 +121,7 @@ function refineAlignment(
 
 /** The lines repeat with every cell, so only edges and stones reveal such a shift. */
 function isShiftedByCell(
-  { reference, blocks }: Scene,
+  { reference, blocks }: AlignmentInput,
   current: Detail,
 ): boolean {
   const getScore = (offset: Point): number =>
@@ -162,58 +133,6 @@ function isShiftedByCell(
   return CELL_SHIFTS.some(offset => getScore(offset) > unshiftedScore);
 }
 
-/** Finds the shift and rotation of `grid` on which most blocks agree. */
-function searchBump({ pyramid, reference, blocks }: Scene, grid: Grid): Grid {
-  const current = extractDetail(sampleBoardPatch(pyramid, grid, WIDE_MARGIN));
-  const side = 2 * WIDE_MARGIN + 1;
-  const offsets = Array.from({ length: side * side }, (_, index) => ({
-    x: (index % side) - WIDE_MARGIN,
-    y: Math.floor(index / side) - WIDE_MARGIN,
-  }));
-  const correlations = blocks.map(block =>
-    offsets.map(offset => correlateBlock(reference, current, block, offset)),
-  );
-  const center = (grid.columnCount - 1) / 2;
-  const rotate = ({ x, y }: Point, angle: number): Point => ({
-    x: center + (x - center) * Math.cos(angle) - (y - center) * Math.sin(angle),
-    y: center + (x - center) * Math.sin(angle) + (y - center) * Math.cos(angle),
-  });
-
-  let best = { score: -Infinity, angle: 0, offset: { x: 0, y: 0 } };
-  for (
-    let angle = -MAX_ROTATION;
-    angle <= MAX_ROTATION;
-    angle += ROTATION_STEP
-  ) {
-    const scores = new Float32Array(offsets.length);
-    blocks.forEach((block, blockIndex) => {
-      const source = getBlockCenter(block);
-      const target = rotate(source, angle);
-      const deltaX = Math.round((target.x - source.x) * PIXELS_PER_CELL);
-      const deltaY = Math.round((target.y - source.y) * PIXELS_PER_CELL);
-      offsets.forEach(({ x, y }, index) => {
-        if (
-          Math.max(Math.abs(x + deltaX), Math.abs(y + deltaY)) <= WIDE_MARGIN
-        ) {
-          scores[index] +=
-            correlations[blockIndex][index + deltaY * side + deltaX];
-        }
-      });
-    });
-    const score = Math.max(...scores);
-    if (score > best.score) {
-      best = { score, angle, offset: offsets[scores.indexOf(score)] };
-    }
-  }
-  return moveGrid(grid, point => {
-    const { x, y } = rotate(point, best.angle);
-    return {
-      x: x + best.offset.x / PIXELS_PER_CELL,
-      y: y + best.offset.y / PIXELS_PER_CELL,
-    };
-  });
-}
-
 /** Moves `grid` to where the board looks like `referencePatch`; null when it is not near. */
 export function alignGrid(
   pyramid: ImagePyramid,
@@ -221,14 +140,14 @@ export function alignGrid(
   referencePatch: Patch,
 ): Alignment | null {
   const reference = extractDetail(referencePatch);
-  const scene = { pyramid, reference, blocks: listBlocks(reference) };
-  const near = refineAlignment(scene, grid);
+  const input = { pyramid, reference, blocks: listBlocks(reference) };
+  const near = refineAlignment(input, grid);
   if (
-    near.matchedShare >= ALIGNED_SHARE &&
-    !isShiftedByCell(scene, near.detail)
+    near.matchRatio >= ALIGNED_RATIO &&
+    !isShiftedByCell(input, near.detail)
   ) {
     return near;
   }
-  const far = refineAlignment(scene, searchBump(scene, grid));
-  return far.matchedShare >= FOUND_SHARE ? far : null;
+  const far = refineAlignment(input, searchWideAlignment(input, grid));
+  return far.matchRatio >= FOUND_RATIO ? far : null;
 }

@@ -20,8 +20,12 @@ function getCellOffset(patch: Patch, x: number, y: number): number {
 /** Lists the indices of the core pixels of every point, point by point. */
 function listCoreIndices(patch: Patch, size: number): Int32Array {
   const indices = new Int32Array(size * size * CORE_AREA);
-  for (let point = 0, cursor = 0; point < size * size; point++) {
-    const offset = getCellOffset(patch, point % size, Math.floor(point / size));
+  for (let pointIndex = 0, cursor = 0; pointIndex < size * size; pointIndex++) {
+    const offset = getCellOffset(
+      patch,
+      pointIndex % size,
+      Math.floor(pointIndex / size),
+    );
     for (let row = RIM_PIXELS; row < RIM_PIXELS + CORE_SIDE; row++) {
       const start = offset + row * patch.width + RIM_PIXELS;
       for (let index = start; index < start + CORE_SIDE; index++) {
@@ -38,12 +42,12 @@ function sumChannel(
   shift: number,
 ): Float32Array {
   const sums = new Float32Array(coreIndices.length / CORE_AREA);
-  for (let point = 0, cursor = 0; point < sums.length; point++) {
+  for (let pointIndex = 0, cursor = 0; pointIndex < sums.length; pointIndex++) {
     let sum = DARK_LEVEL * CORE_AREA;
     for (const end = cursor + CORE_AREA; cursor < end; cursor++) {
       sum += (pixels[coreIndices[cursor]] >> shift) & 0xff;
     }
-    sums[point] = sum;
+    sums[pointIndex] = sum;
   }
   return sums;
 }
@@ -80,7 +84,7 @@ function addDifferences(
   const { pixels: referencePixels } = reference;
   const { pixels: currentPixels } = current;
   const fixedGain = Math.round(gain * 256);
-  for (let point = 0, cursor = 0; point < sums.length; point++) {
+  for (let pointIndex = 0, cursor = 0; pointIndex < sums.length; pointIndex++) {
     let sum = 0;
     for (const end = cursor + CORE_AREA; cursor < end; cursor++) {
       const index = coreIndices[cursor];
@@ -89,7 +93,7 @@ function addDifferences(
       const actual = ((currentPixels[index] >> shift) & 0xff) + DARK_LEVEL;
       sum += actual > expected ? actual - expected : expected - actual;
     }
-    sums[point] += sum;
+    sums[pointIndex] += sum;
   }
 }
 
@@ -118,7 +122,9 @@ export function compareAppearance(
   const channels = CHANNEL_SHIFTS.map((shift): Channel => {
     const referenceSums = sumChannel(reference, coreIndices, shift);
     const currentSums = sumChannel(current, coreIndices, shift);
-    const ratios = currentSums.map((sum, point) => sum / referenceSums[point]);
+    const ratios = currentSums.map(
+      (sum, pointIndex) => sum / referenceSums[pointIndex],
+    );
     return { referenceSums, currentSums, ratios };
   });
   const gains = channels.map(({ ratios }) => getQuantile(ratios, 0.5));
@@ -164,11 +170,11 @@ export function copyCells(
   }: { indices: number[]; size: number; gains: number[] },
 ): Patch {
   const pixels = reference.pixels.slice();
-  for (const point of indices) {
+  for (const pointIndex of indices) {
     const offset = getCellOffset(
       current,
-      point % size,
-      Math.floor(point / size),
+      pointIndex % size,
+      Math.floor(pointIndex / size),
     );
     for (let row = 0; row < PIXELS_PER_CELL; row++) {
       const start = offset + row * current.width;

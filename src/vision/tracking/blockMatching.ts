@@ -1,6 +1,9 @@
 import type { Point } from '../../types/board';
+import type { ImagePyramid } from '../imagePyramid';
+import { interpolateVertex } from '../lattice/periodicity';
 import { getLuminances } from '../network/encoding';
 import type { Patch } from '../patchSampler';
+import { toGridCoordinate } from './boardPatch';
 
 /** The board is compared in this many blocks per side. */
 const BLOCKS_PER_SIDE = 5;
@@ -21,6 +24,13 @@ export interface Block {
   left: number;
   top: number;
   side: number;
+}
+
+/** A frame and the reference that it is aligned with. */
+export interface AlignmentInput {
+  pyramid: ImagePyramid;
+  reference: Detail;
+  blocks: Block[];
 }
 
 export function extractDetail(patch: Patch): Detail {
@@ -48,6 +58,14 @@ export function extractDetail(patch: Patch): Detail {
     }
   }
   return { side, values };
+}
+
+/** In grid coordinates. */
+export function getBlockCenter({ left, top, side }: Block): Point {
+  return {
+    x: toGridCoordinate(left + side / 2),
+    y: toGridCoordinate(top + side / 2),
+  };
 }
 
 export function listBlocks({ side: patchSide }: Detail): Block[] {
@@ -91,16 +109,10 @@ export function correlateBlock(
   return product / Math.sqrt(referenceEnergy * currentEnergy);
 }
 
-export interface BlockMatch {
+interface BlockMatch {
   /** In pixels, with fractions. */
   offset: Point;
   correlation: number;
-}
-
-/** The vertex of the parabola through three equally spaced values. */
-function interpolatePeak(before: number, peak: number, after: number): number {
-  const curvature = before - 2 * peak + after;
-  return curvature < 0 ? (before - after) / (2 * curvature) : 0;
 }
 
 /** Climbs from no offset to the nearest maximum of `correlate`, by at most `maxStepCount` pixels. */
@@ -119,10 +131,10 @@ export function findNearestPeak(
     ];
     const values = offsets.map(correlate);
     const bestValue = Math.max(...values);
-    if (bestValue <= correlation) {
+    if (bestValue < correlation) {
       const offset = {
-        x: x + interpolatePeak(values[0], correlation, values[1]),
-        y: y + interpolatePeak(values[2], correlation, values[3]),
+        x: x + interpolateVertex(values[0], correlation, values[1]),
+        y: y + interpolateVertex(values[2], correlation, values[3]),
       };
       return { offset, correlation };
     }

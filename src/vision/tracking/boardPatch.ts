@@ -1,5 +1,7 @@
-import type { Grid } from '../../types/image';
-import { createGridProjection } from '../homography';
+import type { Point } from '../../types/board';
+import type { Grid, GridCorners } from '../../types/image';
+import { createPixelProjection } from '../gridProjection';
+import { createGridProjection, listCornerPoints } from '../homography';
 import type { ImagePyramid } from '../imagePyramid';
 import { sampleProjectedPatch, type Patch } from '../patchSampler';
 
@@ -13,24 +15,28 @@ export function sampleBoardPatch(
   grid: Grid,
   extraMarginPixels: number = 0,
 ): Patch {
-  const project = createGridProjection(grid);
   const side =
     (grid.columnCount + 2 * MARGIN_CELLS) * PIXELS_PER_CELL +
     2 * extraMarginPixels;
   const center = (grid.columnCount - 1) / 2;
-  return sampleProjectedPatch(
-    pyramid,
-    point => {
-      const { x, y } = project(point);
-      return { x: x * pyramid.width, y: y * pyramid.height };
-    },
-    {
-      width: side,
-      height: side,
-      pixelsPerCell: PIXELS_PER_CELL,
-      center: { x: center, y: center },
-    },
+  return sampleProjectedPatch(pyramid, createPixelProjection(grid, pyramid), {
+    width: side,
+    height: side,
+    pixelsPerCell: PIXELS_PER_CELL,
+    center: { x: center, y: center },
+  });
+}
+
+/** Applies `transform`, which is in grid coordinates, to the corners of `grid`. */
+export function transformGrid(
+  grid: Grid,
+  transform: (point: Point) => Point,
+): Grid {
+  const project = createGridProjection(grid);
+  const corners = listCornerPoints(grid).map(point =>
+    project(transform(point)),
   );
+  return { ...grid, corners: corners as GridCorners };
 }
 
 /** Removes `marginPixels` from each side of a square patch. */

@@ -3,11 +3,16 @@ import { createPixelProjection } from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
 import { computeSoftmax } from '../network/inference';
 import { classifyRange, type PointRange } from '../stones/classifier';
+import { consultExpert, type PointEvidence } from '../stones/consultExpert';
+import { interpretLogits } from '../stones/pointReading';
+import { CLASSIFIER_WEIGHT } from '../stones/readStones';
 import classifierModel from '../weights/classifier.json';
+import { HIDDEN } from './pointStates';
 import { CLASS_COUNT } from './types';
 
 /** The classifier also reads this many cells around a range, in total per axis. */
 const CONTEXT_CELLS = 3;
+const MAX_EXPERT_POINT_COUNT = 3;
 
 function getCost({ columnCount, rowCount }: PointRange): number {
   return (columnCount + CONTEXT_CELLS) * (rowCount + CONTEXT_CELLS);
@@ -50,32 +55,51 @@ function coverPoints(indices: readonly number[], size: number): PointRange[] {
   return totalCost < getCost(whole) ? ranges : [whole];
 }
 
-/**
- * Returns `CLASS_COUNT` probabilities per point. They are set for the points at
- * `indices`, or all points by default, and may be zero for the others.
- */
+function isHidden({ logits }: PointEvidence): boolean {
+  return logits.indexOf(Math.max(...logits)) >= HIDDEN;
+}
+
+/** Lists the few least certain points, or none while a hand is over the board. */
+function selectDoubtfulPoints(points: PointEvidence[]): PointEvidence[] {
+  if (points.filter(isHidden).length > MAX_EXPERT_POINT_COUNT) {
+    return [];
+  }
+  return points
+    .map(point => ({ point, ...interpretLogits(point.logits) }))
+    .sort((first, second) => first.confidence - second.confidence)
+    .slice(0, MAX_EXPERT_POINT_COUNT)
+    .map(({ point }) => point);
+}
+
+/** Returns `CLASS_COUNT` probabilities per point, which are zero except at `indices`. */
 export function classifyPoints(
   pyramid: ImagePyramid,
   grid: Grid,
-  indices?: readonly number[],
+  indices: readonly number[],
 ): Float32Array {
   const size = grid.columnCount;
   const view = { pyramid, project: createPixelProjection(grid, pyramid) };
+  const requestedIndices = new Set(indices);
+  const points = coverPoints(indices, size)
+    .flatMap(range =>
+      classifyRange(classifierModel, view, range).map((logits, offset) => {
+        const x = range.left + (offset % range.columnCount);
+        const y = range.top + Math.floor(offset / range.columnCount);
+        return { point: { x, y }, logits, weight: CLASSIFIER_WEIGHT };
+      }),
+    )
+    // Deleting keeps one result for a point that two ranges cover.
+    .filter(({ point }) => requestedIndices.delete(point.y * size + point.x));
+  consultExpert(view, selectDoubtfulPoints(points));
+
   const probabilities = new Float32Array(size * size * CLASS_COUNT);
-  const ranges = indices
-    ? coverPoints(indices, size)
-    : [{ left: 0, top: 0, columnCount: size, rowCount: size }];
-  for (const range of ranges) {
-    classifyRange(classifierModel, view, range).forEach((logits, offset) => {
-      const x = range.left + (offset % range.columnCount);
-      const y = range.top + Math.floor(offset / range.columnCount);
-      // On a tracked grid, a point that does not look like the board is covered.
-      const [empty, black, white, occluded, offBoard] = computeSoftmax(logits);
-      probabilities.set(
-        [empty, black, white, occluded + offBoard],
-        (y * size + x) * CLASS_COUNT,
-      );
-    });
+  for (const { point, logits } of points) {
+    // On a tracked grid, a point that does not look like the board is covered.
+    const [empty, black, white, occluded, offBoard] = computeSoftmax(logits);
+    probabilities.set(
+      [empty, black, white, occluded + offBoard],
+      (point.y * size + point.x) * CLASS_COUNT,
+    );
   }
   return probabilities;
 }

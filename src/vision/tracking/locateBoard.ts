@@ -1,3 +1,4 @@
+import { getDistance } from '../../go/board';
 import type { Grid, GridCorners } from '../../types/image';
 import { createGrid, createPixelProjection } from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
@@ -9,7 +10,7 @@ import { classifyPoints } from './classifyPoints';
 import { EMPTY, getLikeliestStates, HIDDEN } from './pointStates';
 
 const PROBES_PER_SIDE = 7;
-const MIN_VISIBLE_SHARE = 0.5;
+const MIN_VISIBLE_RATIO = 0.5;
 /** A grid is in place when it shows this share of the known stones. */
 const MIN_AGREEMENT = 0.75;
 
@@ -18,21 +19,25 @@ export interface LocatedBoard {
   probabilities: Float32Array;
 }
 
-interface RatedBoard extends LocatedBoard {
+interface ScoredBoard extends LocatedBoard {
   /** The share of the visible known stones that are where they should be. */
   agreement: number;
 }
 
 /** Returns null when most of `grid` does not look like a board. */
-function rateGrid(
+function scoreGrid(
   pyramid: ImagePyramid,
   grid: Grid,
   expectedStates: Uint8Array,
-): RatedBoard | null {
-  const probabilities = classifyPoints(pyramid, grid);
+): ScoredBoard | null {
+  const probabilities = classifyPoints(
+    pyramid,
+    grid,
+    Array.from(expectedStates.keys()),
+  );
   const states = getLikeliestStates(probabilities);
   const visibleCount = states.filter(state => state !== HIDDEN).length;
-  if (visibleCount < MIN_VISIBLE_SHARE * states.length) {
+  if (visibleCount < MIN_VISIBLE_RATIO * states.length) {
     return null;
   }
   const stoneCount = expectedStates.filter(
@@ -47,14 +52,10 @@ function rateGrid(
 
 /** Lists the four rotations of `grid`, those nearest to `previous` first. */
 function listRotations(grid: Grid, previous: Grid): Grid[] {
-  const getDistance = ({ corners }: Grid): number =>
+  const getOffset = ({ corners }: Grid): number =>
     corners.reduce(
-      (sum, { x, y }, index) =>
-        sum +
-        Math.hypot(
-          x - previous.corners[index].x,
-          y - previous.corners[index].y,
-        ),
+      (sum, corner, index) =>
+        sum + getDistance(corner, previous.corners[index]),
       0,
     );
   return grid.corners
@@ -65,7 +66,7 @@ function listRotations(grid: Grid, previous: Grid): Grid[] {
         ...grid.corners.slice(0, start),
       ] as GridCorners,
     }))
-    .sort((first, second) => getDistance(first) - getDistance(second));
+    .sort((first, second) => getOffset(first) - getOffset(second));
 }
 
 /**
@@ -84,7 +85,7 @@ export function locateBoard(
     { ...previous, probesPerSide: PROBES_PER_SIDE },
   );
   const refinedGrid = createGrid(project, previous, pyramid);
-  let best = rateGrid(pyramid, refinedGrid, expectedStates);
+  let best = scoreGrid(pyramid, refinedGrid, expectedStates);
   if (best !== null && best.agreement >= MIN_AGREEMENT) {
     return best;
   }
@@ -96,7 +97,7 @@ export function locateBoard(
   const foundGrid = createGrid(location.project, previous, pyramid);
   best = null;
   for (const grid of listRotations(foundGrid, previous)) {
-    const candidate = rateGrid(pyramid, grid, expectedStates);
+    const candidate = scoreGrid(pyramid, grid, expectedStates);
     if (candidate !== null && candidate.agreement >= MIN_AGREEMENT) {
       return candidate;
     }

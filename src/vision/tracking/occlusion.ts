@@ -68,8 +68,8 @@ export function resolveSmallOcclusions(
   }
 }
 
-/** Doubts every unexpected state in the changed area around a hand. */
-export function doubtChangesNearHand(
+/** Lowers the confidence of every unexpected state in the changed area around a hand. */
+export function lowerConfidenceNearHand(
   probabilities: Float32Array,
   options: {
     size: number;

@@ -3,7 +3,7 @@ import type { ImagePyramid } from '../imagePyramid';
 import type { Patch } from '../patchSampler';
 import { compareAppearance, copyCells, type Comparison } from './appearance';
 import { classifyPoints } from './classifyPoints';
-import { doubtChangesNearHand, resolveSmallOcclusions } from './occlusion';
+import { lowerConfidenceNearHand, resolveSmallOcclusions } from './occlusion';
 import {
   getLikeliestStates,
   HIDDEN,
@@ -122,13 +122,13 @@ export function readAgainstReference(
   }
 
   resolveSmallOcclusions(probabilities, size);
-  doubtChangesNearHand(probabilities, {
+  lowerConfidenceNearHand(probabilities, {
     size,
     expectedStates,
     isChanged: index => differences[index] > MAX_UNCHANGED_DIFFERENCE,
   });
 
-  // While a hand is over the board, only what the game confirms is remembered.
+  // While a hand is over the board, only what the game confirms is stored in the reference.
   const hasHand = getLikeliestStates(probabilities).includes(HIDDEN);
   const reliableStates = getReliableStates(probabilities);
   const states = reference.states.slice();

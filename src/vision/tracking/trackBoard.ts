@@ -1,3 +1,4 @@
+import { getDistance } from '../../go/board';
 import type { Grid, RgbaImage } from '../../types/image';
 import { ImagePyramid } from '../imagePyramid';
 import { alignGrid } from './alignGrid';
@@ -44,13 +45,10 @@ function isBlackFrame({ data }: RgbaImage): boolean {
 
 function hasGridMoved(previous: Grid, current: Grid): boolean {
   const [topLeft, topRight] = previous.corners;
-  const cellSize =
-    Math.hypot(topRight.x - topLeft.x, topRight.y - topLeft.y) /
-    (previous.columnCount - 1);
+  const cellSize = getDistance(topLeft, topRight) / (previous.columnCount - 1);
   return current.corners.some(
-    ({ x, y }, index) =>
-      Math.hypot(x - previous.corners[index].x, y - previous.corners[index].y) >
-      MIN_MOTION * cellSize,
+    (corner, index) =>
+      getDistance(corner, previous.corners[index]) > MIN_MOTION * cellSize,
   );
 }
 
