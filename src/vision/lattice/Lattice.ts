@@ -30,10 +30,10 @@ const KEY_STRIDE = 256;
 const MAX_NODE_COUNT = 700;
 const MAX_MATCH_OFFSET = 0.4;
 const HALF_WEIGHT_OFFSET = 0.25;
-const CERTAIN_WEIGHT = 0.7;
+const CERTAIN_WEIGHT = 0.85;
 
 /** The homography is refitted whenever the matches have grown by this factor. */
-const REFIT_GROWTH = 1.3;
+const REFIT_GROWTH = 1.12;
 /** These keep the first fits, on few points, close to the seed's affine frame. */
 const AFFINE_WEIGHT = 1;
 const SEED_WEIGHT = 0.2;
@@ -120,7 +120,7 @@ export class Lattice {
     const frame = getLocalFrame(this.project, point);
     const shift = { x: 0, y: 0 };
     // Starting above 0 shrinks the shift, because one neighbor may be an off-center stone.
-    let weight = 0.5;
+    let weight = 0.3;
     for (let y = point.y - 1; y <= point.y + 1; y++) {
       for (let x = point.x - 1; x <= point.x + 1; x++) {
         const neighbor = this.getNode({ x, y });

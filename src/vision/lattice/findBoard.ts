@@ -1,13 +1,9 @@
 import type { ImagePyramid } from '../imagePyramid';
+import { isCertainBoard, isPlausibleBoard, scoreEvidence } from './acceptance';
 import { Lattice } from './Lattice';
 import { locateWindow, type BoardLocation } from './locateWindow';
 import type { Locator } from './locator';
 import { findSeed, listSearchAreas } from './seeds';
-import {
-  isCertainBoard,
-  isPlausibleBoard,
-  scoreEvidence,
-} from './windowEvidence';
 
 /** Bounds the time on images that are full of lattices, such as graph paper. */
 const MAX_PROBE_COUNT = 1600;

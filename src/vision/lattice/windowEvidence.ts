@@ -17,7 +17,7 @@ export interface WindowEvidence {
   fitShare: number;
   /** On the emptiest of the four sides. */
   sideShare: number;
-  /** On the fullest of the four lines just outside the window. */
+  /** On the side where the lattice best continues for 2 lines. One line may be prisoners or lettering. */
   outsideShare: number;
   /** The mean log-odds that the board ends at each side, in ascending order. */
   edgeLogits: number[];
@@ -40,44 +40,21 @@ export function measureEvidence(
         sum + (node?.isMatch ? clampLogit(node.probe.edgeLogits[sideIndex]) : 0)
       );
     }, 0) / points.length;
-  const outsideLines = sides.map((points, sideIndex) =>
-    points.map(point => addPoints(point, DIRECTIONS[sideIndex])),
-  );
+  const getOutsideShare = (points: Point[], sideIndex: number): number => {
+    const stepOutward = (point: Point): Point =>
+      addPoints(point, DIRECTIONS[sideIndex]);
+    const firstLine = points.map(stepOutward);
+    return Math.min(
+      getMatchShare(firstLine),
+      getMatchShare(firstLine.map(stepOutward)),
+    );
+  };
   return {
     size,
     insideShare: matches.length / size ** 2,
     fitShare: countInliers(matches) / size ** 2,
     sideShare: Math.min(...sides.map(getMatchShare)),
-    outsideShare: Math.max(...outsideLines.map(getMatchShare)),
+    outsideShare: Math.max(...sides.map(getOutsideShare)),
     edgeLogits: sides.map(getEdgeLogit).sort((first, second) => first - second),
   };
-}
-
-export function isPlausibleBoard(e: WindowEvidence): boolean {
-  return (
-    e.insideShare >= 0.7 &&
-    e.sideShare >= 0.25 &&
-    e.outsideShare <= 0.7 &&
-    e.edgeLogits[2] > 0 &&
-    e.edgeLogits[0] > -1.5
-  );
-}
-
-export function isCertainBoard(e: WindowEvidence): boolean {
-  return (
-    e.insideShare >= 0.9 &&
-    e.sideShare >= 0.6 &&
-    e.outsideShare <= 0.4 &&
-    e.edgeLogits[0] > 0.5
-  );
-}
-
-export function scoreEvidence({
-  size,
-  fitShare,
-  edgeLogits,
-}: WindowEvidence): number {
-  return (
-    size * size * fitShare + (size * edgeLogits.reduce((a, b) => a + b)) / 4
-  );
 }
