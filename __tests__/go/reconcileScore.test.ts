@@ -46,6 +46,21 @@ test('a result that the user typed survives a recount', () => {
   expect(editInfo({ komi: 0.5, result: 'W+T' }).info.result).toBe('W+T');
 });
 
+test('a handicap without stones removes the handicap compensation', () => {
+  const compensated = {
+    ...record,
+    score: { ...score, handicapCompensation: 4 },
+    info: { ...record.info, handicap: 4 },
+  };
+
+  const edited = reconcileScore(compensated, {
+    ...compensated,
+    info: { ...compensated.info, handicap: 1 },
+  });
+
+  expect(edited.score.handicapCompensation).toBe(0);
+});
+
 test('a changed position removes the score and its result', () => {
   const edited = reconcileScore(record, { ...record, setupWhite: [] });
 

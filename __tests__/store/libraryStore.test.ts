@@ -67,6 +67,17 @@ test('refuses to write a record that could not be read back', async () => {
   expect((await getLibrary().loadRecord('a')).info.komi).toBe(7.5);
 });
 
+test('a failed save leaves no copy of its photo', async () => {
+  const { getLibrary, services } = await startScope();
+  services.failWrites(operation => operation === 'setMany');
+
+  await expect(
+    getLibrary().addRecord(buildRecord(), 'memory:a.jpg'),
+  ).rejects.toThrow();
+
+  expect(services.fileSystem.files.size).toBe(0);
+});
+
 test('deleting a record removes its keys and photos', async () => {
   const { getLibrary, services } = await startWithRecords('a');
 
@@ -98,6 +109,13 @@ test('a damaged summary is rebuilt from its record', async () => {
 describe.each([
   ['damaged', '{"schemaVersion":1,"da'],
   ['in a newer format', '{"schemaVersion":2,"data":{}}'],
+  [
+    'inconsistent, with a stone outside its board',
+    JSON.stringify({
+      schemaVersion: 1,
+      data: buildRecord({ boardSize: 9, setupBlack: [{ x: 0, y: 12 }] }),
+    }),
+  ],
 ])('with a record that is %s', (_, storedText) => {
   let scope;
 

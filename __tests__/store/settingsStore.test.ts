@@ -23,6 +23,35 @@ test('a failed write reverts the setting', async () => {
   expect(settingsStore.getState().settings.defaultSize).toBe(19);
 });
 
+describe('when the first of two overlapping changes fails', () => {
+  let services;
+  let settingsStore;
+
+  beforeEach(async () => {
+    ({ services, settingsStore } = await startScope());
+    let writeCount = 0;
+    services.failWrites(() => writeCount++ === 0);
+    const { updateSettings } = settingsStore.getState();
+    await Promise.allSettled([
+      updateSettings({ defaultSize: 9 }),
+      updateSettings({ cloudLinked: true }),
+    ]);
+  });
+
+  test('only the failed change is reverted', () => {
+    expect(settingsStore.getState().settings).toMatchObject({
+      defaultSize: 19,
+      cloudLinked: true,
+    });
+  });
+
+  test('the second change survives a restart', async () => {
+    const restarted = await startScope(services);
+
+    expect(restarted.settingsStore.getState().settings.cloudLinked).toBe(true);
+  });
+});
+
 describe('with settings in a newer format', () => {
   let services;
 

@@ -1,9 +1,10 @@
+import { MIN_HANDICAP_STONE_COUNT } from '../types/board';
 import type { GameInfo } from '../types/gameInfo';
 import type { GameRecord } from '../types/record';
 import type { ScoreResult } from '../types/score';
 import { diffBoards } from './board';
 import { getMainBoard } from './replay';
-import { countScore, formatScoreResult } from './scoring';
+import { countScore, formatScoreResult, hasExcludedSekiEyes } from './scoring';
 
 const SCORING_FIELDS: Array<keyof GameInfo> = [
   'komi',
@@ -22,14 +23,16 @@ function hasSamePosition(first: GameRecord, second: GameRecord): boolean {
 
 function recountScore(record: GameRecord, score: ScoreResult): ScoreResult {
   const { info } = record;
+  const isCompensated =
+    score.handicapCompensation > 0 && info.handicap >= MIN_HANDICAP_STONE_COUNT;
   return countScore({
     board: getMainBoard(record),
     deadStones: score.deadStones,
     rules: info.rules,
     komi: info.komi,
     captures: { B: info.capturesBlack, W: info.capturesWhite },
-    excludesSekiEyes: score.blackSekiEyePoints + score.whiteSekiEyePoints > 0,
-    handicapCompensation: score.handicapCompensation > 0 ? info.handicap : 0,
+    excludesSekiEyes: hasExcludedSekiEyes(score),
+    handicapCompensation: isCompensated ? info.handicap : 0,
   }).score;
 }
 

@@ -3,6 +3,7 @@ import {
   type Board,
   type BoardSize,
   type ByColor,
+  type PointChange,
 } from '../types/board';
 import type { GameRecord, Move } from '../types/record';
 import { applyChanges, createEmptyBoard } from './board';
@@ -13,11 +14,16 @@ export function getBoardSize(record: Pick<GameRecord, 'boardSize'>): BoardSize {
   return record.boardSize ?? PROBLEM_BOARD_SIZE;
 }
 
-export function getSetupBoard(record: RecordSetup): Board {
-  return applyChanges(createEmptyBoard(getBoardSize(record)), [
+export function listSetupChanges(record: RecordSetup): PointChange[] {
+  return [
     ...record.setupBlack.map(point => ({ point, state: 'B' as const })),
     ...record.setupWhite.map(point => ({ point, state: 'W' as const })),
-  ]);
+  ];
+}
+
+export function getSetupBoard(record: RecordSetup): Board {
+  const emptyBoard = createEmptyBoard(getBoardSize(record));
+  return applyChanges(emptyBoard, listSetupChanges(record));
 }
 
 /** Applies a stored move with its recorded captures and corrections. */

@@ -42,6 +42,9 @@ function compareNewestFirst(
   first: RecordSummary,
   second: RecordSummary,
 ): number {
+  if (first.createdAt === second.createdAt) {
+    return 0;
+  }
   return first.createdAt > second.createdAt ? -1 : 1;
 }
 
@@ -121,7 +124,13 @@ export function createLibraryStore({
           const photoUri =
             photoSourceUri &&
             (await photos.importPhoto(record.id, photoSourceUri));
-          await writeRecord({ ...record, photoUri });
+          try {
+            await writeRecord({ ...record, photoUri });
+          } catch (error) {
+            // Otherwise each attempt to save on a full disk would leave another copy.
+            await photos.removePhotos(record.id).catch(logCleanupFailure);
+            throw error;
+          }
         }),
 
       updateRecord: (recordId, applyEdit) =>

@@ -21,27 +21,36 @@ export function createSettingsStore(
   const repository = createValueRepository(storage, 'settings', settingsSchema);
   const enqueue = createSerialQueue();
   let savedSettings = DEFAULT_SETTINGS;
+  const pendingChanges: Array<Partial<Settings>> = [];
 
-  return createStore<SettingsState>((set, get) => ({
-    settings: DEFAULT_SETTINGS,
+  return createStore<SettingsState>(set => {
+    function publishSettings(): void {
+      set({ settings: Object.assign({}, savedSettings, ...pendingChanges) });
+    }
 
-    async loadSettings() {
-      savedSettings = (await repository.loadValue()) ?? DEFAULT_SETTINGS;
-      set({ settings: savedSettings });
-    },
+    return {
+      settings: DEFAULT_SETTINGS,
 
-    updateSettings(changes) {
-      set({ settings: { ...get().settings, ...changes } });
-      return enqueue(async () => {
-        const { settings } = get();
-        try {
-          await repository.saveValue(settings);
-          savedSettings = settings;
-        } catch (error) {
-          set({ settings: savedSettings });
-          throw error;
-        }
-      });
-    },
-  }));
+      loadSettings: () =>
+        enqueue(async () => {
+          savedSettings = (await repository.loadValue()) ?? DEFAULT_SETTINGS;
+          publishSettings();
+        }),
+
+      updateSettings(changes) {
+        pendingChanges.push(changes);
+        publishSettings();
+        return enqueue(async () => {
+          try {
+            const settings = { ...savedSettings, ...changes };
+            await repository.saveValue(settings);
+            savedSettings = settings;
+          } finally {
+            pendingChanges.shift();
+            publishSettings();
+          }
+        });
+      },
+    };
+  });
 }

@@ -9,6 +9,9 @@ export type BoardSize = (typeof BOARD_SIZES)[number];
 export const PROBLEM_BOARD_SIZE = 19;
 export const MIN_REGION_SIZE = 2;
 
+/** A handicap of 1 is the first move without komi, and has no stones. */
+export const MIN_HANDICAP_STONE_COUNT = 2;
+
 export const CORNERS = ['tl', 'tr', 'bl', 'br'] as const;
 export type Corner = (typeof CORNERS)[number];
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { PROBLEM_BOARD_SIZE, type Point } from './board';
 import { gameInfoSchema } from './gameInfo';
 import {
   boardSizeSchema,
@@ -31,7 +32,7 @@ export const moveSchema = z.object({
   corrections: z.array(pointChangeSchema),
 });
 
-export const gameRecordSchema = z.object({
+const recordFieldsSchema = z.object({
   id: z.string().min(1),
   type: z.enum(RECORD_TYPES),
   /** Null for a problem, whose points are 19×19 coordinates inside `region`. */
@@ -54,4 +55,23 @@ export const gameRecordSchema = z.object({
 });
 
 export type Move = z.infer<typeof moveSchema>;
-export type GameRecord = z.infer<typeof gameRecordSchema>;
+export type GameRecord = z.infer<typeof recordFieldsSchema>;
+
+function arePointsOnBoard(record: GameRecord): boolean {
+  const boardSize = record.boardSize ?? PROBLEM_BOARD_SIZE;
+  const isOnBoard = ({ x, y }: Point): boolean =>
+    x < boardSize && y < boardSize;
+  const isMoveOnBoard = ({ point, captured, corrections }: Move): boolean =>
+    (point === null || isOnBoard(point)) &&
+    captured.every(isOnBoard) &&
+    corrections.every(change => isOnBoard(change.point));
+  return (
+    record.setupBlack.every(isOnBoard) &&
+    record.setupWhite.every(isOnBoard) &&
+    record.moves.every(isMoveOnBoard)
+  );
+}
+
+export const gameRecordSchema = recordFieldsSchema.refine(arePointsOnBoard, {
+  message: 'every coordinate must be less than boardSize',
+});

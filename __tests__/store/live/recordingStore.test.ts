@@ -158,7 +158,113 @@ describe('photos', () => {
   });
 });
 
+describe('when the disk has no space for the record', () => {
+  /** Fails every write that needs space while more than `fileCount` photos exist. */
+  function limitFileCount(services, fileCount) {
+    services.failWrites(
+      operation =>
+        operation !== 'removePath' &&
+        services.fileSystem.files.size > fileCount,
+    );
+  }
+
+  async function recordTwoMoves() {
+    const game = await startGame();
+    await game.showGame('E5');
+    await game.showGame('E5 C3');
+    return game;
+  }
+
+  test('photos are removed so that the move is stored', async () => {
+    const { services, showGame, getStoredMoves } = await recordTwoMoves();
+    limitFileCount(services, 0);
+    await showGame('E5 C3 G7');
+    expect(await getStoredMoves()).toBe('B E5, W C3, B G7');
+  });
+
+  test('only the oldest photos are removed', async () => {
+    const { services, showGame } = await recordTwoMoves();
+    const [, newestPath] = services.fileSystem.files.keys();
+    limitFileCount(services, 1);
+    await showGame('E5 C3 G7');
+
+    const { record } = await loadStored(services);
+    expect(record.moves.map(move => move.photoUri)).toEqual([
+      null,
+      newestPath,
+      null,
+    ]);
+  });
+
+  test('a stored proposal refers to no removed photo', async () => {
+    const { services, getState, showGame } = await startGame();
+    await showGame('E5 C3');
+    limitFileCount(services, 0);
+    getState().setPaused(true);
+    await jest.advanceTimersByTimeAsync(0);
+
+    const { session } = await loadStored(services);
+    expect(session.proposal.moves).toMatchObject([
+      { photoUri: null },
+      { photoUri: null },
+    ]);
+  });
+
+  test('the removal is reported as a photo failure', async () => {
+    const { services, getState } = await recordTwoMoves();
+    limitFileCount(services, 0);
+    getState().setPaused(true);
+    await jest.advanceTimersByTimeAsync(0);
+    expect(getState()).toMatchObject({
+      hasPhotoFailure: true,
+      saveError: null,
+    });
+  });
+
+  test('Finish succeeds without the photos', async () => {
+    const { services, getState } = await recordTwoMoves();
+    limitFileCount(services, 0);
+    await getState().finish({ isProposalAccepted: false });
+    expect(await loadStored(services)).toMatchObject({
+      record: { moves: [{ photoUri: null }, { photoUri: null }] },
+      session: undefined,
+    });
+  });
+
+  test('a write that is being repeated does not reopen a finished session', async () => {
+    const { services, getState } = await recordTwoMoves();
+    limitFileCount(services, 0);
+    getState().setPaused(true);
+    await getState().finish({ isProposalAccepted: false });
+    await jest.advanceTimersByTimeAsync(INTERVAL_MS);
+    expect((await loadStored(services)).session).toBeUndefined();
+  });
+});
+
 describe('storage', () => {
+  test('a write error other than storageFull removes no photo', async () => {
+    const { services, showGame } = await startGame();
+    jest
+      .spyOn(services.keyValueStorage, 'setMany')
+      .mockRejectedValue(new Error('database is locked'));
+    await showGame('E5');
+    expect(services.fileSystem.files.size).toBe(1);
+  });
+
+  test('a store that is closed during a failing Finish stops writing', async () => {
+    const { services, getState, showGame } = await startGame();
+    await showGame('E5');
+    services.failWrites(() => true);
+    const finishing = getState().finish({ isProposalAccepted: false });
+    getState().close();
+    await expect(finishing).rejects.toThrow();
+
+    services.failWrites(null);
+    const setMany = jest.spyOn(services.keyValueStorage, 'setMany');
+    await jest.advanceTimersByTimeAsync(2 * INTERVAL_MS);
+    expect(setMany).not.toHaveBeenCalled();
+  });
+
   test('a crash loses neither a move nor a proposal', async () => {
     const { services, showGame } = await startGame();
     await showGame('E5');

@@ -1,4 +1,4 @@
-import { isSamePoint } from '../../../src/go/board';
+import { includesPoint } from '../../../src/go/board';
 import { formatPoint } from '../../../src/go/coordinates';
 import { formatScoreResult } from '../../../src/go/scoring';
 import { RULES, type Point } from '../../../src/types/board';
@@ -9,7 +9,7 @@ import {
   type ScoringEntry,
 } from './manifest';
 
-/** What an estimator answered for one entry. */
+/** An estimator's output for one entry. */
 export interface Estimate {
   entry: ScoringEntry;
   deadStones: Point[];
@@ -20,9 +20,7 @@ function subtractPoints(
   points: readonly Point[],
   removedPoints: readonly Point[],
 ): Point[] {
-  return points.filter(
-    point => !removedPoints.some(removed => isSamePoint(point, removed)),
-  );
+  return points.filter(point => !includesPoint(removedPoints, point));
 }
 
 function findErrors({ entry, deadStones }: Estimate): Record<string, Point[]> {
@@ -38,7 +36,7 @@ export function isExact(estimate: Estimate): boolean {
 }
 
 /** Whether the winner matches that of the labeled dead stones under both rules. */
-function hasRightWinner({ entry, deadStones }: Estimate): boolean {
+function hasCorrectWinner({ entry, deadStones }: Estimate): boolean {
   return RULES.every(
     rules =>
       scoreEntry(entry, deadStones, rules).winner ===
@@ -55,15 +53,15 @@ function isCountedAsExpected(entry: ScoringEntry): boolean {
 }
 
 function formatSummary(label: string, estimates: readonly Estimate[]): string {
-  const formatShare = (predicate: (estimate: Estimate) => boolean): string =>
+  const formatMatches = (predicate: (estimate: Estimate) => boolean): string =>
     formatRatio(estimates.filter(predicate).length, estimates.length).padEnd(
       17,
     );
   const times = estimates.map(estimate => estimate.elapsedMs);
   return [
     label.padEnd(34),
-    `exact ${formatShare(isExact)}`,
-    `winner ${formatShare(hasRightWinner)}`,
+    `exact ${formatMatches(isExact)}`,
+    `winner ${formatMatches(hasCorrectWinner)}`,
     `median ${getMedian(times).toFixed(1)} ms,`,
     `max ${Math.max(...times).toFixed(0)} ms`,
   ].join(' ');

@@ -8,7 +8,7 @@ import {
   projectPoint,
 } from '../../vision/homography';
 import { CONFIDENCE_THRESHOLD, type GridReading } from '../../vision/types';
-import { applyChanges, isSamePoint } from '../board';
+import { applyChanges, includesPoint, isSamePoint } from '../board';
 import { getGridOrigin } from './createDraft';
 
 /** A corner that moves less than this many cells stays on its intersection. */
@@ -49,10 +49,7 @@ export function applyReading(
         confidence: reading.confidences[y][x],
       })),
     )
-    .filter(
-      ({ point }) =>
-        !draft.editedPoints.some(edited => isSamePoint(edited, point)),
-    );
+    .filter(({ point }) => !includesPoint(draft.editedPoints, point));
   return {
     ...draft,
     board: applyChanges(draft.board, changes),

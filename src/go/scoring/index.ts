@@ -1,3 +1,3 @@
 export { countScore, type ScoreCount, type ScoreInput } from './countScore';
 export { toggleDeadGroup } from './toggleDeadGroup';
-export { formatScoreResult } from './totals';
+export { formatScoreResult, hasExcludedSekiEyes } from './totals';

@@ -1,5 +1,5 @@
 import type { Board, Point } from '../../types/board';
-import { isSamePoint } from '../board';
+import { includesPoint } from '../board';
 import { getGroup } from '../rules';
 
 /**
@@ -12,9 +12,7 @@ export function toggleDeadGroup(
   point: Point,
 ): Point[] {
   const group = board[point.y][point.x] === null ? [] : getGroup(board, point);
-  const otherStones = deadStones.filter(
-    stone => !group.some(member => isSamePoint(member, stone)),
-  );
-  const wasDead = deadStones.some(stone => isSamePoint(stone, point));
+  const otherStones = deadStones.filter(stone => !includesPoint(group, stone));
+  const wasDead = includesPoint(deadStones, point);
   return wasDead ? otherStones : [...otherStones, ...group];
 }

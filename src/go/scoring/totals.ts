@@ -41,6 +41,10 @@ export function computeTotals(terms: ScoreTerms): Totals {
   };
 }
 
+export function hasExcludedSekiEyes(score: ScoreResult): boolean {
+  return score.blackSekiEyePoints + score.whiteSekiEyePoints > 0;
+}
+
 /** Formats an outcome as `B+3.5`, `W+5.5` or `Draw`, which SGF's `RE` accepts. */
 export function formatScoreResult({ winner, margin }: Outcome): string {
   return winner === 'draw' ? 'Draw' : `${winner}+${roundPoints(margin)}`;

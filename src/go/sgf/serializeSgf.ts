@@ -1,9 +1,15 @@
 import { APP_VERSION } from '../../appVersion';
-import type { PointChange, PointState, Region, Rules } from '../../types/board';
+import {
+  MIN_HANDICAP_STONE_COUNT,
+  type PointChange,
+  type PointState,
+  type Region,
+  type Rules,
+} from '../../types/board';
 import type { GameInfo } from '../../types/gameInfo';
 import type { GameRecord, Move } from '../../types/record';
 import { getRegionOrigin } from '../coordinates';
-import { getBoardSize } from '../replay';
+import { getBoardSize, listSetupChanges } from '../replay';
 import {
   encodePoint,
   encodeReal,
@@ -17,7 +23,6 @@ const RULE_SET_NAMES: Record<Rules, string> = {
   area: 'Chinese',
   territory: 'Japanese',
 };
-const MIN_SGF_HANDICAP = 2;
 /** Study apps grade a line as correct when its last comment starts with this. */
 const SOLUTION_COMMENT = 'RIGHT';
 
@@ -52,7 +57,7 @@ function createComment(info: GameInfo): string {
 }
 
 function createRootNode(record: GameRecord): SgfProperties {
-  const { info, region, setupBlack, setupWhite } = record;
+  const { info, region } = record;
   return {
     FF: ['4'],
     GM: ['1'],
@@ -68,12 +73,10 @@ function createRootNode(record: GameRecord): SgfProperties {
     DT: [info.date],
     EV: encodeSimpleText(info.event),
     RE: encodeSimpleText(info.result),
-    HA: info.handicap >= MIN_SGF_HANDICAP ? [String(info.handicap)] : [],
+    HA:
+      info.handicap >= MIN_HANDICAP_STONE_COUNT ? [String(info.handicap)] : [],
     VW: region ? [encodeRegion(region)] : [],
-    ...createSetupProperties([
-      ...setupBlack.map(point => ({ point, state: 'B' as const })),
-      ...setupWhite.map(point => ({ point, state: 'W' as const })),
-    ]),
+    ...createSetupProperties(listSetupChanges(record)),
     PL: [record.toMove],
     C: encodeText(createComment(info)),
   };

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { diffBoards, isSamePoint } from '../../go/board';
+import { diffBoards, includesPoint } from '../../go/board';
 import type { Analyzer } from '../../services/analyzer';
 import type { Board, Point, PointChange } from '../../types/board';
 import type { Grid, RgbaImage } from '../../types/image';
@@ -7,7 +7,7 @@ import { createFrameLoop, type FrameWatcher } from './frameLoop';
 import { mergeReading } from './mergeReading';
 
 const FRAME_DELAY_MS = 1000;
-/** One miss is usually a hand, so the board counts as lost only after this many in a row. */
+/** One frame without a board usually shows a hand, so the board counts as lost only after this many in a row. */
 const MAX_MISS_COUNT = 2;
 
 export interface BoardSighting {
@@ -35,7 +35,7 @@ export function isBoardMissing({
   return missCount >= MAX_MISS_COUNT;
 }
 
-/** Keeps looking at the board before a recording starts. */
+/** Detects the board in each frame until a recording starts. */
 export function createBoardFinderStore(
   analyzer: Analyzer,
 ): StoreApi<BoardFinderState> {
@@ -69,8 +69,7 @@ export function createBoardFinderStore(
       const reading = await analyzer.runTask('readBoard', { image, grid });
       const board = mergeReading(previous.board, reading, editedPoints);
       const ignoredReadings = diffBoards(board, reading.board).filter(
-        ({ point }) =>
-          editedPoints.some(editedPoint => isSamePoint(editedPoint, point)),
+        ({ point }) => includesPoint(editedPoints, point),
       );
       return { grid, board, ignoredReadings };
     }

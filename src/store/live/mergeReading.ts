@@ -1,4 +1,4 @@
-import { applyChanges, diffBoards, isSamePoint } from '../../go/board';
+import { applyChanges, diffBoards, includesPoint } from '../../go/board';
 import type { Board, Point } from '../../types/board';
 import { CONFIDENCE_THRESHOLD, type GridReading } from '../../vision/types';
 
@@ -11,7 +11,7 @@ export function mergeReading(
   const changes = diffBoards(board, reading.board).filter(
     ({ point }) =>
       reading.confidences[point.y][point.x] >= CONFIDENCE_THRESHOLD &&
-      !fixedPoints.some(fixedPoint => isSamePoint(fixedPoint, point)),
+      !includesPoint(fixedPoints, point),
   );
   return applyChanges(board, changes);
 }

@@ -1,13 +1,10 @@
 import { createStore, type StoreApi } from 'zustand';
-import { reconcileScore } from '../../go/reconcileScore';
 import {
   acceptProposal,
   applyFrameResult,
-  applyRecordingToRecord,
   attachPhoto,
   correctBoard,
   createFrameRequest,
-  createLiveSession,
   finishRecording,
   interruptRecording,
   isPhotoNeeded,
@@ -23,6 +20,7 @@ import type { GameRecord } from '../../types/record';
 import type { AppScope } from '..';
 import { createFrameLoop, type FrameWatcher } from './frameLoop';
 import { createMovePhotos } from './movePhotos';
+import { createRecordingStorage } from './recordingStorage';
 import { createRetryingWriter } from './retryingWriter';
 
 /** The delay before a confirming frame, and the shortest delay between frames. */
@@ -37,7 +35,7 @@ export interface RecordingState {
   isPaused: boolean;
   /** True while frames cannot be read or analyzed. */
   hasFrameFailure: boolean;
-  /** True when the photo of the latest move could not be stored. */
+  /** True when the photo of the latest move could not be stored, or older ones were evicted. */
   hasPhotoFailure: boolean;
   /** The rejection of the latest write, which is being retried; otherwise null. */
   saveError: unknown;
@@ -64,24 +62,25 @@ export function createRecordingStore(
   { record, session }: { record: GameRecord; session: LiveSession },
 ): RecordingStore {
   const { analyzer, clock, haptics } = scope.services;
-  const library = scope.libraryStore.getState();
   const initialLive = resumeRecording(session, record);
   const photos = createMovePhotos(scope, record.id, listPhotoUris(initialLive));
   let pendingPhoto = Promise.resolve();
   let isFinishing = false;
+  let hasEvictedPhotos = false;
 
   return createStore<RecordingState>((set, get) => {
-    async function saveProgress(live: LiveState): Promise<void> {
-      const { id, recordId, intervalSec } = session;
-      const { isPaused } = get();
-      await library.saveLiveProgress(
-        reconcileScore(record, applyRecordingToRecord(record, live)),
-        createLiveSession(live, { id, recordId, intervalSec, isPaused }),
-      );
-    }
-
+    const storage = createRecordingStorage({
+      library: scope.libraryStore.getState(),
+      photos,
+      record,
+      session,
+      onPhotosEvicted() {
+        hasEvictedPhotos = true;
+        set({ hasPhotoFailure: true });
+      },
+    });
     const writer = createRetryingWriter({
-      write: () => saveProgress(get().live),
+      write: () => storage.saveProgress(get().live, get().isPaused),
       onResult: saveError => set({ saveError }),
     });
 
@@ -98,9 +97,9 @@ export function createRecordingStore(
     }
 
     async function addPhoto(image: RgbaImage): Promise<void> {
-      // While moves await a write, any free space is left to them.
-      const photoUri =
-        get().saveError === null ? await photos.savePhoto(image) : null;
+      // After an eviction or a failed write, any free space is reserved for moves.
+      const canSavePhoto = !hasEvictedPhotos && get().saveError === null;
+      const photoUri = canSavePhoto ? await photos.savePhoto(image) : null;
       set(({ live }) => ({
         live: photoUri === null ? live : attachPhoto(live, photoUri),
         hasPhotoFailure: photoUri === null,
@@ -173,22 +172,19 @@ export function createRecordingStore(
 
       async finish(options) {
         isFinishing = true;
-        writer.setEnabled(false);
+        writer.setSuspended(true);
         try {
           await pendingPhoto;
-          const live = finishRecording(get().live, options);
-          await saveProgress(live);
-          await library.endLiveSession(record.id);
-          await photos.removeOtherPhotos(listPhotoUris(live));
+          await storage.saveFinishedGame(finishRecording(get().live, options));
         } catch (error) {
           isFinishing = false;
-          writer.setEnabled(true);
+          writer.setSuspended(false);
           await writer.requestWrite();
           throw error;
         }
       },
 
-      close: () => writer.setEnabled(false),
+      close: writer.close,
     };
   });
 }

@@ -10,19 +10,21 @@ interface WriterOptions {
 export interface RetryingWriter {
   /** Writes now, and repeats until a write succeeds. Never rejects. */
   requestWrite(): Promise<void>;
-  /** While disabled, requests are ignored and no retry runs. */
-  setEnabled(isEnabled: boolean): void;
+  /** While suspended, requests are ignored and no retry runs. */
+  setSuspended(isSuspended: boolean): void;
+  /** Suspends the writer permanently. */
+  close(): void;
 }
 
 export function createRetryingWriter({
   write,
   onResult,
 }: WriterOptions): RetryingWriter {
-  let isEnabled = true;
+  let status: 'active' | 'suspended' | 'closed' = 'active';
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function requestWrite(): Promise<void> {
-    if (!isEnabled) {
+    if (status !== 'active') {
       return;
     }
     const error = await write().then(
@@ -30,17 +32,23 @@ export function createRetryingWriter({
       (rejection: unknown) => rejection,
     );
     clearTimeout(retryTimer);
-    if (error !== null && isEnabled) {
+    if (error !== null && status === 'active') {
       retryTimer = setTimeout(requestWrite, RETRY_DELAY_MS);
     }
     onResult(error);
   }
 
+  function setStatus(nextStatus: typeof status): void {
+    if (status !== 'closed') {
+      status = nextStatus;
+    }
+    clearTimeout(retryTimer);
+  }
+
   return {
     requestWrite,
-    setEnabled(value) {
-      isEnabled = value;
-      clearTimeout(retryTimer);
-    },
+    setSuspended: isSuspended =>
+      setStatus(isSuspended ? 'suspended' : 'active'),
+    close: () => setStatus('closed'),
   };
 }
