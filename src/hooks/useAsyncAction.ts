@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { useToast } from './useToast';
+import { useToastActions } from './useToastActions';
 
 interface AsyncAction<Args extends unknown[]> {
   run(...args: Args): Promise<void>;
@@ -10,7 +10,7 @@ interface AsyncAction<Args extends unknown[]> {
 export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<void>,
 ): AsyncAction<Args> {
-  const { showError } = useToast();
+  const { showError } = useToastActions();
   const [isRunning, setIsRunning] = useState(false);
   // State updates are deferred, so a second tap in the same frame needs a ref.
   const isRunningRef = useRef(false);

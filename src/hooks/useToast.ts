@@ -10,7 +10,7 @@ interface ToastActions {
   showError(error: unknown): void;
 }
 
-export function useToast(): ToastActions {
+export function useToastActions(): ToastActions {
   const { t } = useTranslation();
   const showToast = useToastStore(state => state.showToast);
   return useMemo(

@@ -1,15 +1,15 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export interface ToastMessage {
+export interface ToastContent {
   kind: 'success' | 'error' | 'offline';
   text: string;
 }
 
 export interface ToastState {
-  toast: ToastMessage | null;
+  toast: ToastContent | null;
   /** The mounted hosts, topmost last; only the topmost shows the toast. */
   hostIds: string[];
-  showToast(toast: ToastMessage): void;
+  showToast(toast: ToastContent): void;
   hideToast(): void;
   /** Returns a function that removes the host. */
   addHost(hostId: string): () => void;

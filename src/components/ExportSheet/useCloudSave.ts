@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCloudFiles } from '../../hooks/useCloudFiles';
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import type { TextFile } from '../../services/sharing';
 
 interface CloudSave {
@@ -17,7 +17,7 @@ export function useCloudSave(
   onSaved: () => void,
 ): CloudSave {
   const { t } = useTranslation();
-  const { showSuccess } = useToast();
+  const { showSuccess } = useToastActions();
   const { isLinked, linkAccount, uploadFile } = useCloudFiles();
   const [progress, setProgress] = useState({ files, savedCount: 0 });
   const savedCount = progress.files === files ? progress.savedCount : 0;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import { assertOnline } from '../../services/assertOnline';
 import type { TextFile } from '../../services/sharing';
 import { useServices } from '../../store';
@@ -25,7 +25,7 @@ export function useExportActions(
 ): ExportActions {
   const { t } = useTranslation();
   const { clipboard, network, sharing } = useServices();
-  const { showSuccess } = useToast();
+  const { showSuccess } = useToastActions();
   const { savedCount, saveFiles } = useCloudSave(files, onClose);
   const [lastTarget, setLastTarget] = useState<ExportTarget | null>(null);
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { applyReading } from '../../go/draft';
 import { usePhotoFiles } from '../../hooks/usePhotoFiles';
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import { useServices } from '../../store';
 import { createSerialQueue } from '../../store/serialQueue';
 import type { Grid, RgbaImage } from '../../types/image';
@@ -30,7 +30,7 @@ export function useDraftEditor(
 ): DraftEditor {
   const { analyzer } = useServices();
   const { loadImage } = usePhotoFiles();
-  const { showError } = useToast();
+  const { showError } = useToastActions();
   // The current draft is first.
   const [history, setHistory] = useState(() => [createInitialDraft()]);
   const [enqueue] = useState(createSerialQueue);

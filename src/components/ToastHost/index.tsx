@@ -6,7 +6,7 @@ import { AccessibilityInfo, StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastStore } from '../../store';
-import type { ToastMessage } from '../../store/toastStore';
+import type { ToastContent } from '../../store/toastStore';
 import {
   ANIMATION_DURATION_MS,
   CARD_SHADOW,
@@ -63,7 +63,7 @@ function ToastView({
   toast,
   edge,
 }: {
-  toast: ToastMessage;
+  toast: ToastContent;
   edge: Edge;
 }): ReactElement {
   const palette = usePalette();

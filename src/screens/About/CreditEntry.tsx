@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { PressTarget } from '../../components/PressTarget';
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import {
   createThemedStyles,
   MIN_TOUCH_SIZE,
@@ -18,7 +18,7 @@ export function CreditEntry({ credit }: { credit: Credit }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const palette = usePalette();
-  const { showError } = useToast();
+  const { showError } = useToastActions();
   const links: Link[] = [
     { label: t('settings.about.source'), url: credit.url },
     credit.license,

@@ -12,7 +12,7 @@ import { TitleBar } from '../../components/TitleBar';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import { useLibraryStore } from '../../store';
 import type { GameRecord } from '../../types/record';
 import { replaceMoves } from './editMove';
@@ -42,7 +42,7 @@ export function MoveEditorView({
 }: MoveEditorViewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showSuccess } = useToast();
+  const { showSuccess } = useToastActions();
   const updateRecord = useLibraryStore(state => state.updateRecord);
   const editor = useMoveEditor(record, initialIndex);
   const { board, draft, insertion, hasChanges } = editor;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GameInfoForm } from '../../components/GameInfoForm';
 import { RecordLoader } from '../../components/RecordLoader';
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLibraryStore } from '../../store';
 import type { GameInfo } from '../../types/gameInfo';
@@ -12,7 +12,7 @@ export function GameInfoScreen({
 }: ScreenProps<'GameInfo'>): ReactElement {
   const { recordId } = route.params;
   const { t } = useTranslation();
-  const { showSuccess } = useToast();
+  const { showSuccess } = useToastActions();
   const updateRecord = useLibraryStore(state => state.updateRecord);
   const title = t('gameInfo.title');
 

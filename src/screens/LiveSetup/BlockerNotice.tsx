@@ -38,7 +38,7 @@ export function BlockerNotice({
     );
   }
   if (plan.blocker === 'sizeMismatch') {
-    const size = finder.sighting?.board.length;
+    const size = finder.detection?.board.length;
     return (
       <NoticeBanner
         tone="warning"

@@ -29,7 +29,7 @@ const STATUS_STYLES = {
 } as const;
 
 function getStatus(finder: BoardFinderState): keyof typeof STATUS_STYLES {
-  if (finder.sighting === null) {
+  if (finder.detection === null) {
     return isBoardMissing(finder) ? 'notFound' : 'looking';
   }
   return finder.editedPoints === null ? 'found' : 'manual';
@@ -60,7 +60,7 @@ export function BoardCard({
       <FrameCamera
         control={camera}
         watchFrames={finder.watchFrames}
-        grid={finder.sighting?.grid ?? null}
+        grid={finder.detection?.grid ?? null}
         size={PREVIEW_SIZE}
       />
       <View style={styles.details}>
@@ -76,7 +76,7 @@ export function BoardCard({
         <Button
           variant="outline"
           label={t(
-            finder.sighting ? 'live.setup.adjust' : 'live.setup.placeCorners',
+            finder.detection ? 'live.setup.adjust' : 'live.setup.placeCorners',
           )}
           isDisabled={camera.problem !== null}
           isLoading={isOpeningReview}

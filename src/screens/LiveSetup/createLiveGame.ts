@@ -4,7 +4,7 @@ import {
   createLiveSession,
   startRecording,
 } from '../../live';
-import type { BoardSighting } from '../../store/live/boardFinderStore';
+import type { BoardDetection } from '../../store/live/boardFinderStore';
 import type { GameInfo } from '../../types/gameInfo';
 import type { LiveSession } from '../../types/liveSession';
 import type { GameRecord } from '../../types/record';
@@ -12,7 +12,7 @@ import type { Settings } from '../../types/settings';
 import type { GamePlan } from './planGame';
 
 interface LiveGameOptions {
-  sighting: BoardSighting;
+  detection: BoardDetection;
   plan: GamePlan;
   info: GameInfo;
   intervalSec: number;
@@ -22,7 +22,7 @@ interface LiveGameOptions {
 
 /** The record and the session of a game that has no move yet. */
 export function createLiveGame({
-  sighting: { grid, board, ignoredReadings },
+  detection: { grid, board, ignoredReadings },
   plan: { boardSize, firstColor },
   info,
   intervalSec,

@@ -11,12 +11,12 @@ import type { LiveSetup } from './useLiveSetup';
 /** The board as found, divided into the chosen size; otherwise handles to place by hand. */
 export function createReviewDraft(
   {
-    finder: { sighting, editedPoints },
+    finder: { detection, editedPoints },
     plan: { boardSize, firstColor },
   }: LiveSetup,
   image: RgbaImage,
 ): PositionDraft {
-  if (sighting === null) {
+  if (detection === null) {
     return {
       ...createEmptyDraft(boardSize, null),
       grid: createCenteredGrid(image, {
@@ -27,7 +27,7 @@ export function createReviewDraft(
       isGridManual: true,
     };
   }
-  const { board, grid } = sighting;
+  const { board, grid } = detection;
   const draft = createDraft({
     board,
     grid,

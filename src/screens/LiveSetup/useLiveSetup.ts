@@ -33,8 +33,8 @@ export function useLiveSetup(infoEdits: Partial<GameInfo>): LiveSetup {
   const [choices, setChoices] = useState<GameChoices>({});
   const [intervalSec, setIntervalSec] = useState(settings.intervalSec);
 
-  const { sighting } = finder;
-  const plan = planGame(choices, sighting?.board ?? null, settings.defaultSize);
+  const { detection } = finder;
+  const plan = planGame(choices, detection?.board ?? null, settings.defaultSize);
   const info: GameInfo = {
     ...createGameInfo(settings, clock.now()),
     ...(plan.handicap > 0 && { komi: HANDICAP_KOMI }),
@@ -50,12 +50,12 @@ export function useLiveSetup(infoEdits: Partial<GameInfo>): LiveSetup {
     setIntervalSec,
     updateChoices: changes => setChoices({ ...choices, ...changes }),
     async storeGame() {
-      if (sighting === null) {
-        throw new Error('storeGame requires a sighting of the board');
+      if (detection === null) {
+        throw new Error('storeGame requires a detection of the board');
       }
       const now = clock.now();
       const { record, session } = createLiveGame({
-        sighting,
+        detection,
         plan,
         info,
         intervalSec,

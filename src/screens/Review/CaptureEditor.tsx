@@ -9,7 +9,7 @@ import {
 import { createRecord } from '../../go/createRecord';
 import { getRecordFields, resizeBoard } from '../../go/draft';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLibraryStore, useServices, useSettingsStore } from '../../store';
 import type { Capture, PositionDraft } from '../../types/position';
@@ -20,7 +20,7 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Review'>['navigation']>();
   const { clock } = useServices();
-  const { showSuccess } = useToast();
+  const { showSuccess } = useToastActions();
   const settings = useSettingsStore(state => state.settings);
   const addRecord = useLibraryStore(state => state.addRecord);
   const { photo, mode, boardSize } = capture;

@@ -24,7 +24,7 @@ import {
 } from '../../go/scoring';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import type { ScreenProps } from '../../navigation/routes';
 import { useLibraryStore } from '../../store';
 import type { Point } from '../../types/board';
@@ -61,7 +61,7 @@ export function ScoringScreen({ route }: ScreenProps<'Scoring'>): ReactElement {
 function ScoringEditor({ record }: { record: GameRecord }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showSuccess } = useToast();
+  const { showSuccess } = useToastActions();
   const updateRecord = useLibraryStore(state => state.updateRecord);
   const [board] = useState(() => getMainBoard(record));
   const { draft, isEdited, editDraft } = useScoringDraft(record, board);

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import { useServices } from '../../store';
 import type { Board, ByColor, Point, Rules } from '../../types/board';
 import type { GameRecord } from '../../types/record';
@@ -39,7 +39,7 @@ export function useScoringDraft(
   board: Board,
 ): ScoringDraftState {
   const { analyzer } = useServices();
-  const { showError } = useToast();
+  const { showError } = useToastActions();
   const [draft, setDraft] = useState(() => createDraft(record));
   const [isEdited, setIsEdited] = useState(false);
   const needsEstimate = draft.deadStones === null;

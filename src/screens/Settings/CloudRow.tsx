@@ -8,12 +8,12 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useCloudFiles } from '../../hooks/useCloudFiles';
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import { MIN_TOUCH_SIZE } from '../../theme';
 
 export function CloudRow(): ReactElement {
   const { t } = useTranslation();
-  const { showSuccess } = useToast();
+  const { showSuccess } = useToastActions();
   const { isLinked, linkAccount, unlinkAccount } = useCloudFiles();
   const [isConfirming, setIsConfirming] = useState(false);
 

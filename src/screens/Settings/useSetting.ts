@@ -1,4 +1,4 @@
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import { useSettingsStore } from '../../store';
 import type { Settings } from '../../types/settings';
 
@@ -6,7 +6,7 @@ import type { Settings } from '../../types/settings';
 export function useSetting<Name extends keyof Settings>(
   name: Name,
 ): { value: Settings[Name]; onChange(value: Settings[Name]): void } {
-  const { showError } = useToast();
+  const { showError } = useToastActions();
   const updateSettings = useSettingsStore(state => state.updateSettings);
   return {
     value: useSettingsStore(state => state.settings[name]),

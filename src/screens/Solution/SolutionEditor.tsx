@@ -20,7 +20,7 @@ import { formatPoint } from '../../go/coordinates';
 import { getSolutionColor } from '../../go/solution';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import { useLibraryStore } from '../../store';
 import type { Board } from '../../types/board';
 import type { GameRecord, Move } from '../../types/record';
@@ -45,7 +45,7 @@ export function SolutionEditor({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showSuccess } = useToast();
+  const { showSuccess } = useToastActions();
   const updateRecord = useLibraryStore(state => state.updateRecord);
   const { moves, board, rejectedMove, isEdited, playPoint, truncateLine } =
     useSolutionLine(record);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useToast } from '../../hooks/useToast';
+import { useToastActions } from '../../hooks/useToastActions';
 import { getErrorMessage } from '../../i18n/errorMessage';
 import { useAppScope } from '../../store';
 import { isUnlocked } from '../../store/entitlementRules';
@@ -19,7 +19,7 @@ interface Purchases {
 
 export function usePurchases(): Purchases {
   const { t } = useTranslation();
-  const { showSuccess } = useToast();
+  const { showSuccess } = useToastActions();
   const { services, entitlementStore } = useAppScope();
   const { billing, clock } = services;
   const [lastRequest, setLastRequest] = useState<StoreRequest | null>(null);

@@ -10,7 +10,7 @@ const FRAME_DELAY_MS = 1000;
 /** One frame without a board usually shows a hand, so the board counts as lost only after this many in a row. */
 const MAX_MISS_COUNT = 2;
 
-export interface BoardSighting {
+export interface BoardDetection {
   grid: Grid;
   board: Board;
   /** What the camera reads at the points that the player set otherwise. */
@@ -18,7 +18,7 @@ export interface BoardSighting {
 }
 
 export interface BoardFinderState {
-  sighting: BoardSighting | null;
+  detection: BoardDetection | null;
   /** Consecutive frames without a board. */
   missCount: number;
   /** The points that the player set; null unless the player fixed the grid. */
@@ -44,12 +44,12 @@ export function createBoardFinderStore(
       const missCount = get().missCount + 1;
       set(
         isBoardMissing({ missCount })
-          ? { missCount, sighting: null }
+          ? { missCount, detection: null }
           : { missCount },
       );
     }
 
-    async function findBoard(image: RgbaImage): Promise<BoardSighting | null> {
+    async function findBoard(image: RgbaImage): Promise<BoardDetection | null> {
       const result = await analyzer.runTask('recognizeBoard', image);
       return result.status === 'recognized'
         ? {
@@ -62,9 +62,9 @@ export function createBoardFinderStore(
 
     async function readStones(
       image: RgbaImage,
-      previous: BoardSighting,
+      previous: BoardDetection,
       editedPoints: Point[],
-    ): Promise<BoardSighting> {
+    ): Promise<BoardDetection> {
       const { grid } = previous;
       const reading = await analyzer.runTask('readBoard', { image, grid });
       const board = mergeReading(previous.board, reading, editedPoints);
@@ -78,23 +78,23 @@ export function createBoardFinderStore(
       image: RgbaImage,
       isStopped: () => boolean,
     ): Promise<number> {
-      const { sighting: previous, editedPoints } = get();
-      const sighting = await (previous && editedPoints
+      const { detection: previous, editedPoints } = get();
+      const detection = await (previous && editedPoints
         ? readStones(image, previous, editedPoints)
         : findBoard(image));
       if (isStopped() || editedPoints !== get().editedPoints) {
         return 0;
       }
-      if (sighting === null) {
+      if (detection === null) {
         countMiss();
       } else {
-        set({ sighting, missCount: 0 });
+        set({ detection, missCount: 0 });
       }
       return FRAME_DELAY_MS;
     }
 
     return {
-      sighting: null,
+      detection: null,
       missCount: 0,
       editedPoints: null,
       watchFrames: createFrameLoop({
@@ -103,12 +103,12 @@ export function createBoardFinderStore(
       }),
       fixGrid: ({ grid, board, editedPoints }) =>
         set({
-          sighting: { grid, board, ignoredReadings: [] },
+          detection: { grid, board, ignoredReadings: [] },
           editedPoints,
           missCount: 0,
         }),
       restartSearch: () =>
-        set({ sighting: null, editedPoints: null, missCount: 0 }),
+        set({ detection: null, editedPoints: null, missCount: 0 }),
     };
   });
 }
