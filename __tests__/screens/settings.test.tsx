@@ -36,7 +36,7 @@ test.each([
   ['Territory', { defaultRules: 'territory' }],
   ['Decrease Komi', { defaultKomi: 7 }],
   ['Increase Photo every', { intervalSec: 5 }],
-  ['Dark', { themeMode: 'dark' }],
+  ['Dark', { appearance: 'dark' }],
   ['Opt out of analytics', { analyticsOptOut: true }],
   ['Link', { cloudLinked: true }],
 ])('pressing %s stores %j', async (label, expectedChange) => {

@@ -5,7 +5,7 @@ import { boardSizeSchema } from './primitives';
 
 export const MIN_INTERVAL_SEC = 2;
 export const MAX_INTERVAL_SEC = 10;
-export const THEME_MODES = ['system', 'light', 'dark'] as const;
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export const LANGUAGES = ['en', 'ja', 'ko', 'zh'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
@@ -21,7 +21,7 @@ export const settingsSchema = z.object({
   intervalSec: intervalSecSchema,
   cloudLinked: z.boolean(),
   analyticsOptOut: z.boolean(),
-  themeMode: z.enum(THEME_MODES),
+  appearance: z.enum(APPEARANCES),
   language: z.enum(['system', ...LANGUAGES]),
   hasSeenFramingTip: z.boolean(),
 });
@@ -35,7 +35,7 @@ export const DEFAULT_SETTINGS: Settings = {
   intervalSec: 4,
   cloudLinked: false,
   analyticsOptOut: false,
-  themeMode: 'system',
+  appearance: 'system',
   language: 'system',
   hasSeenFramingTip: false,
 };

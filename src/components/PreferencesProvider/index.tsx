@@ -16,7 +16,7 @@ export function PreferencesProvider({
 }: PropsWithChildren): ReactElement {
   const { localization } = useServices();
   const languageSetting = useSettingsStore(state => state.settings.language);
-  const themeMode = useSettingsStore(state => state.settings.themeMode);
+  const appearance = useSettingsStore(state => state.settings.appearance);
   const systemAppearance = useColorScheme() === 'dark' ? 'dark' : 'light';
   const language = resolveLanguage(
     languageSetting,
@@ -33,7 +33,7 @@ export function PreferencesProvider({
   return (
     <I18nextProvider i18n={translator}>
       <AppearanceContext
-        value={themeMode === 'system' ? systemAppearance : themeMode}
+        value={appearance === 'system' ? systemAppearance : appearance}
       >
         {children}
       </AppearanceContext>

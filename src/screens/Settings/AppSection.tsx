@@ -8,14 +8,14 @@ import { ListRow, rowStyles } from '../../components/ListRow';
 import { RowSection } from '../../components/RowSection';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { ToggleRow } from '../../components/ToggleRow';
-import { THEME_MODES } from '../../types/settings';
+import { APPEARANCES } from '../../types/settings';
 import { LanguageRow } from './LanguageRow';
 import { useSetting } from './useSetting';
 
 export function AppSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const themeMode = useSetting('themeMode');
+  const appearance = useSetting('appearance');
   const analyticsOptOut = useSetting('analyticsOptOut');
   return (
     <RowSection title={t('settings.section.app')}>
@@ -24,12 +24,12 @@ export function AppSection(): ReactElement {
         trailing={
           <SegmentedControl
             label={t('settings.theme.label')}
-            options={THEME_MODES.map(value => ({
+            options={APPEARANCES.map(value => ({
               value,
               label: t(`settings.theme.${value}`),
             }))}
             style={rowStyles.picker}
-            {...themeMode}
+            {...appearance}
           />
         }
       />
