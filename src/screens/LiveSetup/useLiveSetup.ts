@@ -34,7 +34,11 @@ export function useLiveSetup(infoEdits: Partial<GameInfo>): LiveSetup {
   const [intervalSec, setIntervalSec] = useState(settings.intervalSec);
 
   const { detection } = finder;
-  const plan = planGame(choices, detection?.board ?? null, settings.defaultSize);
+  const plan = planGame(
+    choices,
+    detection?.board ?? null,
+    settings.defaultSize,
+  );
   const info: GameInfo = {
     ...createGameInfo(settings, clock.now()),
     ...(plan.handicap > 0 && { komi: HANDICAP_KOMI }),
