@@ -4,7 +4,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { LIGHT_BACKDROP_STOPS, useAppearance, usePalette } from '../../theme';
 
 /** Fills its parent with the screen background. */
-export const Backdrop = memo(function Backdrop(): ReactElement {
+export const Backdrop = memo(function BackdropComponent(): ReactElement {
   const gradientId = useId();
   const isLight = useAppearance() === 'light';
   const backgroundColor = usePalette().background;

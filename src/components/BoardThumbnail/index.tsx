@@ -20,7 +20,7 @@ interface BoardThumbnailProps {
 }
 
 /** A small board drawn with four paths, so that long lists scroll smoothly. */
-export const BoardThumbnail = memo(function BoardThumbnail({
+export const BoardThumbnail = memo(function BoardThumbnailComponent({
   boardText,
   region,
   size,

@@ -21,7 +21,7 @@ interface AccessiblePointProps extends Point {
   onActivate?(point: Point): void;
 }
 
-const AccessiblePoint = memo(function AccessiblePoint({
+const AccessiblePoint = memo(function AccessiblePointComponent({
   x,
   y,
   geometry,

@@ -67,7 +67,7 @@ function Coordinates({ geometry }: { geometry: BoardGeometry }): ReactElement {
 }
 
 /** The wood, lines and coordinates, which no move redraws. */
-export const BoardSurface = memo(function BoardSurface({
+export const BoardSurface = memo(function BoardSurfaceComponent({
   geometry,
 }: {
   geometry: BoardGeometry;

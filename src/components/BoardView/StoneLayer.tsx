@@ -1,10 +1,11 @@
 import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
-import type { Board, Point } from '../../types/board';
-import { listColumns, listRows, type BoardGeometry } from './geometry';
+import { listPoints } from '../../go/board';
+import { COLORS, type Board, type Point } from '../../types/board';
+import { isPointVisible, type BoardGeometry } from './geometry';
 import { getPointKey, toPointKeySet } from './pointKey';
-import { StonePaints, StoneShape } from './StoneShape';
+import { StonePaints, StoneShadows, StoneShape } from './StoneShape';
 
 interface StoneLayerProps {
   geometry: BoardGeometry;
@@ -12,31 +13,22 @@ interface StoneLayerProps {
   deadStones?: readonly Point[];
 }
 
-export const StoneLayer = memo(function StoneLayer({
+export const StoneLayer = memo(function StoneLayerComponent({
   geometry,
   board,
   deadStones,
 }: StoneLayerProps): ReactElement {
   const paintId = useId();
   const deadKeys = toPointKeySet(deadStones);
-  const columns = listColumns(geometry);
-  const stones = listRows(geometry).flatMap(y =>
-    columns.map(x => {
-      const color = board[y][x];
-      const key = getPointKey({ x, y });
-      return (
-        color && (
-          <StoneShape
-            key={key}
-            x={x}
-            y={y}
-            color={color}
-            isDead={deadKeys.has(key)}
-            paintId={paintId}
-          />
-        )
-      );
-    }),
+  const stones = COLORS.flatMap(color =>
+    listPoints(board, color)
+      .filter(point => isPointVisible(geometry, point))
+      .map(point => ({
+        x: point.x,
+        y: point.y,
+        color,
+        isDead: deadKeys.has(getPointKey(point)),
+      })),
   );
   return (
     <Svg
@@ -47,7 +39,10 @@ export const StoneLayer = memo(function StoneLayer({
       aria-hidden
     >
       <StonePaints paintId={paintId} />
-      {stones}
+      <StoneShadows points={stones.filter(stone => !stone.isDead)} />
+      {stones.map(stone => (
+        <StoneShape key={getPointKey(stone)} {...stone} paintId={paintId} />
+      ))}
     </Svg>
   );
 });

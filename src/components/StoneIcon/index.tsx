@@ -6,7 +6,7 @@ import { StoneGradient } from './StoneGradient';
 const OUTLINE_COLOR = '#8C8C8C';
 
 /** A single stone, outlined so that it shows on any background. */
-export const StoneIcon = memo(function StoneIcon({
+export const StoneIcon = memo(function StoneIconComponent({
   color,
   size,
 }: {

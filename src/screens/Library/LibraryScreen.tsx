@@ -1,6 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import {
+  useCallback,
+  useDeferredValue,
+  useMemo,
+  useState,
+  type ReactElement,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -37,9 +43,12 @@ export function LibraryScreen(): ReactElement {
   const { selectedIds, selectRecords, toggleRecord, endSelection } =
     useSelection();
 
+  // The list follows a moment later, so that the tabs and typing respond at once.
+  const appliedType = useDeferredValue(typeFilter);
+  const appliedQuery = useDeferredValue(query ?? '');
   const matches = useMemo(
-    () => filterSummaries(summaries, typeFilter, query ?? ''),
-    [summaries, typeFilter, query],
+    () => filterSummaries(summaries, appliedType, appliedQuery),
+    [summaries, appliedType, appliedQuery],
   );
   const matchIds = matches.map(summary => summary.id);
   // Actions apply only to selected records that the current filter shows.

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { FlatList, type ListRenderItem } from 'react-native';
 import { contentStyles } from '../../components/ScrollContent';
 import { useAppScope } from '../../store';
@@ -14,7 +14,7 @@ interface RecordListProps {
   onDelete(recordId: string): void;
 }
 
-export function RecordList({
+export const RecordList = memo(function RecordListComponent({
   summaries,
   selectedIds,
   onSelect,
@@ -59,4 +59,4 @@ export function RecordList({
       contentContainerStyle={contentStyles.column}
     />
   );
-}
+});

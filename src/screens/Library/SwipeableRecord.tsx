@@ -19,7 +19,7 @@ const DELETE_DISTANCE = 70;
 const MAX_SWIPE_DISTANCE = 96;
 
 /** A record card that asks to delete its record when swiped to the left. */
-export const SwipeableRecord = memo(function SwipeableRecord(
+export const SwipeableRecord = memo(function SwipeableRecordComponent(
   props: RecordCardProps,
 ): ReactElement {
   const { summary, isSelected, onDelete } = props;

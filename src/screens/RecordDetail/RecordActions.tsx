@@ -12,7 +12,7 @@ import { ExportSheet } from '../../components/ExportSheet';
 import { useUnlock } from '../../hooks/useUnlock';
 import type { GameRecord } from '../../types/record';
 
-export const RecordActions = memo(function RecordActions({
+export const RecordActions = memo(function RecordActionsComponent({
   record,
 }: {
   record: GameRecord;
