@@ -72,7 +72,6 @@ export const boardColors = {
   woodFlat: '#E7BD70',
   grain: '#8A5A1E',
   line: '#4A3416',
-  shadow: '#2A1A05',
   flag: '#E65100',
   halo: '#FFFFFF',
   /** Highlight, body and rim of each stone. */

@@ -8,7 +8,7 @@ import Animated, {
 import Svg from 'react-native-svg';
 import { ANIMATION_DURATION_MS } from '../../theme';
 import { CELL, getCellFrame, type BoardGeometry } from './geometry';
-import { StonePaints, StoneShadows, StoneShape } from './StoneShape';
+import { StonePaints, StoneShape } from './StoneShape';
 import type { StoneTransition } from './useStoneTransitions';
 
 const INITIAL_SCALE = 0.6;
@@ -54,7 +54,6 @@ export function AnimatedStone({
         aria-hidden
       >
         <StonePaints paintId={paintId} />
-        <StoneShadows points={isDead ? [] : [{ x: 0, y: 0 }]} />
         <StoneShape
           x={0}
           y={0}

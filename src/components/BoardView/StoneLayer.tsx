@@ -1,11 +1,10 @@
 import { memo, useId, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
-import { listPoints } from '../../go/board';
-import { COLORS, type Board, type Point } from '../../types/board';
-import { isPointVisible, type BoardGeometry } from './geometry';
+import type { Board, Point } from '../../types/board';
+import { listColumns, listRows, type BoardGeometry } from './geometry';
 import { getPointKey, toPointKeySet } from './pointKey';
-import { StonePaints, StoneShadows, StoneShape } from './StoneShape';
+import { StonePaints, StoneShape } from './StoneShape';
 
 interface StoneLayerProps {
   geometry: BoardGeometry;
@@ -20,15 +19,24 @@ export const StoneLayer = memo(function StoneLayerComponent({
 }: StoneLayerProps): ReactElement {
   const paintId = useId();
   const deadKeys = toPointKeySet(deadStones);
-  const stones = COLORS.flatMap(color =>
-    listPoints(board, color)
-      .filter(point => isPointVisible(geometry, point))
-      .map(point => ({
-        x: point.x,
-        y: point.y,
-        color,
-        isDead: deadKeys.has(getPointKey(point)),
-      })),
+  const columns = listColumns(geometry);
+  const stones = listRows(geometry).flatMap(y =>
+    columns.map(x => {
+      const color = board[y][x];
+      const key = getPointKey({ x, y });
+      return (
+        color && (
+          <StoneShape
+            key={key}
+            x={x}
+            y={y}
+            color={color}
+            isDead={deadKeys.has(key)}
+            paintId={paintId}
+          />
+        )
+      );
+    }),
   );
   return (
     <Svg
@@ -39,10 +47,7 @@ export const StoneLayer = memo(function StoneLayerComponent({
       aria-hidden
     >
       <StonePaints paintId={paintId} />
-      <StoneShadows points={stones.filter(stone => !stone.isDead)} />
-      {stones.map(stone => (
-        <StoneShape key={getPointKey(stone)} {...stone} paintId={paintId} />
-      ))}
+      {stones}
     </Svg>
   );
 });

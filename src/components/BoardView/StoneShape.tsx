@@ -1,14 +1,15 @@
 import { memo, type ReactElement } from 'react';
-import { Circle, Defs, Path } from 'react-native-svg';
-import { boardColors } from '../../theme';
-import { COLORS, type Color, type Point } from '../../types/board';
+import { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
+import { COLORS, type Color } from '../../types/board';
 import { StoneGradient } from '../StoneIcon/StoneGradient';
-import { buildCirclesPath, CELL, STONE_RADIUS } from './geometry';
+import { CELL, STONE_RADIUS } from './geometry';
 
 const DEAD_STONE_OPACITY = 0.45;
-const SHADOW_TRANSFORM = `translate(${0.04 * CELL} ${0.06 * CELL})`;
-const SHADOW_RADIUS = 0.47 * CELL;
-const SHADOW_EDGE_WIDTH = 0.07 * CELL;
+const SHADOW = {
+  offsetX: 0.05 * CELL,
+  offsetY: 0.08 * CELL,
+  radius: 0.54 * CELL,
+};
 
 /** The gradients that `StoneShape` refers to by `paintId`. */
 export const StonePaints = memo(function StonePaintsComponent({
@@ -21,26 +22,17 @@ export const StonePaints = memo(function StonePaintsComponent({
       {COLORS.map(color => (
         <StoneGradient key={color} id={paintId + color} color={color} />
       ))}
+      <RadialGradient id={`${paintId}shadow`}>
+        <Stop offset={0.72} stopColor="black" stopOpacity={0.38} />
+        <Stop offset={1} stopColor="black" stopOpacity={0} />
+      </RadialGradient>
     </Defs>
   );
 });
 
-/** All shadows in one path; its faint stroke softens their edges. */
-export function StoneShadows({ points }: { points: Point[] }): ReactElement {
-  return (
-    <Path
-      d={buildCirclesPath(points, SHADOW_RADIUS)}
-      transform={SHADOW_TRANSFORM}
-      fill={boardColors.shadow}
-      fillOpacity={0.22}
-      stroke={boardColors.shadow}
-      strokeOpacity={0.1}
-      strokeWidth={SHADOW_EDGE_WIDTH}
-    />
-  );
-}
-
-interface StoneShapeProps extends Point {
+interface StoneShapeProps {
+  x: number;
+  y: number;
   color: Color;
   isDead: boolean;
   paintId: string;
@@ -54,12 +46,22 @@ export const StoneShape = memo(function StoneShapeComponent({
   paintId,
 }: StoneShapeProps): ReactElement {
   return (
-    <Circle
-      cx={x * CELL}
-      cy={y * CELL}
-      r={STONE_RADIUS}
-      fill={`url(#${paintId}${color})`}
-      fillOpacity={isDead ? DEAD_STONE_OPACITY : 1}
-    />
+    <>
+      {!isDead && (
+        <Circle
+          cx={x * CELL + SHADOW.offsetX}
+          cy={y * CELL + SHADOW.offsetY}
+          r={SHADOW.radius}
+          fill={`url(#${paintId}shadow)`}
+        />
+      )}
+      <Circle
+        cx={x * CELL}
+        cy={y * CELL}
+        r={STONE_RADIUS}
+        fill={`url(#${paintId}${color})`}
+        fillOpacity={isDead ? DEAD_STONE_OPACITY : 1}
+      />
+    </>
   );
 });
