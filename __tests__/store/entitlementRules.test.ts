@@ -20,6 +20,15 @@ test('an unlock is active until just before 365 days have passed', () => {
   expect(isUnlocked(entitlements, 'scoring', getDate(365))).toBe(false);
 });
 
+test('simultaneous purchases give the same expiry in either order', () => {
+  const scoring = buildPurchase('scoring', 0);
+  const recording = buildPurchase('recording', 0);
+
+  expect(computeEntitlements([scoring, recording])).toEqual(
+    computeEntitlements([recording, scoring]),
+  );
+});
+
 test('buying again while active extends from the current expiry', () => {
   const entitlements = computeEntitlements([
     buildPurchase('scoring', 0),

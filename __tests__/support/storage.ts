@@ -2,7 +2,7 @@ import { createFakeServices } from '../../dev/fakeServices';
 import { createAppScope } from '../../src/store';
 
 /** Lets the background photo clean-up finish. */
-export function flushPromises() {
+function flushPromises() {
   return new Promise(resolve => setImmediate(resolve));
 }
 

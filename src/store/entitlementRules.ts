@@ -8,6 +8,14 @@ function isSamePurchase(first: Purchase, second: Purchase): boolean {
   return first.product === second.product && first.source === second.source;
 }
 
+/** `source` breaks a tie, so that a restore in another order gives the same dates. */
+function compareOldestFirst(first: Purchase, second: Purchase): number {
+  return (
+    Date.parse(first.purchasedAt) - Date.parse(second.purchasedAt) ||
+    (first.source < second.source ? -1 : 1)
+  );
+}
+
 /**
  * Derives entitlements from purchases in any order. A repeated purchase counts
  * once, and a purchase made while its features are active extends their expiry.
@@ -20,10 +28,7 @@ export function computeEntitlements(
       (purchase, index) =>
         purchases.findIndex(other => isSamePurchase(other, purchase)) === index,
     )
-    .sort(
-      (first, second) =>
-        Date.parse(first.purchasedAt) - Date.parse(second.purchasedAt),
-    );
+    .sort(compareOldestFirst);
 
   const expiryTimes: Record<Product, number> = { scoring: 0, recording: 0 };
   return uniquePurchases.map(({ product, purchasedAt, source }) => {

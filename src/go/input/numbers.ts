@@ -4,7 +4,11 @@ const FRACTIONS: Record<string, string> = {
   '¼': '.25',
   '½': '.5',
   '¾': '.75',
+  '1/4': '.25',
+  '1/2': '.5',
+  '3/4': '.75',
 };
+const FRACTION_PATTERN = /\s*([¼½¾]|\b(?:1\/[24]|3\/4))$/;
 /** Players say "6目半" or "6집반" for 6.5, and "半目" or "반집" for 0.5. */
 const HALF_POINT_PATTERN = /^[半반][目집]$|\s*[目집]\s*[半반]$/;
 const POINT_UNIT_PATTERN = /\s*(points?|pts?|moku|目|집)$/;
@@ -28,7 +32,7 @@ export function parsePoints(text: string): number | null {
   const decimal = normalizeInput(text)
     .replace(HALF_POINT_PATTERN, '.5')
     .replace(POINT_UNIT_PATTERN, '')
-    .replace(/\s*([¼½¾])$/, (_, fraction: string) => FRACTIONS[fraction])
+    .replace(FRACTION_PATTERN, (_, fraction: string) => FRACTIONS[fraction])
     .replace(/[,。、]/, '.');
   return DECIMAL_PATTERN.test(decimal) ? Number(decimal) : null;
 }
