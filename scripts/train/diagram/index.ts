@@ -3,9 +3,13 @@ import { trainModel } from '../engine/trainModel';
 import { createFrameSample } from './frameSamples';
 import { createPointSampler } from './pointSamples';
 import { loadCornerScenes } from './scenes';
-import { FRAME_SETTINGS, POINT_SETTINGS } from './settings';
+import {
+  FRAME_SETTINGS,
+  POINT_SETTINGS,
+  QUICK_POINT_SETTINGS,
+} from './settings';
 
-/** Trains both models of Corner mode; `manifestPath` lists the training photos. */
+/** Trains the models of Corner mode; `manifestPath` lists the training photos. */
 export async function trainDiagramModels(manifestPath: string): Promise<void> {
   const scenes = await loadCornerScenes(manifestPath);
   writeModel(
@@ -14,8 +18,14 @@ export async function trainDiagramModels(manifestPath: string): Promise<void> {
       createFrameSample(random, scenes),
     ),
   );
-  writeModel(
-    'diagramPoint',
-    await trainModel(POINT_SETTINGS, createPointSampler(scenes)),
-  );
+  const pointModels = {
+    diagramQuickPoint: QUICK_POINT_SETTINGS,
+    diagramPoint: POINT_SETTINGS,
+  };
+  for (const [name, settings] of Object.entries(pointModels)) {
+    writeModel(
+      name,
+      await trainModel(settings, createPointSampler(scenes, settings)),
+    );
+  }
 }

@@ -6,7 +6,7 @@ import {
   OFF_GRID_CLASS,
 } from '../../../src/vision/diagram/modelInput';
 import { DIRECTIONS, OFFSET_SCALE } from '../../../src/vision/lattice/locator';
-import type { Sample } from '../engine/trainModel';
+import type { Sample, TrainingSettings } from '../engine/trainModel';
 import { getSymbol, OFF_BOARD_SYMBOL, pickSymmetry } from '../photos/scenes';
 import type { CornerSceneSet } from './scenes';
 import { POINT_SETTINGS } from './settings';
@@ -52,6 +52,7 @@ function getTargets(site: Site, offset: Point, steps: Point[]): number[] {
 
 export function createPointSampler(
   scenes: CornerSceneSet,
+  settings: TrainingSettings,
 ): (random: Random) => Sample {
   const hardSites: Site[] = [];
   let hardSiteCount = 0;
@@ -81,7 +82,7 @@ export function createPointSampler(
       }
     };
     return {
-      input: encodeFrame(site.scene.pyramid, frame, POINT_SETTINGS),
+      input: encodeFrame(site.scene.pyramid, frame, settings),
       targets: [getTargets(site, offset, DIRECTIONS.map(symmetry))],
       onLoss: isReplay ? undefined : collectHardSite,
     };

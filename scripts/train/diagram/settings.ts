@@ -15,7 +15,7 @@ export const FRAME_SETTINGS: TrainingSettings = {
   layers: [
     { kernelSize: 4, stride: 2, channelCount: 16 },
     { kernelSize: 3, stride: 2, channelCount: 32 },
-    { kernelSize: 5, stride: 1, channelCount: 80 },
+    { kernelSize: 5, stride: 1, channelCount: 64 },
     { kernelSize: 1, stride: 1, channelCount: 64 },
     { kernelSize: 1, stride: 1, channelCount: 16 },
   ],
@@ -24,10 +24,10 @@ export const FRAME_SETTINGS: TrainingSettings = {
     ...repeatHead(6, { kind: 'regression', weight: 0.4 }),
   ],
   outputSize: 1,
-  batchSize: 64,
-  stepCount: 20_000,
-  learningRate: 0.003,
-  sparsityWeight: 2e-5,
+  batchSize: 256,
+  stepCount: 5500,
+  learningRate: 0.008,
+  sparsityWeight: 2e-4,
   seed: 3,
 };
 
@@ -51,9 +51,24 @@ export const POINT_SETTINGS: TrainingSettings = {
     { kind: 'sigmoid', weight: 0.2 },
   ],
   outputSize: 1,
-  batchSize: 64,
-  stepCount: 20_000,
-  learningRate: 0.003,
-  sparsityWeight: 2e-5,
+  batchSize: 256,
+  stepCount: 18_000,
+  learningRate: 0.008,
+  sparsityWeight: 1.2e-4,
   seed: 4,
+};
+
+/** The same heads at a seventh of the cost; it settles the plain points. */
+export const QUICK_POINT_SETTINGS: TrainingSettings = {
+  ...POINT_SETTINGS,
+  pixelsPerCell: 7,
+  layers: [
+    { kernelSize: 4, stride: 2, channelCount: 16 },
+    { kernelSize: 3, stride: 2, channelCount: 16 },
+    { kernelSize: 3, stride: 1, channelCount: 64 },
+    { kernelSize: 1, stride: 1, channelCount: 48 },
+    { kernelSize: 1, stride: 1, channelCount: 16 },
+  ],
+  stepCount: 6000,
+  seed: 5,
 };

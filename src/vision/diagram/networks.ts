@@ -2,9 +2,11 @@ import type { Point } from '../../types/board';
 import type { ImagePyramid } from '../imagePyramid';
 import { DIRECTIONS, OFFSET_SCALE } from '../lattice/locator';
 import { readChannels, runModel } from '../network/inference';
+import type { Model } from '../network/types';
 import type { LocalFrame } from '../patchSampler';
 import FRAME_MODEL from '../weights/diagramFrame.json';
 import POINT_MODEL from '../weights/diagramPoint.json';
+import QUICK_POINT_MODEL from '../weights/diagramQuickPoint.json';
 import { composeFrames, encodeFrame, OFF_GRID_CLASS } from './modelInput';
 
 /** What the frame model makes of a guess at the scale, angle and position of a grid. */
@@ -52,14 +54,12 @@ export function estimateFrame(
   return { logit, frame };
 }
 
-export function estimatePoint(
+function runPointModel(
+  model: Model,
   pyramid: ImagePyramid,
   frame: LocalFrame,
 ): PointEstimate {
-  const output = runModel(
-    POINT_MODEL,
-    encodeFrame(pyramid, frame, POINT_MODEL),
-  );
+  const output = runModel(model, encodeFrame(pyramid, frame, model));
   const channels = readChannels(output, 0, POINT_CHANNEL_COUNT);
   const classLogits = channels.splice(0, OFF_GRID_CLASS + 1);
   const [x, y] = channels.splice(0, 2);
@@ -70,4 +70,19 @@ export function estimatePoint(
     endLogits: channels.splice(0, DIRECTIONS.length),
     printLogit: channels[0],
   };
+}
+
+export function estimatePoint(
+  pyramid: ImagePyramid,
+  frame: LocalFrame,
+): PointEstimate {
+  return runPointModel(POINT_MODEL, pyramid, frame);
+}
+
+/** Several times faster than `estimatePoint`, and sure only of plain points. */
+export function estimatePointQuickly(
+  pyramid: ImagePyramid,
+  frame: LocalFrame,
+): PointEstimate {
+  return runPointModel(QUICK_POINT_MODEL, pyramid, frame);
 }

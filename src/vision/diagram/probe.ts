@@ -2,7 +2,11 @@ import type { ImagePyramid } from '../imagePyramid';
 import { computeSoftmax } from '../network/inference';
 import { projectOffset, type LocalFrame } from '../patchSampler';
 import { OFF_GRID_CLASS } from './modelInput';
-import { estimatePoint, type PointEstimate } from './networks';
+import {
+  estimatePoint,
+  estimatePointQuickly,
+  type PointEstimate,
+} from './networks';
 
 /** The point model's view of one expected intersection. */
 export interface PointProbe extends PointEstimate {
@@ -18,8 +22,24 @@ const MAX_CENTERED_OFFSET = 0.15;
 const MAX_OFFSET = 0.4;
 const MIN_PRESENCE_TO_MOVE = 0.2;
 
+/** The quick model's answer stands when it is at least this sure of the class and of each edge. */
+const MIN_QUICK_PROBABILITY = 0.99;
+const MIN_QUICK_EDGE_LOGIT = 2;
+
+function isDecisive({ classLogits, edgeLogits }: PointEstimate): boolean {
+  const probabilities = computeSoftmax(classLogits);
+  return (
+    probabilities[OFF_GRID_CLASS] > MIN_QUICK_PROBABILITY ||
+    (Math.max(...probabilities) > MIN_QUICK_PROBABILITY &&
+      edgeLogits.every(logit => Math.abs(logit) > MIN_QUICK_EDGE_LOGIT))
+  );
+}
+
 function probeOnce(pyramid: ImagePyramid, guess: LocalFrame): PointProbe {
-  const estimate = estimatePoint(pyramid, guess);
+  const quickEstimate = estimatePointQuickly(pyramid, guess);
+  const estimate = isDecisive(quickEstimate)
+    ? quickEstimate
+    : estimatePoint(pyramid, guess);
   const presence = 1 - computeSoftmax(estimate.classLogits)[OFF_GRID_CLASS];
   const { x, y } = estimate.offset;
   const isTrusted =
