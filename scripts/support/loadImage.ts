@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import type { RgbaImage } from '../../src/types/image';
 import { WORKING_IMAGE_SIZE } from '../../src/vision/types';
 
@@ -18,6 +18,6 @@ export async function loadImage(
 }
 
 /** Starts a sharp pipeline on `image`. */
-export function openImage({ width, height, data }: RgbaImage): sharp.Sharp {
+export function openImage({ width, height, data }: RgbaImage): Sharp {
   return sharp(data, { raw: { width, height, channels: 4 } });
 }

@@ -5,15 +5,14 @@ import { trainPhotoModel } from './photos';
 const TRAINERS: Record<string, (manifestPath: string) => Promise<void>> = {
   locator: manifestPath => trainPhotoModel('locator', manifestPath),
   classifier: manifestPath => trainPhotoModel('classifier', manifestPath),
-  expert: manifestPath => trainPhotoModel('expert', manifestPath),
+  refiner: manifestPath => trainPhotoModel('refiner', manifestPath),
   diagram: trainDiagramModels,
   moveOrder: trainMoveOrderModel,
 };
 
 const MODEL_NAMES = Object.keys(TRAINERS);
-const USAGE = `usage: npm run train -- <training manifest.json> [${MODEL_NAMES.join(
-  '|',
-)}]...`;
+const USAGE = `usage: npm run train -- <training manifest.json> [model]...
+  models: ${MODEL_NAMES.join(', ')}`;
 
 /** Trains the models named on the command line, or all of them. */
 async function main(): Promise<void> {

@@ -5,8 +5,8 @@ import {
   listCornerPoints,
   projectPoint,
 } from './homography';
-import type { GridSize } from './lattice/fitProjection';
 import type { Projection } from './patchSampler';
+import type { GridSize } from './types';
 
 export type ImageSize = Pick<RgbaImage, 'width' | 'height'>;
 

@@ -1,6 +1,7 @@
 import type { Point } from '../types/board';
 import type { Grid, ImagePoint } from '../types/image';
 import { LeastSquares } from './linearSystem';
+import type { GridSize } from './types';
 
 /** A projective map of the plane, as a row-major 3×3 matrix. */
 export type Homography = readonly number[];
@@ -98,7 +99,7 @@ export function fitHomography(
 export function listCornerPoints({
   columnCount,
   rowCount,
-}: Pick<Grid, 'columnCount' | 'rowCount'>): [Point, Point, Point, Point] {
+}: GridSize): [Point, Point, Point, Point] {
   return [
     { x: 0, y: 0 },
     { x: columnCount - 1, y: 0 },

@@ -5,7 +5,7 @@ const MIN_PIVOT = 1e-12;
  * pivoting. `matrix` is square and row-major; both arguments are overwritten.
  * Returns null when `matrix` is singular.
  */
-export function solveLinearSystem(
+function solveLinearSystem(
   matrix: Float64Array,
   rightSide: Float64Array,
 ): Float64Array | null {

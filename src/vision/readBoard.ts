@@ -33,7 +33,7 @@ export function readBoard({
         columnCount,
         rowCount,
         probesPerSide,
-      }).project,
+      }),
     createPixelProjection(grid, image),
   );
   const reading = readStones({ pyramid, project }, grid);

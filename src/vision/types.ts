@@ -7,6 +7,8 @@ export const WORKING_IMAGE_SIZE = 1024;
 /** Points with a confidence below this value are flagged for review. */
 export const CONFIDENCE_THRESHOLD = 0.7;
 
+export type GridSize = Pick<Grid, 'columnCount' | 'rowCount'>;
+
 /** The stones on a grid; both arrays are `rowCount` × `columnCount`. */
 export interface GridReading {
   board: Board;

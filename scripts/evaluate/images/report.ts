@@ -12,7 +12,7 @@ export interface Outcome extends Comparison {
   cpuMs: number;
 }
 
-function formatShare(
+function formatOutcomes(
   outcomes: Outcome[],
   key: 'isExact' | 'hasUnflaggedError',
 ): string {
@@ -43,7 +43,7 @@ function printBreakdown(
     const members = outcomes.filter(({ entry }) =>
       getGroups(entry).includes(name),
     );
-    console.log(`  ${name.padEnd(20)} ${formatShare(members, 'isExact')}`);
+    console.log(`  ${name.padEnd(20)} ${formatOutcomes(members, 'isExact')}`);
   }
 }
 
@@ -56,16 +56,16 @@ export function printReport(outcomes: Outcome[]): void {
   const boards = outcomes.filter(({ entry }) => entry.mode !== 'none');
   const negatives = outcomes.filter(({ entry }) => entry.mode === 'none');
   const flaggedCounts = boards.map(outcome => outcome.flaggedPoints.length);
-  console.log(`Exactly right: ${formatShare(boards, 'isExact')}`);
+  console.log(`Exactly right: ${formatOutcomes(boards, 'isExact')}`);
   console.log(
-    `With an unflagged error: ${formatShare(boards, 'hasUnflaggedError')}`,
+    `With an unflagged error: ${formatOutcomes(boards, 'hasUnflaggedError')}`,
   );
   console.log(
     `Flagged points, 90th percentile: ${getPercentile(flaggedCounts, 0.9)}`,
   );
   if (negatives.length > 0) {
     console.log(
-      `Without a board, rejected: ${formatShare(negatives, 'isExact')}`,
+      `Without a board, rejected: ${formatOutcomes(negatives, 'isExact')}`,
     );
   }
   console.log(

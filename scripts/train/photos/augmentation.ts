@@ -1,5 +1,6 @@
 import { createRandom, type Random } from '../../../dev/synthetic';
 import type { Patch } from '../../../src/vision/patchSampler';
+import { paintBlemish } from './blemishes';
 
 const noiseRandom = createRandom(0);
 const NOISE = Float32Array.from({ length: 1 << 16 }, () =>
@@ -7,6 +8,7 @@ const NOISE = Float32Array.from({ length: 1 << 16 }, () =>
 );
 const NOISE_INDEX_MASK = NOISE.length - 1;
 const MAX_INTENSITY = 255;
+const BLEMISH_PROBABILITY = 0.15;
 
 /** Distances are in cells. */
 interface Light {
@@ -51,7 +53,7 @@ function createColorMatrix(random: Random): number[] {
   const saturation = random.getBoolean(0.15)
     ? random.getFloat(0, 0.6)
     : random.getFloat(0.6, 1.35);
-  const hue = random.getBoolean(0.1)
+  const hue = random.getBoolean(0.15)
     ? random.getFloat(-Math.PI, Math.PI)
     : random.getGaussian(0.15);
   const warmth = random.getGaussian(0.1);
@@ -91,6 +93,11 @@ export function augmentPatch(
   random: Random,
 ): void {
   const { width, height, pixels } = patch;
+  if (random.getBoolean(BLEMISH_PROBABILITY)) {
+    for (let count = random.getInteger(1, 3); count > 0; count--) {
+      paintBlemish(patch, pixelsPerCell, random);
+    }
+  }
   for (const step of [1, width]) {
     if (random.getBoolean(0.12)) {
       blurPixels(pixels, step);

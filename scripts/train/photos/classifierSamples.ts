@@ -7,6 +7,7 @@ import {
 } from '../../../src/vision/network/encoding';
 import { getInputSize, type Tensor } from '../../../src/vision/network/types';
 import { sampleProjectedPatch } from '../../../src/vision/patchSampler';
+import { ReplayBuffer } from '../engine/ReplayBuffer';
 import type { Sample, TrainingSettings } from '../engine/trainModel';
 import { augmentPatch } from './augmentation';
 import { paintOccluder } from './occluder';
@@ -27,8 +28,8 @@ const CLASS_SYMBOLS = ['.', 'X', 'O', OCCLUDED_SYMBOL, OFF_BOARD_SYMBOL];
 const MIN_HARD_LOSS = 0.3;
 const MAX_HARD_LOSS = 5;
 const HARD_POINT_CAPACITY = 4000;
-const HARD_POINT_SHARE = 0.5;
-const OCCLUDER_SHARE = 0.06;
+const HARD_POINT_RATIO = 0.5;
+const OCCLUDER_RATIO = 0.06;
 /** A point this near an occluder, in cells, may be read or not. */
 const OCCLUDER_FRINGE = 0.35;
 const OCCLUDED_CLASS = CLASS_SYMBOLS.indexOf(OCCLUDED_SYMBOL);
@@ -43,7 +44,7 @@ interface ScenePoint {
 
 /** The error of a fitted grid: a shift and a slow wave, in cells. */
 function createGridError(random: Random): (point: Point) => Point {
-  const deviation = random.getBoolean(0.15) ? 0.11 : 0.05;
+  const deviation = random.getBoolean(0.2) ? 0.12 : 0.05;
   const createWave = (): ((point: Point) => number) => {
     const shift = random.getGaussian(deviation);
     const amplitude = random.getGaussian(0.05);
@@ -117,20 +118,14 @@ export function createClassifierSampler(
     x: index % outputSize,
     y: Math.floor(index / outputSize),
   }));
-  const hardPoints: ScenePoint[] = [];
-  let hardPointCount = 0;
+  const hardPoints = new ReplayBuffer<ScenePoint>(HARD_POINT_CAPACITY);
 
   return random => {
-    const isReplay =
-      hardPoints.length > 0 && random.getBoolean(HARD_POINT_SHARE);
-    const { scene, point: anchor } = isReplay
-      ? random.pickItem(hardPoints)
-      : pickScenePoint(random, scenes);
-    const toScenePoint = placeCrop(
-      { scene, point: anchor },
-      outputSize,
-      random,
-    );
+    const replayedPoint = hardPoints.drawExample(random, HARD_POINT_RATIO);
+    const isReplay = replayedPoint !== null;
+    const anchor = replayedPoint ?? pickScenePoint(random, scenes);
+    const { scene } = anchor;
+    const toScenePoint = placeCrop(anchor, outputSize, random);
     const getGridError = createGridError(random);
     const project = (point: Point): Point => {
       const { x, y } = getGridError(point);
@@ -140,7 +135,7 @@ export function createClassifierSampler(
     const layout = { width: size, height: size, pixelsPerCell, center };
     const patch = sampleProjectedPatch(scene.pyramid, project, layout);
     const getOccluderDistance =
-      !isReplay && random.getBoolean(OCCLUDER_SHARE)
+      !isReplay && random.getBoolean(OCCLUDER_RATIO)
         ? paintOccluder(
             patch,
             { pixelsPerCell, textureScene: random.pickItem(scenes.photos) },
@@ -166,8 +161,7 @@ export function createClassifierSampler(
           loss > MIN_HARD_LOSS &&
           loss < MAX_HARD_LOSS
         ) {
-          hardPoints[hardPointCount++ % HARD_POINT_CAPACITY] =
-            scenePoints[index];
+          hardPoints.addExample(scenePoints[index]);
         }
       });
     return {

@@ -5,25 +5,28 @@ import { createLocatorSampler } from './locatorSamples';
 import { loadSceneSet } from './scenes';
 import {
   CLASSIFIER_SETTINGS,
-  EXPERT_SETTINGS,
+  REFINER_SETTINGS,
   LOCATOR_SETTINGS,
 } from './settings';
 
-const RECIPES = {
+const TRAINING_CONFIGS = {
   locator: { settings: LOCATOR_SETTINGS, createSampler: createLocatorSampler },
   classifier: {
     settings: CLASSIFIER_SETTINGS,
     createSampler: createClassifierSampler,
   },
-  expert: { settings: EXPERT_SETTINGS, createSampler: createClassifierSampler },
+  refiner: {
+    settings: REFINER_SETTINGS,
+    createSampler: createClassifierSampler,
+  },
 };
 
 /** Trains one of the models that read photos of physical boards. */
 export async function trainPhotoModel(
-  name: keyof typeof RECIPES,
+  name: keyof typeof TRAINING_CONFIGS,
   manifestPath: string,
 ): Promise<void> {
-  const { settings, createSampler } = RECIPES[name];
+  const { settings, createSampler } = TRAINING_CONFIGS[name];
   const scenes = await loadSceneSet(manifestPath);
   writeModel(name, await trainModel(settings, createSampler(scenes, settings)));
 }

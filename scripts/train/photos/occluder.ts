@@ -74,7 +74,7 @@ export function paintOccluder(
   }).pixels;
   const { getDistance, radius } = createShape(random);
   const skin = random.pickItem(SKIN_COLORS);
-  const skinShare =
+  const skinRatio =
     radius < 1 || random.getBoolean() ? random.getFloat(0.7, 0.95) : 0;
   const brightness = random.getFloat(0.6, 1.15);
   const rimDarkness = random.getFloat(0.1, 0.5);
@@ -94,8 +94,8 @@ export function paintOccluder(
     pixels[index] = skin.reduce((result, skinValue, channel) => {
       const shift = 8 * channel;
       const color =
-        skinShare * skinValue +
-        (1 - skinShare) * ((texture[index] >> shift) & 0xff);
+        skinRatio * skinValue +
+        (1 - skinRatio) * ((texture[index] >> shift) & 0xff);
       return (
         result |
         (Math.min(0xff, gain * color + boardGain * ((pixel >> shift) & 0xff)) <<

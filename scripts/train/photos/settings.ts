@@ -22,7 +22,7 @@ export const LOCATOR_SETTINGS: TrainingSettings = {
   ],
   outputSize: 1,
   batchSize: 384,
-  stepCount: 24_000,
+  stepCount: 26_000,
   learningRate: 0.008,
   sparsityWeight: 4e-4,
   seed: 1,
@@ -42,13 +42,13 @@ export const CLASSIFIER_SETTINGS: TrainingSettings = {
   heads: [{ kind: 'softmax', classCount: POINT_CLASSES.length, weight: 1 }],
   outputSize: 6,
   batchSize: 24,
-  stepCount: 16_000,
+  stepCount: 24_000,
   learningRate: 0.008,
   sparsityWeight: 1.5e-4,
   seed: 2,
 };
 
-export const EXPERT_SETTINGS: TrainingSettings = {
+export const REFINER_SETTINGS: TrainingSettings = {
   ...CLASSIFIER_SETTINGS,
   pixelsPerCell: 16,
   layers: [
@@ -63,7 +63,7 @@ export const EXPERT_SETTINGS: TrainingSettings = {
   ],
   outputSize: 5,
   batchSize: 24,
-  stepCount: 14_000,
+  stepCount: 25_000,
   sparsityWeight: 5e-5,
   seed: 3,
 };

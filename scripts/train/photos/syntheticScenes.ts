@@ -17,7 +17,7 @@ import { createTrainingStyle } from './trainingStyles';
 /** Marks a point of `rows` that a hand hides. */
 export const OCCLUDED_SYMBOL = 'H';
 
-const BOARD_SCENE_COUNT = 2000;
+const BOARD_SCENE_COUNT = 2200;
 const NEGATIVE_SCENE_COUNT = 60;
 const STYLE_STREAM = 1000;
 /** Small boards dominate because they give more styles for the same rendering time. */
@@ -46,7 +46,7 @@ function renderBoard(seed: number): RenderedScene {
     width: side,
     height: side,
     style: createTrainingStyle(random),
-    hand: random.getBoolean(0.25) ? hand : undefined,
+    hand: random.getBoolean(0.18) ? hand : undefined,
   });
   const symbols = formatBoard(board)
     .split('\n')

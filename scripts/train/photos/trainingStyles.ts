@@ -3,7 +3,13 @@ import {
   createVariedBoardStyle,
   type BoardStyle,
 } from '../../../dev/synthetic/board/style';
-import { scaleColor } from '../../../dev/synthetic/raster/canvas';
+import {
+  createRandomColor,
+  jitterColor,
+  mixColors,
+  scaleColor,
+  WHITE,
+} from '../../../dev/synthetic/raster/canvas';
 
 interface Variation {
   probability: number;
@@ -12,6 +18,63 @@ interface Variation {
 
 /** Cases that are rare in the training photos and easy to misread. */
 const VARIATIONS: Record<string, Variation> = {
+  anyBoardColor: {
+    probability: 0.12,
+    getChanges: ({ material }, random) => {
+      const color = mixColors(
+        createRandomColor(random),
+        WHITE,
+        random.getFloat(0.2, 0.7),
+      );
+      return {
+        material: { ...material, color, accentColor: scaleColor(color, 0.93) },
+      };
+    },
+  },
+  creamStones: {
+    probability: 0.08,
+    getChanges: ({ stones }, random) => ({
+      stones: {
+        ...stones,
+        colors: {
+          ...stones.colors,
+          W: jitterColor(random, [232, 220, 180], 0.04),
+        },
+      },
+    }),
+  },
+  thickStonesFromLowAngle: {
+    probability: 0.14,
+    getChanges: ({ stones, viewpoint }, random) => ({
+      stones: {
+        ...stones,
+        radius: random.getFloat(0.47, 0.52),
+        flatness: random.getFloat(0.42, 0.56),
+      },
+      viewpoint: {
+        ...viewpoint,
+        tilt: random.getFloat(0.55, 0.9),
+        fill: random.getFloat(0.85, 1),
+      },
+      margin: random.getFloat(0.4, 0.8),
+      hasCoordinates: false,
+    }),
+  },
+  illustratedMargin: {
+    probability: 0.06,
+    getChanges: ({ table, material }, random) => ({
+      table: {
+        ...table,
+        pattern: 'blotches',
+        color: material.color,
+        accentColor: createRandomColor(random),
+        frequency: random.getFloat(1.5, 5),
+      },
+      margin: random.getFloat(0.1, 0.4),
+      thickness: 0.02,
+      hasCoordinates: false,
+    }),
+  },
   offCenterStones: {
     probability: 0.25,
     getChanges: ({ stones }, random) => ({

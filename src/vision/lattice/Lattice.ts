@@ -70,7 +70,7 @@ export function probeNode(
 }
 
 /** Removes and returns the oldest certain node of `frontier`, or else the oldest. */
-function takeMostCertain(frontier: LatticeNode[]): LatticeNode {
+function popFrontierNode(frontier: LatticeNode[]): LatticeNode {
   const index = frontier.findIndex(node => node.weight >= CERTAIN_WEIGHT);
   return frontier.splice(Math.max(0, index), 1)[0];
 }
@@ -157,13 +157,13 @@ export class Lattice {
     );
   }
 
-  /** Grows from the most certain match first, so that doubtful points meet a settled fit. */
+  /** Grows from the most certain match first, so that uncertain points meet a settled fit. */
   private growFromSeed(): void {
     const matches = [this.probePoint({ x: 0, y: 0 }, this.seed)];
     const frontier = [...matches];
     let fittedCount = DIRECTIONS.length - 1;
     while (frontier.length > 0 && this.nodeCount < MAX_NODE_COUNT) {
-      const { source } = takeMostCertain(frontier);
+      const { source } = popFrontierNode(frontier);
       for (const direction of DIRECTIONS) {
         const point = addPoints(source, direction);
         if (this.isUnvisited(point)) {

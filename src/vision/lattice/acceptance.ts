@@ -2,73 +2,77 @@ import { BOARD_SIZES } from '../../types/board';
 import type { WindowEvidence } from './windowEvidence';
 
 /** Lower bounds for the fields of `WindowEvidence`. */
-interface Requirement {
-  insideShare: number;
-  fitShare: number;
-  sideShare: number;
+interface Thresholds {
+  insideRatio: number;
+  fitRatio: number;
+  sideRatio: number;
   edgeLogits: readonly number[];
 }
 
-const MAX_OUTSIDE_SHARE = 0.6;
+const MAX_OUTSIDE_RATIO = 0.6;
 
 /** Prisoners or lettering beside the grid may hide two of its edges. */
-const PLAUSIBLE: Requirement = {
-  insideShare: 0.7,
-  fitShare: 0.52,
-  sideShare: 0.2,
+const PLAUSIBLE_THRESHOLDS: Thresholds = {
+  insideRatio: 0.7,
+  fitRatio: 0.52,
+  sideRatio: 0.2,
   edgeLogits: [-Infinity, -2, 1, 1],
 };
 
 /** Sudoku, chess, othello and xiangqi have about 9 lines, so that size must show every edge. */
-const PLAUSIBLE_SMALLEST: Requirement = {
-  insideShare: 0.7,
-  fitShare: 0.66,
-  sideShare: 0.3,
+const PLAUSIBLE_9X9_THRESHOLDS: Thresholds = {
+  insideRatio: 0.7,
+  fitRatio: 0.66,
+  sideRatio: 0.3,
   edgeLogits: [0, 1, 1, 1],
 };
 
-const CONCLUSIVE: Requirement = {
-  insideShare: 0.9,
-  fitShare: 0.72,
-  sideShare: 0.45,
+const CERTAIN_THRESHOLDS: Thresholds = {
+  insideRatio: 0.9,
+  fitRatio: 0.72,
+  sideRatio: 0.45,
   edgeLogits: [-1, 0, 1, 1],
 };
 
-function meetsRequirement(
+function meetsThresholds(
   evidence: WindowEvidence,
-  requirement: Requirement,
+  thresholds: Thresholds,
 ): boolean {
   return (
-    evidence.insideShare >= requirement.insideShare &&
-    evidence.fitShare >= requirement.fitShare &&
-    evidence.sideShare >= requirement.sideShare &&
-    evidence.outsideShare <= MAX_OUTSIDE_SHARE &&
+    evidence.insideRatio >= thresholds.insideRatio &&
+    evidence.fitRatio >= thresholds.fitRatio &&
+    evidence.sideRatio >= thresholds.sideRatio &&
+    evidence.outsideRatio <= MAX_OUTSIDE_RATIO &&
     evidence.edgeLogits.every(
-      (logit, index) => logit >= requirement.edgeLogits[index],
+      (logit, index) => logit >= thresholds.edgeLogits[index],
     )
   );
 }
 
 /** Whether the lattice fills the window and ends at its sides, unlike graph paper or tiles. */
 export function isPlausibleBoard(evidence: WindowEvidence): boolean {
-  return meetsRequirement(
+  return meetsThresholds(
     evidence,
-    evidence.size === BOARD_SIZES[0] ? PLAUSIBLE_SMALLEST : PLAUSIBLE,
+    evidence.size === BOARD_SIZES[0]
+      ? PLAUSIBLE_9X9_THRESHOLDS
+      : PLAUSIBLE_THRESHOLDS,
   );
 }
 
 /** Whether another seed is unlikely to give a better window. */
 export function isCertainBoard(evidence: WindowEvidence): boolean {
-  return isPlausibleBoard(evidence) && meetsRequirement(evidence, CONCLUSIVE);
+  return (
+    isPlausibleBoard(evidence) && meetsThresholds(evidence, CERTAIN_THRESHOLDS)
+  );
 }
 
 /** Ranks plausible windows: about the number of points that each explains. */
 export function scoreEvidence({
   size,
-  fitShare,
+  fitRatio,
   edgeLogits,
 }: WindowEvidence): number {
   const meanEdgeLogit =
     edgeLogits.reduce((sum, logit) => sum + logit) / edgeLogits.length;
-  return size * (size * fitShare + meanEdgeLogit);
+  return size * (size * fitRatio + meanEdgeLogit);
 }

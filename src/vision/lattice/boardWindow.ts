@@ -13,8 +13,10 @@ const MAX_LOGIT = 4;
 /** The flood fill stops at points that are off the board, but also at hands and glare. */
 const UNPROBED_LOGIT = -1;
 const EDGE_WEIGHT = 0.5;
+/** Edges are scored for this many of the windows with the best interiors. */
+const MAX_CANDIDATE_COUNT = 6;
 
-export function clampLogit(logit: number): number {
+function clampLogit(logit: number): number {
   return Math.max(-MAX_LOGIT, Math.min(MAX_LOGIT, logit));
 }
 
@@ -45,15 +47,19 @@ export function listWindowMatches(
     );
 }
 
-function scoreEdges(lattice: Lattice, boardWindow: BoardWindow): number {
-  let score = 0;
-  listSides(boardWindow).forEach((points, sideIndex) => {
-    for (const point of points) {
+/** For each side of `boardWindow`, the summed log-odds that the board ends there. */
+export function sumEdgeLogits(
+  lattice: Lattice,
+  boardWindow: BoardWindow,
+): number[] {
+  return listSides(boardWindow).map((points, sideIndex) =>
+    points.reduce((sum, point) => {
       const node = lattice.getNode(point);
-      score += node?.isMatch ? clampLogit(node.probe.edgeLogits[sideIndex]) : 0;
-    }
-  });
-  return EDGE_WEIGHT * score;
+      return (
+        sum + (node?.isMatch ? clampLogit(node.probe.edgeLogits[sideIndex]) : 0)
+      );
+    }, 0),
+  );
 }
 
 /** Returns a function that sums the lattice log-odds inside a window, from a summed-area table. */
@@ -81,15 +87,13 @@ function createAreaScorer(
   };
 }
 
-const FINALIST_COUNT = 6;
-
 /** The most likely window of a standard size that holds the seed, at (0, 0). */
 export function selectWindow(lattice: Lattice): BoardWindow {
-  const reach = Math.max(...BOARD_SIZES) - 1;
+  const maxOffset = Math.max(...BOARD_SIZES) - 1;
   const scoreArea = createAreaScorer(lattice, {
-    left: -reach,
-    top: -reach,
-    size: 2 * reach + 1,
+    left: -maxOffset,
+    top: -maxOffset,
+    size: 2 * maxOffset + 1,
   });
   const candidates = BOARD_SIZES.flatMap(size =>
     Array.from({ length: size * size }, (_, index) => {
@@ -103,10 +107,13 @@ export function selectWindow(lattice: Lattice): BoardWindow {
   );
   const [best] = candidates
     .sort((first, second) => second.score - first.score)
-    .slice(0, FINALIST_COUNT)
+    .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ boardWindow, score }) => ({
       boardWindow,
-      score: score + scoreEdges(lattice, boardWindow),
+      score: sumEdgeLogits(lattice, boardWindow).reduce(
+        (sum, logit) => sum + EDGE_WEIGHT * logit,
+        score,
+      ),
     }))
     .sort((first, second) => second.score - first.score);
   return best.boardWindow;

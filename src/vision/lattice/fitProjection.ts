@@ -1,5 +1,4 @@
 import type { Point } from '../../types/board';
-import type { Grid } from '../../types/image';
 import {
   fitHomography,
   invertHomography,
@@ -8,8 +7,7 @@ import {
   type Homography,
 } from '../homography';
 import type { Projection } from '../patchSampler';
-
-export type GridSize = Pick<Grid, 'columnCount' | 'rowCount'>;
+import type { GridSize } from '../types';
 
 /** A match this many cells from the first fit keeps half its weight. */
 const OUTLIER_DISTANCE = 0.2;

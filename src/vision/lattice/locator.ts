@@ -16,7 +16,7 @@ export const DIRECTIONS: readonly Point[] = [
 /** The model's offset channels are in cells times this factor. */
 export const OFFSET_SCALE = 4;
 
-/** What the locator sees at one place. Its model has channels in this order. */
+/** What the locator sees at one location. Its model has channels in this order. */
 export interface Probe {
   /** Log-odds that the frame has the axes of a board and lies near one of its points. */
   latticeLogit: number;

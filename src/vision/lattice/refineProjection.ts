@@ -1,16 +1,10 @@
 import { getLocalFrame, type Projection } from '../patchSampler';
-import { fitProjection, type GridSize } from './fitProjection';
+import type { GridSize } from '../types';
+import { fitProjection } from './fitProjection';
 import { probeNode } from './Lattice';
 import type { Locator } from './locator';
 
-export interface Refinement {
-  /** The initial projection when too few probes match. */
-  project: Projection;
-  /** The share of probes that found a point of a board, from 0 to 1. */
-  matchShare: number;
-}
-
-const MIN_MATCH_SHARE = 0.35;
+const MIN_MATCH_RATIO = 0.35;
 
 /** Up to `maxCount` evenly spread indices below `lineCount`, with both ends. */
 function spreadIndices(lineCount: number, maxCount: number): number[] {
@@ -22,13 +16,14 @@ function spreadIndices(lineCount: number, maxCount: number): number[] {
 
 /**
  * Snaps `project`, which may be up to 0.4 cell off, to the board, with at most
- * `probesPerSide` × `probesPerSide` runs of the locator.
+ * `probesPerSide` × `probesPerSide` runs of the locator. Returns `project`
+ * when too few of them match.
  */
 export function refineProjection(
   locate: Locator,
   project: Projection,
   options: GridSize & { probesPerSide: number },
-): Refinement {
+): Projection {
   const { columnCount, rowCount, probesPerSide } = options;
   const nodes = spreadIndices(rowCount, probesPerSide).flatMap(y =>
     spreadIndices(columnCount, probesPerSide).map(x =>
@@ -36,8 +31,8 @@ export function refineProjection(
     ),
   );
   const matches = nodes.filter(node => node.isMatch);
-  const matchShare = matches.length / nodes.length;
+  const matchRatio = matches.length / nodes.length;
   const fitted =
-    matchShare >= MIN_MATCH_SHARE ? fitProjection(matches, options) : null;
-  return { project: fitted ?? project, matchShare };
+    matchRatio >= MIN_MATCH_RATIO ? fitProjection(matches, options) : null;
+  return fitted ?? project;
 }

@@ -1,24 +1,24 @@
 import type { Point } from '../../types/board';
 import {
-  clampLogit,
   listSides,
   listWindowMatches,
+  sumEdgeLogits,
   type BoardWindow,
 } from './boardWindow';
 import { countInliers } from './fitProjection';
 import { addPoints, type Lattice } from './Lattice';
 import { DIRECTIONS } from './locator';
 
-/** How much a window looks like a whole board. Shares are of matched points. */
+/** How much a window looks like a whole board. Ratios are of matched points. */
 export interface WindowEvidence {
   size: number;
-  insideShare: number;
-  /** As `insideShare`, but a match counts less the further it is from one homography. */
-  fitShare: number;
+  insideRatio: number;
+  /** As `insideRatio`, but a match counts less the further it is from one homography. */
+  fitRatio: number;
   /** On the emptiest of the four sides. */
-  sideShare: number;
+  sideRatio: number;
   /** On the side where the lattice best continues for 2 lines. One line may be prisoners or lettering. */
-  outsideShare: number;
+  outsideRatio: number;
   /** The mean log-odds that the board ends at each side, in ascending order. */
   edgeLogits: number[];
 }
@@ -30,31 +30,26 @@ export function measureEvidence(
   const { size } = boardWindow;
   const matches = listWindowMatches(lattice, boardWindow);
   const sides = listSides(boardWindow);
-  const getMatchShare = (points: Point[]): number =>
+  const getMatchRatio = (points: Point[]): number =>
     points.filter(point => lattice.getNode(point)?.isMatch).length /
     points.length;
-  const getEdgeLogit = (points: Point[], sideIndex: number): number =>
-    points.reduce((sum, point) => {
-      const node = lattice.getNode(point);
-      return (
-        sum + (node?.isMatch ? clampLogit(node.probe.edgeLogits[sideIndex]) : 0)
-      );
-    }, 0) / points.length;
-  const getOutsideShare = (points: Point[], sideIndex: number): number => {
+  const getOutsideRatio = (points: Point[], sideIndex: number): number => {
     const stepOutward = (point: Point): Point =>
       addPoints(point, DIRECTIONS[sideIndex]);
     const firstLine = points.map(stepOutward);
     return Math.min(
-      getMatchShare(firstLine),
-      getMatchShare(firstLine.map(stepOutward)),
+      getMatchRatio(firstLine),
+      getMatchRatio(firstLine.map(stepOutward)),
     );
   };
   return {
     size,
-    insideShare: matches.length / size ** 2,
-    fitShare: countInliers(matches) / size ** 2,
-    sideShare: Math.min(...sides.map(getMatchShare)),
-    outsideShare: Math.max(...sides.map(getOutsideShare)),
-    edgeLogits: sides.map(getEdgeLogit).sort((first, second) => first - second),
+    insideRatio: matches.length / size ** 2,
+    fitRatio: countInliers(matches) / size ** 2,
+    sideRatio: Math.min(...sides.map(getMatchRatio)),
+    outsideRatio: Math.max(...sides.map(getOutsideRatio)),
+    edgeLogits: sumEdgeLogits(lattice, boardWindow)
+      .map(sum => sum / size)
+      .sort((first, second) => first - second),
   };
 }

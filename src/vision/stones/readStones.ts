@@ -1,17 +1,19 @@
 import { createEmptyBoard } from '../../go/board';
 import type { Point } from '../../types/board';
-import type { GridSize } from '../lattice/fitProjection';
 import { DIRECTIONS } from '../lattice/locator';
-import type { GridReading } from '../types';
+import type { GridReading, GridSize } from '../types';
 import classifierModel from '../weights/classifier.json';
 import { classifyRange, type GridView } from './classifier';
-import { consultExpert } from './consultExpert';
-import { interpretLogits, type PointReading } from './pointReading';
+import { refineUncertainPoints } from './refineUncertainPoints';
+import {
+  createGridReading,
+  interpretLogits,
+  UNKNOWN_POINT,
+} from './pointReading';
 
-/** The weight of the fast classifier's logits, relative to one view of the expert. */
+/** The weight of the fast classifier's logits, relative to one view of the refiner. */
 export const CLASSIFIER_WEIGHT = 0.5;
 
-const UNKNOWN_POINT: PointReading = { state: null, confidence: 0 };
 /** Part of a stone still shows when its point is this far outside the image, in cells. */
 const VISIBLE_MARGIN = 0.25;
 
@@ -40,7 +42,7 @@ function splitRows<T>(
   );
 }
 
-/** Classifies every point with the fast network, then the doubtful ones with the expert. */
+/** Classifies every point with the fast network, then the uncertain ones with the refiner. */
 export function readStones(view: GridView, size: GridSize): GridReading {
   const { columnCount } = size;
   const points = classifyRange(classifierModel, view, {
@@ -59,7 +61,7 @@ export function readStones(view: GridView, size: GridSize): GridReading {
       isVisible: isInImage(view, point),
     };
   });
-  consultExpert(
+  refineUncertainPoints(
     view,
     points.filter(({ isVisible }) => isVisible),
   );
@@ -69,10 +71,7 @@ export function readStones(view: GridView, size: GridSize): GridReading {
     ),
     size,
   );
-  return {
-    board: rows.map(row => row.map(({ state }) => state)),
-    confidences: rows.map(row => row.map(({ confidence }) => confidence)),
-  };
+  return createGridReading(rows);
 }
 
 /** An empty board with a confidence of 0 everywhere, for a grid that cannot be read. */

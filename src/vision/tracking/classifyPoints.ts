@@ -3,7 +3,7 @@ import { createPixelProjection } from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
 import { computeSoftmax } from '../network/inference';
 import { classifyRange, type PointRange } from '../stones/classifier';
-import { consultExpert, type PointEvidence } from '../stones/consultExpert';
+import { refineUncertainPoints, type PointEvidence } from '../stones/refineUncertainPoints';
 import { interpretLogits } from '../stones/pointReading';
 import { CLASSIFIER_WEIGHT } from '../stones/readStones';
 import classifierModel from '../weights/classifier.json';
@@ -90,7 +90,7 @@ export function classifyPoints(
     )
     // Deleting keeps one result for a point that two ranges cover.
     .filter(({ point }) => requestedIndices.delete(point.y * size + point.x));
-  consultExpert(view, selectDoubtfulPoints(points));
+  refineUncertainPoints(view, selectDoubtfulPoints(points));
 
   const probabilities = new Float32Array(size * size * CLASS_COUNT);
   for (const { point, logits } of points) {

@@ -79,7 +79,7 @@ export function locateBoard(
   expectedStates: Uint8Array,
 ): LocatedBoard | null {
   const locate = createLocator(pyramid, locatorModel);
-  const { project } = refineProjection(
+  const project = refineProjection(
     locate,
     createPixelProjection(previous, pyramid),
     { ...previous, probesPerSide: PROBES_PER_SIDE },

@@ -1,5 +1,5 @@
 import type { Point } from '../../types/board';
-import expertModel from '../weights/expert.json';
+import refinerModel from '../weights/refiner.json';
 import { classifyRange, type GridView } from './classifier';
 import { interpretLogits } from './pointReading';
 
@@ -7,7 +7,7 @@ import { interpretLogits } from './pointReading';
 export interface PointEvidence {
   point: Point;
   logits: number[];
-  /** The sum of the weights behind `logits`; one view of the expert weighs 1. */
+  /** The sum of the weights behind `logits`; one view of the refiner weighs 1. */
   weight: number;
 }
 
@@ -40,7 +40,7 @@ const ROUNDS: readonly Round[] = [
 
 const ORIGIN_RANGE = { left: 0, top: 0, columnCount: 1, rowCount: 1 };
 
-function addExpertView(
+function addRefinerView(
   view: GridView,
   evidence: PointEvidence,
   { transform }: Round,
@@ -50,30 +50,30 @@ function addExpertView(
     const { x, y } = transform(offset);
     return view.project({ x: point.x + x, y: point.y + y });
   };
-  const [expertLogits] = classifyRange(
-    expertModel,
+  const [refinerLogits] = classifyRange(
+    refinerModel,
     { ...view, project },
     ORIGIN_RANGE,
   );
   evidence.logits = logits.map(
-    (logit, index) => (weight * logit + expertLogits[index]) / (weight + 1),
+    (logit, index) => (weight * logit + refinerLogits[index]) / (weight + 1),
   );
   evidence.weight++;
 }
 
-/** Updates the doubtful elements of `points` with a larger network at a higher resolution. */
-export function consultExpert(
+/** Updates the uncertain elements of `points` with a larger network at a higher resolution. */
+export function refineUncertainPoints(
   view: GridView,
   points: readonly PointEvidence[],
 ): void {
-  let doubtfulPoints = points;
+  let uncertainPoints = points;
   for (const round of ROUNDS) {
-    doubtfulPoints = doubtfulPoints
+    uncertainPoints = uncertainPoints
       .map(evidence => ({ evidence, ...interpretLogits(evidence.logits) }))
       .filter(({ confidence }) => confidence < round.maxConfidence)
       .sort((first, second) => first.confidence - second.confidence)
       .slice(0, round.maxPointCount)
       .map(({ evidence }) => evidence);
-    doubtfulPoints.forEach(evidence => addExpertView(view, evidence, round));
+    uncertainPoints.forEach(evidence => addRefinerView(view, evidence, round));
   }
 }
