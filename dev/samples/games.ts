@@ -1,6 +1,6 @@
 import { createEmptyBoard, getOpponent } from '../../src/go/board';
 import { getColumnLabel } from '../../src/go/coordinates';
-import { applyMove } from '../../src/go/replay';
+import { createMove, getFinalBoard } from '../../src/go/moveEditing';
 import { playMove } from '../../src/go/rules';
 import type { Board, BoardSize, Color, Point } from '../../src/types/board';
 import type { Move } from '../../src/types/record';
@@ -47,16 +47,15 @@ function playPoints(
   for (const point of points) {
     const result = playMove(board, color, point);
     if (result.status === 'played' && moves.length < maxMoveCount) {
-      moves.push({
-        index: moves.length,
-        color,
-        point,
-        captured: result.captured,
-        photoUri: null,
-        timestamp: MOVE_TIMESTAMP,
-        isOrderGuessed: false,
-        corrections: [],
-      });
+      moves.push(
+        createMove({
+          index: moves.length,
+          color,
+          point,
+          captured: result.captured,
+          timestamp: MOVE_TIMESTAMP,
+        }),
+      );
       board = result.board;
       color = getOpponent(color);
     }
@@ -78,10 +77,10 @@ export function createSampleMoves(boardSize: BoardSize): Move[] {
 }
 
 export function createSampleBoard(boardSize: BoardSize): Board {
-  return createSampleMoves(boardSize).reduce(
-    applyMove,
-    createEmptyBoard(boardSize),
-  );
+  return getFinalBoard({
+    setup: createEmptyBoard(boardSize),
+    moves: createSampleMoves(boardSize),
+  });
 }
 
 /** A 19×19 game of random legal moves. */

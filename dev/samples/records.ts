@@ -15,6 +15,7 @@ import {
 
 const PLAYER_NAMES = ['Mina', 'Tomas', 'Ada', 'Jun', 'Søren', 'さくら', '지우'];
 const LARGE_LIBRARY_MOVE_COUNT = 250;
+const LONGEST_GAME_MOVE_COUNT = 400;
 
 /** A 7×6 top-left corner. */
 export const SAMPLE_PROBLEM = parseBoard(`
@@ -128,7 +129,7 @@ export function createLargeLibrary(
     };
     if (index % 4 === 0) {
       return getGameFields(
-        index === 0 ? createRandomMoves(400, 2) : moves,
+        index === 0 ? createRandomMoves(LONGEST_GAME_MOVE_COUNT, 2) : moves,
         info,
       );
     }

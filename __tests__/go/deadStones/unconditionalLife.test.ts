@@ -1,10 +1,9 @@
 import { parseBoard } from '../../../src/go/board';
-import { findUnconditionallyOwned } from '../../../src/go/deadStones/unconditionalLife';
+import { findPassAliveIndexes } from '../../../src/go/deadStones/unconditionalLife';
 import { BLACK, createCellGrid } from '../../../src/go/scoring/cellGrid';
 
 function countOwnedByBlack(text) {
-  return findUnconditionallyOwned(createCellGrid(parseBoard(text)), BLACK)
-    .length;
+  return findPassAliveIndexes(createCellGrid(parseBoard(text)), BLACK).length;
 }
 
 test('a chain with two eyes owns its stones and eyes', () => {

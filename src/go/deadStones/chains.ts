@@ -15,7 +15,7 @@ export interface Chain {
 }
 
 export interface RatedChain extends Chain {
-  /** The share of playouts, from 0 to 1, in which the opponent did not take its points. */
+  /** The fraction of playouts, from 0 to 1, in which the opponent did not take its points. */
   survivalRate: number;
 }
 

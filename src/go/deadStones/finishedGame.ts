@@ -2,7 +2,7 @@
 // playouts leave in doubt in favor of the reading that closes them.
 import {
   STONE,
-  listAdjacent,
+  listAdjacentIndexes,
   BLACK,
   WHITE,
   type CellGrid,
@@ -34,7 +34,9 @@ export interface RatedPosition {
   chains: readonly RatedChain[];
 }
 
-export function selectLikelyDead(chains: readonly RatedChain[]): RatedChain[] {
+export function selectLikelyDeadChains(
+  chains: readonly RatedChain[],
+): RatedChain[] {
   return chains.filter(chain => chain.survivalRate < EVEN_SURVIVAL_RATE);
 }
 
@@ -42,53 +44,58 @@ function isOpenRegion({ owner, indexes }: EmptyRegion): boolean {
   return owner === NEUTRAL && indexes.length >= MIN_OPEN_REGION_SIZE;
 }
 
-function getBestRate(chains: readonly RatedChain[]): number {
+function getMaxSurvivalRate(chains: readonly RatedChain[]): number {
   return Math.max(...chains.map(chain => chain.survivalRate));
 }
 
 /** Selects the weaker color's chains around a neutral region, if all are in doubt. */
-function selectIntruders(
+function selectWeakerChains(
   { grid, chains }: RatedPosition,
   region: readonly number[],
 ): RatedChain[] {
   const [weakSide, strongSide] = [BLACK, WHITE]
-    .map(color => selectChainsAt(chains, listAdjacent(grid, region, color)))
-    .sort((first, second) => getBestRate(first) - getBestRate(second));
+    .map(color =>
+      selectChainsAt(chains, listAdjacentIndexes(grid, region, color)),
+    )
+    .sort(
+      (first, second) => getMaxSurvivalRate(first) - getMaxSurvivalRate(second),
+    );
   const isLocal =
     region.length < MAX_LOCAL_REGION_FRACTION * grid.indexes.length;
   const boardSize = Math.sqrt(grid.indexes.length);
   const wallLength = listStones(strongSide).length;
-  const isWalledIn =
-    getBestRate(strongSide) >= CERTAIN_LIFE_RATE &&
+  const isEnclosed =
+    getMaxSurvivalRate(strongSide) >= CERTAIN_LIFE_RATE &&
     wallLength >= boardSize &&
     wallLength >= MIN_WALL_STONE_RATIO * listStones(weakSide).length;
   const isDominant =
-    isWalledIn || (isLocal && getBestRate(strongSide) >= EVEN_SURVIVAL_RATE);
-  return isDominant && getBestRate(weakSide) < CERTAIN_LIFE_RATE
+    isEnclosed ||
+    (isLocal && getMaxSurvivalRate(strongSide) >= EVEN_SURVIVAL_RATE);
+  return isDominant && getMaxSurvivalRate(weakSide) < CERTAIN_LIFE_RATE
     ? weakSide
     : [];
 }
 
-/** Adds the doubtful chains that alone keep a large region neutral. */
-export function addIntruders(
+/** Adds the uncertain chains that alone keep a large region neutral. */
+export function addBorderBreakingChains(
   position: RatedPosition,
   deadChains: readonly RatedChain[],
 ): readonly RatedChain[] {
   const grid = removeChains(position.grid, deadChains);
-  const intruders = findEmptyRegions(grid)
+  const weakerChains = findEmptyRegions(grid)
     .filter(isOpenRegion)
-    .map(region => selectIntruders({ ...position, grid }, region.indexes))
+    .map(region => selectWeakerChains({ ...position, grid }, region.indexes))
     .find(chains => chains.length > 0);
-  return intruders === undefined
+  return weakerChains === undefined
     ? deadChains
-    : addIntruders(position, [...deadChains, ...intruders]);
+    : addBorderBreakingChains(position, [...deadChains, ...weakerChains]);
 }
 
 /**
  * Drops the chains whose removal gives the opponent no territory, such as a
- * stone in atari on a border. In an open region, a hopeless chain stays dead.
+ * stone in atari on a border. In an open region, a chain below `CERTAIN_DEATH_RATE` stays dead.
  */
-export function dropUnenclosed(
+export function excludeUnenclosedChains(
   grid: CellGrid,
   deadChains: readonly RatedChain[],
 ): readonly RatedChain[] {
@@ -103,5 +110,5 @@ export function dropUnenclosed(
   );
   return remainingChains.length === deadChains.length
     ? deadChains
-    : dropUnenclosed(grid, remainingChains);
+    : excludeUnenclosedChains(grid, remainingChains);
 }

@@ -2,7 +2,11 @@ import type { Board, Point } from '../../types/board';
 import { createCellGrid, toPoint } from '../scoring/cellGrid';
 import { findCapturedChains } from './capturedChains';
 import { listStones, removeChains } from './chains';
-import { addIntruders, dropUnenclosed, selectLikelyDead } from './finishedGame';
+import {
+  addBorderBreakingChains,
+  excludeUnenclosedChains,
+  selectLikelyDeadChains,
+} from './finishedGame';
 import { rateChains } from './survival';
 
 /** Lists the dead stones of a finished game in row-major order. Deterministic. */
@@ -12,8 +16,11 @@ export function estimateDeadStones(board: Board): Point[] {
   const grid = removeChains(originalGrid, capturedChains);
 
   const chains = rateChains(grid);
-  const candidates = addIntruders({ grid, chains }, selectLikelyDead(chains));
-  const deadChains = dropUnenclosed(grid, candidates);
+  const candidates = addBorderBreakingChains(
+    { grid, chains },
+    selectLikelyDeadChains(chains),
+  );
+  const deadChains = excludeUnenclosedChains(grid, candidates);
 
   return listStones([...capturedChains, ...deadChains])
     .sort((first, second) => first - second)

@@ -2,7 +2,7 @@ import { BLACK, WHITE, withCells, type CellGrid } from '../scoring/cellGrid';
 import { MAX_NAKADE_SIZE } from '../scoring/eyes';
 import { findEmptyRegions } from '../scoring/territory';
 import { PlayoutBoard } from './playout/PlayoutBoard';
-import { findUnconditionallyOwned } from './unconditionalLife';
+import { findPassAliveIndexes } from './unconditionalLife';
 
 /**
  * Creates a playout board on which secure areas are solid stones that cannot
@@ -15,7 +15,7 @@ export function createSecuredBoard(grid: CellGrid): PlayoutBoard {
     region => region.indexes.length > MAX_NAKADE_SIZE,
   );
   const [blackIndexes, whiteIndexes] = [BLACK, WHITE].map(color => [
-    ...findUnconditionallyOwned(grid, color),
+    ...findPassAliveIndexes(grid, color),
     ...largeRegions
       .filter(region => region.owner === color)
       .flatMap(region => region.indexes),

@@ -45,8 +45,8 @@ function recordPlayout({ board }: PlayoutContext, tally: ChainTally): void {
   const { indexes } = tally;
   const opponent = tally.color ^ STONE;
   let lostCount = 0;
-  for (let position = 0; position < indexes.length; position++) {
-    if (getOwner(board, indexes[position]) === opponent) {
+  for (let listIndex = 0; listIndex < indexes.length; listIndex++) {
+    if (getOwner(board, indexes[listIndex]) === opponent) {
       lostCount++;
     }
   }
@@ -55,7 +55,7 @@ function recordPlayout({ board }: PlayoutContext, tally: ChainTally): void {
 }
 
 /** Selects the chains that no living chain separates from an undecided one. */
-function selectContested(
+function selectContestedChains(
   grid: CellGrid,
   tallies: readonly ChainTally[],
 ): ChainTally[] {
@@ -105,7 +105,7 @@ export function rateChains(grid: CellGrid): RatedChain[] {
       runPlayout(context, playoutIndex % 2 === 0 ? BLACK : WHITE);
       contested.forEach(tally => recordPlayout(context, tally));
     }
-    contested = selectContested(grid, tallies);
+    contested = selectContestedChains(grid, tallies);
   }
   return tallies.map(({ balance, playoutCount, ...chain }) => ({
     ...chain,

@@ -2,7 +2,7 @@ import {
   EMPTY,
   STONE,
   findComponents,
-  listAdjacent,
+  listAdjacentIndexes,
   type CellGrid,
 } from '../scoring/cellGrid';
 
@@ -18,10 +18,7 @@ interface EnclosedRegion {
  * Benson's algorithm: lists the stones and eye points that `color` keeps even
  * if it never moves again.
  */
-export function findUnconditionallyOwned(
-  grid: CellGrid,
-  color: number,
-): number[] {
+export function findPassAliveIndexes(grid: CellGrid, color: number): number[] {
   const { cells, offsets } = grid;
   const chains = findComponents(grid, color);
   const chainIds = new Int16Array(cells.length).fill(-1);
@@ -35,7 +32,7 @@ export function findUnconditionallyOwned(
 
   let regions = findComponents(grid, EMPTY | (color ^ STONE)).map(
     ({ indexes }): EnclosedRegion => {
-      const border = listAdjacent(grid, indexes, color);
+      const border = listAdjacentIndexes(grid, indexes, color);
       const borderChains = [...new Set(border.map(index => chainIds[index]))];
       const vitalChains = borderChains.filter(chainId =>
         indexes.every(

@@ -1,7 +1,28 @@
+import type { BoardSize } from '../../types/board';
 import type { PositionDraft } from '../../types/position';
 import type { GameRecord, Move } from '../../types/record';
+import { listPoints } from '../board';
 import { playSolution } from '../solution';
-import { getRecordFields, isInsideDraft } from './createDraft';
+import { isInsideDraft } from './geometry';
+
+/** The fields of the record that stores `draft`, apart from its moves. */
+export function getRecordFields({
+  board,
+  region,
+  grid,
+  toMove,
+}: PositionDraft): Pick<GameRecord, 'type' | 'boardSize'> &
+  Partial<GameRecord> {
+  return {
+    type: region ? 'problem' : 'position',
+    boardSize: region ? null : (board.length as BoardSize),
+    region,
+    setupBlack: listPoints(board, 'B'),
+    setupWhite: listPoints(board, 'W'),
+    toMove,
+    grid,
+  };
+}
 
 function fitSolution(record: GameRecord, draft: PositionDraft): Move[] {
   const { board: setup, toMove, solutionPoints: points } = draft;

@@ -14,7 +14,7 @@ import {
 } from '../../vision/homography';
 import { applyChanges, createEmptyBoard, listPoints } from '../board';
 import { getRegionOrigin } from '../coordinates';
-import { getGridOrigin, getVisibleRegion, isInsideDraft } from './createDraft';
+import { getGridOrigin, getVisibleRegion, isInsideDraft } from './geometry';
 
 const CLOCKWISE_CORNERS: Record<Corner, Corner> = {
   tl: 'tr',
@@ -40,7 +40,9 @@ function reshapeDraft(
 ): PositionDraft {
   const board = createEmptyBoard(boardSize);
   const mapPoints = (points: Point[]): Point[] =>
-    points.map(mapPoint).filter(p => isInsideDraft({ board, region }, p));
+    points
+      .map(mapPoint)
+      .filter(point => isInsideDraft({ board, region }, point));
   const stones = COLORS.flatMap(state =>
     mapPoints(listPoints(draft.board, state)).map(point => ({ point, state })),
   );

@@ -9,7 +9,7 @@ import {
 } from '../../vision/homography';
 import { CONFIDENCE_THRESHOLD, type GridReading } from '../../vision/types';
 import { applyChanges, includesPoint, isSamePoint } from '../board';
-import { getGridOrigin } from './createDraft';
+import { getGridOrigin } from './geometry';
 
 /** A corner that moves less than this many cells stays on its intersection. */
 const MAX_CORNER_OFFSET = 0.5;

@@ -99,15 +99,15 @@ export function findComponents(grid: CellGrid, mask: number): Component[] {
 }
 
 /** Lists the indexes of the cells in `mask` that are adjacent to `indexes`. */
-export function listAdjacent(
+export function listAdjacentIndexes(
   { cells, offsets }: CellGrid,
   indexes: readonly number[],
   mask: number,
 ): number[] {
   const adjacent = new Set<number>();
-  for (let position = 0; position < indexes.length; position++) {
+  for (let listIndex = 0; listIndex < indexes.length; listIndex++) {
     for (let direction = 0; direction < 4; direction++) {
-      const neighbor = indexes[position] + offsets[direction];
+      const neighbor = indexes[listIndex] + offsets[direction];
       if (cells[neighbor] & mask) {
         adjacent.add(neighbor);
       }

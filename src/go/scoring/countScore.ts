@@ -47,7 +47,10 @@ function countCells(
   return indexes.filter(index => cells[index] === value).length;
 }
 
-function countOwned(regions: readonly EmptyRegion[], color: number): number {
+function countOwnedPoints(
+  regions: readonly EmptyRegion[],
+  color: number,
+): number {
   return regions
     .filter(region => region.owner === color)
     .reduce((sum, region) => sum + region.indexes.length, 0);
@@ -96,16 +99,16 @@ export function countScore(input: ScoreInput): ScoreCount {
     rules,
     komi,
     deadStones: toPoints(deadIndexes),
-    blackTerritory: countOwned(regions, BLACK),
-    whiteTerritory: countOwned(regions, WHITE),
+    blackTerritory: countOwnedPoints(regions, BLACK),
+    whiteTerritory: countOwnedPoints(regions, WHITE),
     blackStones: countCells(grid, grid.indexes, BLACK),
     whiteStones: countCells(grid, grid.indexes, WHITE),
     blackPrisoners: captures.B,
     whitePrisoners: captures.W,
     blackDeadStones: countCells(originalGrid, deadIndexes, BLACK),
     whiteDeadStones: countCells(originalGrid, deadIndexes, WHITE),
-    blackSekiEyePoints: countOwned(excludedRegions, BLACK),
-    whiteSekiEyePoints: countOwned(excludedRegions, WHITE),
+    blackSekiEyePoints: countOwnedPoints(excludedRegions, BLACK),
+    whiteSekiEyePoints: countOwnedPoints(excludedRegions, WHITE),
     handicapCompensation:
       rules === 'area' ? input.handicapCompensation ?? 0 : 0,
   };

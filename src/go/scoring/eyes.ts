@@ -55,8 +55,8 @@ export function countEyes(
   const maxDegree = Math.max(...degrees);
   const isSquareFour = indexes.length === 4 && Math.min(...degrees) === 2;
   const hasFreeVitalPoint = indexes.some(
-    (index, position) =>
-      degrees[position] === maxDegree && originalGrid.cells[index] === EMPTY,
+    (index, listIndex) =>
+      degrees[listIndex] === maxDegree && originalGrid.cells[index] === EMPTY,
   );
   const isLine = indexes.length >= 4 && maxDegree === 2;
   return !isSquareFour && (hasFreeVitalPoint || isLine) ? 2 : 1;

@@ -5,7 +5,7 @@ import {
   STONE,
   WHITE,
   findComponents,
-  listAdjacent,
+  listAdjacentIndexes,
   withCells,
   type CellGrid,
 } from './cellGrid';
@@ -37,7 +37,7 @@ function findGaps(
         isNeutral.has(indexes[0]) && (borderMask & color) !== 0,
     )
     .flatMap(({ indexes }) => {
-      const gap = listAdjacent(grid, indexes, EMPTY).filter(index =>
+      const gap = listAdjacentIndexes(grid, indexes, EMPTY).filter(index =>
         isContact.has(index),
       );
       const isNarrow =

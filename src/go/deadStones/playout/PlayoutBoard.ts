@@ -30,7 +30,7 @@ export class PlayoutBoard {
   /** A point of the largest chain that the last move captured. */
   capturePoint = NO_POINT;
 
-  private readonly emptyPositions: Int32Array;
+  private readonly emptyListIndexes: Int32Array;
   private readonly libertyCounts: Int32Array;
   private readonly libertySums: Int32Array;
   private readonly libertySquareSums: Int32Array;
@@ -50,7 +50,7 @@ export class PlayoutBoard {
     this.nextStones = getSlice(1);
     this.chainSizes = getSlice(2);
     this.emptyPoints = getSlice(3);
-    this.emptyPositions = getSlice(4);
+    this.emptyListIndexes = getSlice(4);
     this.libertyCounts = getSlice(5);
     this.libertySums = getSlice(6);
     this.libertySquareSums = getSlice(7);
@@ -190,14 +190,14 @@ export class PlayoutBoard {
   }
 
   private addEmptyPoint(point: number): void {
-    this.emptyPositions[point] = this.emptyCount;
+    this.emptyListIndexes[point] = this.emptyCount;
     this.emptyPoints[this.emptyCount++] = point;
   }
 
   private removeEmptyPoint(point: number): void {
-    const position = this.emptyPositions[point];
+    const listIndex = this.emptyListIndexes[point];
     const lastPoint = this.emptyPoints[--this.emptyCount];
-    this.emptyPoints[position] = lastPoint;
-    this.emptyPositions[lastPoint] = position;
+    this.emptyPoints[listIndex] = lastPoint;
+    this.emptyListIndexes[lastPoint] = listIndex;
   }
 }

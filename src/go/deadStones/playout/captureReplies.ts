@@ -55,7 +55,7 @@ export function findAtariEscape(
   return escape;
 }
 
-function canRace(board: PlayoutBoard, root: number): boolean {
+function isRaceCandidate(board: PlayoutBoard, root: number): boolean {
   return board.chainSizes[root] >= MIN_RACE_CHAIN_SIZE && !board.isSafe(root);
 }
 
@@ -70,7 +70,7 @@ function findRaceAttack(board: PlayoutBoard, root: number): number {
     return NO_POINT;
   }
   const opponentRoots = listAdjacentChains(board, root).filter(opponentRoot =>
-    canRace(board, opponentRoot),
+    isRaceCandidate(board, opponentRoot),
   );
   for (const opponentRoot of opponentRoots) {
     const liberties = listLiberties(
@@ -102,7 +102,7 @@ export function findRaceReply(
   let move = NO_POINT;
   for (let direction = 0; direction < 4 && move === NO_POINT; direction++) {
     const neighbor = lastMove + offsets[direction];
-    if (cells[neighbor] === color && canRace(board, roots[neighbor])) {
+    if (cells[neighbor] === color && isRaceCandidate(board, roots[neighbor])) {
       move = findRaceAttack(board, roots[neighbor]);
     }
   }

@@ -17,7 +17,7 @@ function isNakadeShape(board: PlayoutBoard, stones: number[]): boolean {
   const isBentFourInCorner =
     stones.length === BENT_FOUR_SIZE &&
     stones.some(
-      (stone, position) => degrees[position] === 2 && isCorner(board, stone),
+      (stone, listIndex) => degrees[listIndex] === 2 && isCorner(board, stone),
     );
   const degreeSum = degrees.reduce((sum, degree) => sum + degree);
   const hasSquare = degreeSum >= 2 * stones.length;
@@ -104,7 +104,7 @@ export function findVitalPoint(board: PlayoutBoard, start: number): number {
   const degrees = space.map(point => countNeighborsWithin(board, point, space));
   const maxDegree = Math.max(...degrees);
   const centers = space.filter(
-    (_, position) => degrees[position] === maxDegree,
+    (_, listIndex) => degrees[listIndex] === maxDegree,
   );
   // A bent four in the corner dies at the center that is not the corner.
   return centers.find(point => !isCorner(board, point)) ?? centers[0];

@@ -19,7 +19,7 @@ export function findNakadeReply(board: PlayoutBoard, lastMove: number): number {
   return move;
 }
 
-function isSolidMove(
+function isSafeMove(
   board: PlayoutBoard,
   point: number,
   color: number,
@@ -60,7 +60,7 @@ export function findEyeReply(
     if (
       cells[point] === EMPTY &&
       isEyePoint(board, point) &&
-      isSolidMove(board, point, color)
+      isSafeMove(board, point, color)
     ) {
       return point;
     }
@@ -94,7 +94,7 @@ export function findBlockingReply(
     if (
       cells[point] === EMPTY &&
       isNearColor(board, point, color) &&
-      isSolidMove(board, point, color)
+      isSafeMove(board, point, color)
     ) {
       return point;
     }
