@@ -26,7 +26,7 @@ export interface Viewpoint {
   roll: number;
   /** Distance from the subject, in multiples of its longer side. */
   distance: number;
-  /** Share of the image that the subject spans along its tighter axis. */
+  /** Fraction of the image that the subject spans along its tighter axis. */
   fill: number;
   /** Position within the spare room, from -1 to 1 on each axis. */
   offset: Vector2;

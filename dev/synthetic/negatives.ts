@@ -1,5 +1,5 @@
 import type { RgbaImage } from '../../src/types/image';
-import { createTableMaterial } from './board/materials';
+import { createTableMaterial, type Material } from './board/materials';
 import { drawTable } from './board/surroundings';
 import { createCamera, createPlane, type Camera } from './camera';
 import { createRandom, type Random } from './random';
@@ -27,6 +27,7 @@ export type NegativeKind = (typeof NEGATIVE_KINDS)[number];
 interface NegativeStage extends Surface {
   camera: Camera;
   random: Random;
+  tableMaterial?: Material;
 }
 
 /** The camera frames a square of this side. */
@@ -42,7 +43,7 @@ function drawNoise({ canvas, random }: NegativeStage): void {
 }
 
 function drawBareTable(stage: NegativeStage): void {
-  drawTable(stage, createTableMaterial(stage.random), 0);
+  drawTable(stage, stage.tableMaterial ?? createTableMaterial(stage.random), 0);
 }
 
 function drawGraphPaper(stage: NegativeStage): void {
@@ -100,9 +101,13 @@ const PAINTERS: Record<NegativeKind, ((stage: NegativeStage) => void) | null> =
     textPage: drawTextPage,
   };
 
-/** Renders an image that holds no Go board. */
+/** Renders an image that holds no Go board; `tableMaterial` defaults to a random one. */
 export function renderNegativeScene(
-  options: Size & { kind: NegativeKind; seed: number },
+  options: Size & {
+    kind: NegativeKind;
+    seed: number;
+    tableMaterial?: Material;
+  },
 ): RgbaImage {
   const random = createRandom(options.seed);
   const canvas = createCanvas(options, createRandomColor(random));
@@ -118,6 +123,11 @@ export function renderNegativeScene(
     },
     options,
   );
-  PAINTERS[options.kind]?.({ ...createPlane(canvas, camera), camera, random });
+  PAINTERS[options.kind]?.({
+    ...createPlane(canvas, camera),
+    camera,
+    random,
+    tableMaterial: options.tableMaterial,
+  });
   return photographCanvas(canvas, CLEAN_PHOTO_STYLE);
 }

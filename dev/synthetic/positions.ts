@@ -6,7 +6,7 @@ export interface PositionOptions {
   columnCount: number;
   /** Defaults to `columnCount`. */
   rowCount?: number;
-  /** Share of the points that hold a stone: 0.05 is an opening, 0.7 a finished game. */
+  /** Fraction of the points that hold a stone: 0.05 is an opening, 0.7 a finished game. */
   density: number;
 }
 

@@ -26,7 +26,7 @@ function renderFigure(size, isWholeBoard = true) {
     seed: 1,
     width: side,
     height: side,
-    style: { numberedShare: 0.7 },
+    style: { numberedRatio: 0.7 },
   });
   return { ...scene, board };
 }

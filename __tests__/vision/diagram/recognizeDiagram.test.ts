@@ -100,10 +100,10 @@ test('reads a corner without stones', () => {
 });
 
 test.each([
-  ['numbered stones', { style: { numberedShare: 1 } }],
-  ['marked stones', { style: { markedShare: 1 } }],
-  ['letters on empty points', { style: { labeledShare: 0.2 } }],
-  ['pencilled answers', { style: { pencilledShare: 0.2 } }],
+  ['numbered stones', { style: { numberedRatio: 1 } }],
+  ['marked stones', { style: { markedRatio: 1 } }],
+  ['letters on empty points', { style: { labeledRatio: 0.2 } }],
+  ['pencilled answers', { style: { pencilledRatio: 0.2 } }],
   ['coordinates', { style: { hasCoordinates: true } }],
   ['edges as thin as the other lines', { style: { edgeLineWidth: 0.035 } }],
   ['open sides that end without stubs', { style: { stubLength: 0 } }],

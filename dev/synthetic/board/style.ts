@@ -36,7 +36,7 @@ export interface StoneStyle {
 export interface Lighting {
   /** Unit vector toward the lamp. */
   direction: Vector3;
-  /** Share of the light that comes from the lamp and not the whole room. */
+  /** Fraction of the light that comes from the lamp and not the whole room. */
   directness: number;
   shadowSoftness: number;
 }

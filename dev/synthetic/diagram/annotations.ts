@@ -66,7 +66,7 @@ export function annotateStone(
 ): void {
   const { random, style } = sheet;
   const color = stone === 'B' ? style.whiteStoneColor : style.inkColor;
-  if (random.getBoolean(style.numberedShare)) {
+  if (random.getBoolean(style.numberedRatio)) {
     const text = random.getBoolean(0.1)
       ? random.pickItem(LETTERS)
       : String(random.getInteger(1, random.pickItem([9, 99, 99, 250])));
@@ -84,7 +84,7 @@ export function annotateStone(
       width: Math.min(width, maxGlyphWidth * 0.4),
       aspectRatio: Math.min(aspectRatio, maxGlyphWidth / height),
     });
-  } else if (random.getBoolean(style.markedShare)) {
+  } else if (random.getBoolean(style.markedRatio)) {
     const isColored = style.boardColor !== null && random.getBoolean();
     drawMark(sheet, center, isColored ? createRandomColor(random) : color);
   }
@@ -156,7 +156,7 @@ function drawWord(sheet: Sheet, point: Vector2): void {
 /** May draw a printed letter, a mark or a pencilled answer on an empty point. */
 export function annotateEmptyPoint(sheet: Sheet, center: Vector2): void {
   const { random, style } = sheet;
-  if (random.getBoolean(style.labeledShare)) {
+  if (random.getBoolean(style.labeledRatio)) {
     if (random.getBoolean(0.75)) {
       const color = style.boardColor ?? style.paperColor;
       drawDisc(sheet, { center, color, radius: random.getFloat(0.28, 0.55) });
@@ -182,7 +182,7 @@ export function annotateEmptyPoint(sheet: Sheet, center: Vector2): void {
         color,
       });
     }
-  } else if (random.getBoolean(style.pencilledShare)) {
+  } else if (random.getBoolean(style.pencilledRatio)) {
     drawPencilMark(sheet, center);
   }
 }

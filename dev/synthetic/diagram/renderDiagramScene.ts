@@ -33,7 +33,7 @@ export interface DiagramSceneOptions extends SceneOptions {
   /** Draws all four edges, as for a 9×9 or 13×13 board. */
   isWholeBoard?: boolean;
   medium?: Medium;
-  /** How far the page sags at the diagram's side, as a share of its width. */
+  /** How far the page sags at the diagram's side, as a fraction of its width. */
   curvature?: number;
   /** Replaces parts of the seeded style. */
   style?: Partial<DiagramStyle>;

@@ -38,11 +38,11 @@ export interface DiagramStyle {
   boxDistance: number | null;
   /** Whether other diagrams may share the page. */
   hasNeighbors: boolean;
-  /** Shares of the points that carry each annotation. */
-  numberedShare: number;
-  markedShare: number;
-  labeledShare: number;
-  pencilledShare: number;
+  /** Fractions of the points that carry each annotation. */
+  numberedRatio: number;
+  markedRatio: number;
+  labeledRatio: number;
+  pencilledRatio: number;
 }
 
 export const CLEAN_DIAGRAM_STYLE: DiagramStyle = {
@@ -64,10 +64,10 @@ export const CLEAN_DIAGRAM_STYLE: DiagramStyle = {
   hasCoordinates: false,
   boxDistance: null,
   hasNeighbors: false,
-  numberedShare: 0,
-  markedShare: 0,
-  labeledShare: 0,
-  pencilledShare: 0,
+  numberedRatio: 0,
+  markedRatio: 0,
+  labeledRatio: 0,
+  pencilledRatio: 0,
 };
 
 function createPrintStyle(random: Random, medium: Medium): DiagramStyle {
@@ -86,14 +86,14 @@ function createPrintStyle(random: Random, medium: Medium): DiagramStyle {
     ? mixColors(pickWoodColor(random), WHITE, random.getFloat(0, 0.6))
     : jitterColor(random, scaleColor(paperColor, 0.88), 0.1);
   const hasPanel = medium !== 'bilevelScan' && random.getBoolean(0.12);
-  const pickShare = (probability: number, max: number): number =>
+  const pickRatio = (probability: number, max: number): number =>
     random.getBoolean(probability) ? random.getFloat(0, max) : 0;
   return {
     paperColor,
     boardColor: hasPanel ? tint : null,
     margin: random.getFloat(0.5, 1.2),
     inkColor,
-    lineColor: mixColors(inkColor, paperColor, pickShare(0.4, 0.4)),
+    lineColor: mixColors(inkColor, paperColor, pickRatio(0.4, 0.4)),
     lineWidth,
     edgeLineWidth: Math.min(0.16, lineWidth * edgeRatio),
     stubLength: isClosed
@@ -107,20 +107,20 @@ function createPrintStyle(random: Random, medium: Medium): DiagramStyle {
     stoneRadius: random.getFloat(random.pickItem([0.39, 0.46, 0.46]), 0.515),
     outlineWidth: Math.min(0.09, lineWidth * random.getFloat(0.7, 2)),
     whiteStoneColor: paperColor,
-    stoneShading: hasPanel ? pickShare(0.4, 1) : 0,
+    stoneShading: hasPanel ? pickRatio(0.4, 1) : 0,
     font: {
       height: random.getFloat(0.4, 0.68),
       width: random.getFloat(0.04, 0.125),
       aspectRatio: random.getFloat(0.42, 0.66),
-      slant: pickShare(0.2, 0.25),
+      slant: pickRatio(0.2, 0.25),
     },
     hasCoordinates: random.getBoolean(0.12),
     boxDistance: random.getBoolean(0.08) ? random.getFloat(0.12, 0.75) : null,
     hasNeighbors: random.getBoolean(0.35),
-    numberedShare: Math.min(1, pickShare(0.55, 1.2)),
-    markedShare: pickShare(0.4, 0.3),
-    labeledShare: pickShare(0.5, 0.14),
-    pencilledShare: medium === 'ebook' ? 0 : pickShare(0.3, 0.12),
+    numberedRatio: Math.min(1, pickRatio(0.55, 1.2)),
+    markedRatio: pickRatio(0.4, 0.3),
+    labeledRatio: pickRatio(0.5, 0.14),
+    pencilledRatio: medium === 'ebook' ? 0 : pickRatio(0.3, 0.12),
   };
 }
 

@@ -22,7 +22,7 @@ const MAX_SCALE_ERROR = 0.26;
 const MAX_ANGLE_ERROR = 0.42;
 const NEGATIVE_TARGETS = [0, NaN, NaN, NaN, NaN, NaN, NaN];
 
-/** The true frame, in the cells of a guess whose errors are `spread` times the largest. */
+/** The true frame, in the cells of a candidate whose errors are `spread` times the largest. */
 function createCorrection(random: Random, spread: number): LocalFrame {
   const scale = Math.exp(
     spread * random.getFloat(-MAX_SCALE_ERROR, MAX_SCALE_ERROR),
@@ -46,8 +46,8 @@ function createCorrection(random: Random, spread: number): LocalFrame {
   return { ...axes, origin };
 }
 
-/** A guess at another period of the grid, which the model must reject. */
-function createWrongGuess(random: Random): LocalFrame {
+/** A candidate at another period of the grid, which the model must reject. */
+function createWrongCandidate(random: Random): LocalFrame {
   const isDiagonal = random.getBoolean(0.25);
   const scaleError = isDiagonal
     ? random.getFloat(-0.6, 0.6)
@@ -81,11 +81,11 @@ export function createFrameSample(
 ): Sample {
   const site = pickSite(random, scenes);
   const { scene, point } = site;
-  const isWrongGuess = random.getBoolean(0.25);
+  const isWrongCandidate = random.getBoolean(0.25);
   const correction = createCorrection(random, random.getBoolean(0.3) ? 0.3 : 1);
-  const guess = composeFrames(
+  const candidate = composeFrames(
     getSiteFrame(site, pickSymmetry(random)),
-    isWrongGuess ? createWrongGuess(random) : invertFrame(correction),
+    isWrongCandidate ? createWrongCandidate(random) : invertFrame(correction),
   );
   const { origin, xAxis, yAxis } = correction;
   const errors = [
@@ -97,9 +97,9 @@ export function createFrameSample(
     yAxis.y - 1,
   ];
   const isNegative =
-    isWrongGuess || getSymbol(scene, point) === OFF_BOARD_SYMBOL;
+    isWrongCandidate || getSymbol(scene, point) === OFF_BOARD_SYMBOL;
   return {
-    input: encodeFrame(scene.pyramid, guess, FRAME_SETTINGS),
+    input: encodeFrame(scene.pyramid, candidate, FRAME_SETTINGS),
     targets: [
       isNegative
         ? NEGATIVE_TARGETS

@@ -5,12 +5,14 @@ import {
   encodeFrame,
   OFF_GRID_CLASS,
 } from '../../../src/vision/diagram/modelInput';
+import { addPoints } from '../../../src/vision/lattice/Lattice';
 import { DIRECTIONS, OFFSET_SCALE } from '../../../src/vision/lattice/locator';
+import { ReplayBuffer } from '../engine/ReplayBuffer';
 import type { Sample, TrainingSettings } from '../engine/trainModel';
 import { getSymbol, OFF_BOARD_SYMBOL, pickSymmetry } from '../photos/scenes';
 import type { CornerSceneSet } from './scenes';
 import { POINT_SETTINGS } from './settings';
-import { getNeighborPoint, getSiteFrame, pickSite, type Site } from './sites';
+import { getSiteFrame, pickSite, type Site } from './sites';
 
 /** In the order of the model's classes. */
 const CLASS_SYMBOLS = ['.', 'X', 'O', OFF_BOARD_SYMBOL];
@@ -22,7 +24,7 @@ const OFF_GRID_TARGETS = POINT_SETTINGS.heads.map((_, index) =>
 const MIN_HARD_LOSS = 0.25;
 const MAX_HARD_LOSS = 7;
 const HARD_SITE_CAPACITY = 20_000;
-const HARD_SITE_SHARE = 0.3;
+const HARD_SITE_RATIO = 0.3;
 const MAX_OFFSET = 0.33;
 
 function getTargets(site: Site, offset: Point, steps: Point[]): number[] {
@@ -32,13 +34,13 @@ function getTargets(site: Site, offset: Point, steps: Point[]): number[] {
     return OFF_GRID_TARGETS;
   }
   const isLast = (step: Point): boolean =>
-    getSymbol(scene, getNeighborPoint(site, step)) === OFF_BOARD_SYMBOL;
+    getSymbol(scene, addPoints(point, step)) === OFF_BOARD_SYMBOL;
   const isEdge = (step: Point): boolean =>
     isLast(step) &&
     scene.edges[
       DIRECTIONS.findIndex(({ x, y }) => x === step.x && y === step.y)
     ];
-  // The labeled corners of real photos are too rough to teach offsets.
+  // The labeled corners of real photos are too inexact to teach offsets.
   const offsetScale = scene.kind === 'photo' ? NaN : OFFSET_SCALE;
   return [
     classIndex < 0 ? NaN : classIndex,
@@ -54,22 +56,20 @@ export function createPointSampler(
   scenes: CornerSceneSet,
   settings: TrainingSettings,
 ): (random: Random) => Sample {
-  const hardSites: Site[] = [];
-  let hardSiteCount = 0;
+  const hardSites = new ReplayBuffer<Site>(HARD_SITE_CAPACITY);
 
   return random => {
-    const isReplay = hardSites.length > 0 && random.getBoolean(HARD_SITE_SHARE);
-    const site = isReplay
-      ? random.pickItem(hardSites)
-      : pickSite(random, scenes);
+    const replayedSite = hardSites.drawExample(random, HARD_SITE_RATIO);
+    const site = replayedSite ?? pickSite(random, scenes);
     const symmetry = pickSymmetry(random);
-    const isRough = site.scene.kind !== 'photo' && random.getBoolean(0.25);
+    const hasLargeError =
+      site.scene.kind !== 'photo' && random.getBoolean(0.25);
     const pickOffset = (): number =>
-      isRough
+      hasLargeError
         ? random.getFloat(-MAX_OFFSET, MAX_OFFSET)
         : random.getGaussian(0.05);
     const pickAxisError = (): number =>
-      random.getGaussian(isRough ? 0.06 : 0.025);
+      random.getGaussian(hasLargeError ? 0.06 : 0.025);
     const offset = { x: pickOffset(), y: pickOffset() };
     const frame = composeFrames(getSiteFrame(site, symmetry), {
       origin: { x: -offset.x, y: -offset.y },
@@ -78,13 +78,13 @@ export function createPointSampler(
     });
     const collectHardSite = ([loss]: number[]): void => {
       if (loss > MIN_HARD_LOSS && loss < MAX_HARD_LOSS) {
-        hardSites[hardSiteCount++ % HARD_SITE_CAPACITY] = site;
+        hardSites.addExample(site);
       }
     };
     return {
       input: encodeFrame(site.scene.pyramid, frame, settings),
       targets: [getTargets(site, offset, DIRECTIONS.map(symmetry))],
-      onLoss: isReplay ? undefined : collectHardSite,
+      onLoss: replayedSite ? undefined : collectHardSite,
     };
   };
 }

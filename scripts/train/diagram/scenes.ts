@@ -38,7 +38,7 @@ const MIN_BILEVEL_CELL_SIZE = 38;
 const MAX_CELL_SIZE = 52;
 
 /** Adds what a phone or scanner does to an image: a tone curve, sharpening and JPEG. */
-async function processImage(
+async function simulateCameraProcessing(
   image: RgbaImage,
   random: Random,
 ): Promise<RgbaImage> {
@@ -114,7 +114,7 @@ async function renderDiagram(seed: number): Promise<CornerScene> {
     id: `diagram-${seed}`,
     kind: 'diagram',
     pyramid: new ImagePyramid(
-      await processImage(cropImage(image, random), random),
+      await simulateCameraProcessing(cropImage(image, random), random),
     ),
     rows: formatBoard(board).split('\n'),
     project,
@@ -140,7 +140,7 @@ async function renderBoardCorner(seed: number): Promise<CornerScene> {
   return {
     id: `board-${seed}`,
     kind: 'board',
-    pyramid: new ImagePyramid(await processImage(image, random)),
+    pyramid: new ImagePyramid(await simulateCameraProcessing(image, random)),
     rows: formatBoard(board).split('\n'),
     project: createPixelProjection(grid, image),
     edges: ALL_EDGES,
@@ -148,7 +148,7 @@ async function renderBoardCorner(seed: number): Promise<CornerScene> {
   };
 }
 
-async function renderNegative(seed: number): Promise<CornerScene> {
+async function renderNegativeImage(seed: number): Promise<CornerScene> {
   const random = createRandom(seed, LAYOUT_STREAM);
   // Locally, graph paper is an empty diagram; only its extent tells them apart.
   const kind = random.pickItem(
@@ -164,7 +164,7 @@ async function renderNegative(seed: number): Promise<CornerScene> {
   return {
     id: `${kind}-${seed}`,
     kind: 'negative',
-    pyramid: new ImagePyramid(await processImage(image, random)),
+    pyramid: new ImagePyramid(await simulateCameraProcessing(image, random)),
     rows: [],
     project: point => point,
     edges: ALL_EDGES,
@@ -191,7 +191,7 @@ export async function loadCornerScenes(
   return {
     diagram: await renderScenes(SCENE_COUNTS.diagrams, renderDiagram),
     board: await renderScenes(SCENE_COUNTS.boards, renderBoardCorner),
-    negative: await renderScenes(SCENE_COUNTS.negatives, renderNegative),
+    negative: await renderScenes(SCENE_COUNTS.negatives, renderNegativeImage),
     photo: photos.map(scene => ({
       ...scene,
       kind: 'photo',

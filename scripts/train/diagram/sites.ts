@@ -1,6 +1,10 @@
 import type { Random } from '../../../dev/synthetic';
 import type { Point } from '../../../src/types/board';
-import { createSquareFrame } from '../../../src/vision/diagram/modelInput';
+import {
+  createSquareFrame,
+  isInsideImage,
+} from '../../../src/vision/diagram/modelInput';
+import { addPoints } from '../../../src/vision/lattice/Lattice';
 import {
   getLocalFrame,
   projectOffset,
@@ -15,7 +19,7 @@ export interface Site {
   point: Point;
 }
 
-/** Each kind's share of the samples is its share of this list. */
+/** Each kind is repeated in proportion to its number of samples. */
 const SCENE_KINDS = (
   [
     ['diagram', 38],
@@ -30,7 +34,7 @@ const MAX_NEGATIVE_CELL_SIZE = 60;
 /** How far outside the grid some sites lie, in cells; photos show the most clutter. */
 const FAR_MARGINS = { diagram: 4, board: 4, photo: 12, negative: 0 };
 
-function pickPoint(random: Random, scene: CornerScene): Point {
+function pickSitePoint(random: Random, scene: CornerScene): Point {
   const columnCount = scene.rows[0].length;
   const rowCount = scene.rows.length;
   const margin =
@@ -79,13 +83,6 @@ function pickNegativeSite(random: Random, scene: CornerScene): Site {
   };
 }
 
-function isInsideImage({ scene, point }: Site): boolean {
-  const { x, y } = scene.project(point);
-  return (
-    x >= 0 && y >= 0 && x < scene.pyramid.width && y < scene.pyramid.height
-  );
-}
-
 export function pickSite(random: Random, scenes: CornerSceneSet): Site {
   const kind = random.pickItem(SCENE_KINDS);
   for (;;) {
@@ -93,21 +90,17 @@ export function pickSite(random: Random, scenes: CornerSceneSet): Site {
     const site =
       kind === 'negative'
         ? pickNegativeSite(random, scene)
-        : { scene, point: pickPoint(random, scene) };
-    if (isInsideImage(site)) {
+        : { scene, point: pickSitePoint(random, scene) };
+    if (isInsideImage(scene.pyramid, site.scene.project(site.point))) {
       return site;
     }
   }
 }
 
-export function getNeighborPoint({ point }: Site, step: Point): Point {
-  return { x: point.x + step.x, y: point.y + step.y };
-}
-
 /** The true frame of `site`, turned or mirrored by `symmetry`. */
 export function getSiteFrame(site: Site, symmetry: Symmetry): LocalFrame {
   return getLocalFrame(
-    step => site.scene.project(getNeighborPoint(site, symmetry(step))),
+    step => site.scene.project(addPoints(site.point, symmetry(step))),
     { x: 0, y: 0 },
   );
 }

@@ -3,13 +3,11 @@ import {
   PROBLEM_BOARD_SIZE,
   type Point,
 } from '../../types/board';
-
 import { createGrid } from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
-
 import { CurvedLattice } from './CurvedLattice';
 import {
-  clampVote,
+  clampLogit,
   countLines,
   growBounds,
   listSideProbes,
@@ -25,10 +23,10 @@ const MAX_PROBED_POINT_COUNT = 400;
 const MIN_ATTEMPT_COST = 10;
 
 function scoreEdge(lattice: CurvedLattice, bounds: Bounds, side: Side): number {
-  const votes = listSideProbes(lattice, bounds, { side, distance: 0 }).map(
-    ({ edgeLogits }) => clampVote(edgeLogits[SIDES.indexOf(side)]),
+  const logits = listSideProbes(lattice, bounds, { side, distance: 0 }).map(
+    ({ edgeLogits }) => clampLogit(edgeLogits[SIDES.indexOf(side)]),
   );
-  return votes.reduce((sum, vote) => sum + vote) / votes.length;
+  return logits.reduce((sum, logit) => sum + logit) / logits.length;
 }
 
 function readBounds(lattice: CurvedLattice, bounds: Bounds): Diagram | null {

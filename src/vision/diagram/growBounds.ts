@@ -1,16 +1,17 @@
 import { PROBLEM_BOARD_SIZE, type Point } from '../../types/board';
 import { DIRECTIONS } from '../lattice/locator';
 import type { CurvedLattice } from './CurvedLattice';
-import { isInsideImage, type PointProbe } from './probe';
+import { isInsideImage } from './modelInput';
+import type { PointProbe } from './probe';
 import { SIDES, type Bounds, type Side } from './types';
 
-/** Limits one point's say, in log-odds, so that a caption or a smudge cannot outvote a line. */
-const MAX_VOTE = 4;
+/** Limits the log-odds of one point, so that a caption or a smudge cannot outweigh its line. */
+const MAX_LOGIT = 4;
 /** Growth stops here, because no board has this many lines. */
 const MAX_LINE_COUNT = PROBLEM_BOARD_SIZE + 2;
 
-export function clampVote(logit: number): number {
-  return Math.max(-MAX_VOTE, Math.min(MAX_VOTE, logit));
+export function clampLogit(logit: number): number {
+  return Math.max(-MAX_LOGIT, Math.min(MAX_LOGIT, logit));
 }
 
 export function countLines(bounds: Bounds, side: Side): number {
@@ -55,14 +56,14 @@ function scoreExtension(
   const inner = listSideProbes(lattice, bounds, { side, distance: 0 });
   const outer = listSideProbes(lattice, bounds, { side, distance: 1 });
   return outer.reduce((score, { frame, presence }, index) => {
-    if (!isInsideImage(lattice.pyramid, frame)) {
-      return score - 2 * MAX_VOTE;
+    if (!isInsideImage(lattice.pyramid, frame.origin)) {
+      return score - 2 * MAX_LOGIT;
     }
     const endLogit = inner[index].endLogits[SIDES.indexOf(side)];
     return (
       score +
-      clampVote(Math.log(presence / (1 - presence))) -
-      clampVote(endLogit) * inner[index].presence
+      clampLogit(Math.log(presence / (1 - presence))) -
+      clampLogit(endLogit) * inner[index].presence
     );
   }, 0);
 }
@@ -78,7 +79,7 @@ function trimBounds(lattice: CurvedLattice, bounds: Bounds): Bounds {
   return weakest?.score < 0 ? trimBounds(lattice, weakest.trimmed) : bounds;
 }
 
-/** Grows a rectangle from the seed, one whole line at a time, the surest line first. */
+/** Grows a rectangle from the seed, one whole line at a time, the highest-scoring line first. */
 export function growBounds(lattice: CurvedLattice): Bounds {
   let bounds = { left: 0, right: 0, top: 0, bottom: 0 };
   while (SIDES.every(side => countLines(bounds, side) < MAX_LINE_COUNT)) {

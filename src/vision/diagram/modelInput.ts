@@ -1,4 +1,5 @@
 import type { Point } from '../../types/board';
+import type { ImageSize } from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
 import { encodeGrayPatch } from '../network/encoding';
 import { getInputSize, type LayerShape, type Tensor } from '../network/types';
@@ -12,7 +13,7 @@ import {
 export const POINT_STATES = [null, 'B', 'W'] as const;
 export const OFF_GRID_CLASS = POINT_STATES.length;
 
-/** The input of either model, in training and in recognition. */
+/** The input of each model, in training and in recognition. */
 export function encodeFrame(
   pyramid: ImagePyramid,
   frame: LocalFrame,
@@ -47,4 +48,11 @@ export function createSquareFrame(
   const x = cellSize * Math.cos(angle);
   const y = cellSize * Math.sin(angle);
   return { origin, xAxis: { x, y }, yAxis: { x: -y, y: x } };
+}
+
+export function isInsideImage(
+  { width, height }: ImageSize,
+  { x, y }: Point,
+): boolean {
+  return x >= 0 && y >= 0 && x < width && y < height;
 }

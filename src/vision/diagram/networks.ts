@@ -4,20 +4,20 @@ import { DIRECTIONS, OFFSET_SCALE } from '../lattice/locator';
 import { readChannels, runModel } from '../network/inference';
 import type { Model } from '../network/types';
 import type { LocalFrame } from '../patchSampler';
-import FRAME_MODEL from '../weights/diagramFrame.json';
-import POINT_MODEL from '../weights/diagramPoint.json';
-import QUICK_POINT_MODEL from '../weights/diagramQuickPoint.json';
+import frameModel from '../weights/diagramFrame.json';
+import pointModel from '../weights/diagramPoint.json';
+import quickPointModel from '../weights/diagramQuickPoint.json';
 import { composeFrames, encodeFrame, OFF_GRID_CLASS } from './modelInput';
 
-/** What the frame model makes of a guess at the scale, angle and position of a grid. */
+/** The frame model's output for a candidate scale, angle and position of a grid. */
 export interface FrameEstimate {
-  /** Log-odds that the guess is near a point of a grid of about that scale and angle. */
+  /** Log-odds that the candidate is near a point of a grid of about that scale and angle. */
   logit: number;
-  /** The corrected guess. */
+  /** The corrected candidate. */
   frame: LocalFrame;
 }
 
-/** What the point model sees at one point. */
+/** A point model's output, in channel order. */
 export interface PointEstimate {
   /** For each of `POINT_STATES`, then `OFF_GRID_CLASS`. */
   classLogits: number[];
@@ -31,22 +31,19 @@ export interface PointEstimate {
   printLogit: number;
 }
 
-const FRAME_CHANNEL_COUNT = 7;
-const POINT_CHANNEL_COUNT = OFF_GRID_CLASS + 4 + 2 * DIRECTIONS.length;
-
 export function estimateFrame(
   pyramid: ImagePyramid,
-  guess: LocalFrame,
+  candidate: LocalFrame,
 ): FrameEstimate {
   const output = runModel(
-    FRAME_MODEL,
-    encodeFrame(pyramid, guess, FRAME_MODEL),
+    frameModel,
+    encodeFrame(pyramid, candidate, frameModel),
   );
-  const [logit, ...corrections] = readChannels(output, 0, FRAME_CHANNEL_COUNT);
+  const [logit, ...corrections] = readChannels(output, 0, output.channelCount);
   const [x, y, xAxisX, xAxisY, yAxisX, yAxisY] = corrections.map(
     value => value / OFFSET_SCALE,
   );
-  const frame = composeFrames(guess, {
+  const frame = composeFrames(candidate, {
     origin: { x, y },
     xAxis: { x: 1 + xAxisX, y: xAxisY },
     yAxis: { x: yAxisX, y: 1 + yAxisY },
@@ -60,7 +57,7 @@ function runPointModel(
   frame: LocalFrame,
 ): PointEstimate {
   const output = runModel(model, encodeFrame(pyramid, frame, model));
-  const channels = readChannels(output, 0, POINT_CHANNEL_COUNT);
+  const channels = readChannels(output, 0, output.channelCount);
   const classLogits = channels.splice(0, OFF_GRID_CLASS + 1);
   const [x, y] = channels.splice(0, 2);
   return {
@@ -76,13 +73,13 @@ export function estimatePoint(
   pyramid: ImagePyramid,
   frame: LocalFrame,
 ): PointEstimate {
-  return runPointModel(POINT_MODEL, pyramid, frame);
+  return runPointModel(pointModel, pyramid, frame);
 }
 
-/** Several times faster than `estimatePoint`, and sure only of plain points. */
+/** Several times faster than `estimatePoint`, but confident only on plain points. */
 export function estimatePointQuickly(
   pyramid: ImagePyramid,
   frame: LocalFrame,
 ): PointEstimate {
-  return runPointModel(QUICK_POINT_MODEL, pyramid, frame);
+  return runPointModel(quickPointModel, pyramid, frame);
 }

@@ -8,7 +8,7 @@ import {
   type PointEstimate,
 } from './networks';
 
-/** The point model's view of one expected intersection. */
+/** The estimate for one predicted intersection. */
 export interface PointProbe extends PointEstimate {
   /** Centered on the intersection when there is one. */
   frame: LocalFrame;
@@ -22,7 +22,7 @@ const MAX_CENTERED_OFFSET = 0.15;
 const MAX_OFFSET = 0.4;
 const MIN_PRESENCE_TO_MOVE = 0.2;
 
-/** The quick model's answer stands when it is at least this sure of the class and of each edge. */
+/** The quick model's output is used when its class and each of its edges reach these limits. */
 const MIN_QUICK_PROBABILITY = 0.99;
 const MIN_QUICK_EDGE_LOGIT = 2;
 
@@ -35,36 +35,27 @@ function isDecisive({ classLogits, edgeLogits }: PointEstimate): boolean {
   );
 }
 
-function probeOnce(pyramid: ImagePyramid, guess: LocalFrame): PointProbe {
-  const quickEstimate = estimatePointQuickly(pyramid, guess);
+function probeOnce(pyramid: ImagePyramid, candidate: LocalFrame): PointProbe {
+  const quickEstimate = estimatePointQuickly(pyramid, candidate);
   const estimate = isDecisive(quickEstimate)
     ? quickEstimate
-    : estimatePoint(pyramid, guess);
+    : estimatePoint(pyramid, candidate);
   const presence = 1 - computeSoftmax(estimate.classLogits)[OFF_GRID_CLASS];
   const { x, y } = estimate.offset;
-  const isTrusted =
+  const isOffsetValid =
     presence > MIN_PRESENCE_TO_MOVE && Math.hypot(x, y) < MAX_OFFSET;
-  const offset = isTrusted ? estimate.offset : { x: 0, y: 0 };
-  const frame = { ...guess, origin: projectOffset(guess, offset) };
+  const offset = isOffsetValid ? estimate.offset : { x: 0, y: 0 };
+  const frame = { ...candidate, origin: projectOffset(candidate, offset) };
   return { ...estimate, offset, frame, presence };
 }
 
-/** Looks at `guess`, and once more at the intersection if that lies to one side. */
+/** Evaluates `candidate`, and again at the intersection if its offset is large. */
 export function probePoint(
   pyramid: ImagePyramid,
-  guess: LocalFrame,
+  candidate: LocalFrame,
 ): PointProbe {
-  const probe = probeOnce(pyramid, guess);
+  const probe = probeOnce(pyramid, candidate);
   return Math.hypot(probe.offset.x, probe.offset.y) > MAX_CENTERED_OFFSET
     ? probeOnce(pyramid, probe.frame)
     : probe;
-}
-
-export function isInsideImage(
-  { width, height }: ImagePyramid,
-  { origin }: LocalFrame,
-): boolean {
-  return (
-    origin.x >= 0 && origin.y >= 0 && origin.x < width && origin.y < height
-  );
 }

@@ -1,16 +1,15 @@
-import type { PointState } from '../../types/board';
 import type { ImagePyramid } from '../imagePyramid';
 import { computeSoftmax } from '../network/inference';
 import type { LocalFrame } from '../patchSampler';
+import {
+  createGridReading,
+  UNKNOWN_POINT,
+  type PointReading,
+} from '../stones/pointReading';
 import type { GridReading } from '../types';
-import { composeFrames, POINT_STATES } from './modelInput';
+import { composeFrames, isInsideImage, POINT_STATES } from './modelInput';
 import { estimatePoint } from './networks';
-import { isInsideImage, type PointProbe } from './probe';
-
-interface PointReading {
-  state: PointState;
-  confidence: number;
-}
+import type { PointProbe } from './probe';
 
 /** A point read with less than this probability is read again from `EXTRA_VIEWS`. */
 const MIN_SINGLE_VIEW_PROBABILITY = 0.98;
@@ -31,8 +30,8 @@ function getStateProbabilities(classLogits: number[]): number[] {
 }
 
 function readPoint(pyramid: ImagePyramid, probe: PointProbe): PointReading {
-  if (!isInsideImage(pyramid, probe.frame)) {
-    return { state: null, confidence: 0 };
+  if (!isInsideImage(pyramid, probe.frame.origin)) {
+    return UNKNOWN_POINT;
   }
   const views = [getStateProbabilities(probe.classLogits)];
   if (Math.max(...views[0]) < MIN_SINGLE_VIEW_PROBABILITY) {
@@ -57,11 +56,7 @@ export function readProbes(
   pyramid: ImagePyramid,
   probes: PointProbe[][],
 ): GridReading {
-  const readings = probes.map(row =>
-    row.map(probe => readPoint(pyramid, probe)),
+  return createGridReading(
+    probes.map(row => row.map(probe => readPoint(pyramid, probe))),
   );
-  return {
-    board: readings.map(row => row.map(({ state }) => state)),
-    confidences: readings.map(row => row.map(({ confidence }) => confidence)),
-  };
 }

@@ -4,10 +4,10 @@ import { getCellArea, type LocalFrame } from '../patchSampler';
 import { createSquareFrame } from './modelInput';
 import { estimateFrame, type FrameEstimate } from './networks';
 
-/** Guesses that share a location and differ in scale or angle. */
+/** Candidates that share a location and differ in scale or angle. */
 export interface SearchSite {
   location: Point;
-  guesses: LocalFrame[];
+  candidates: LocalFrame[];
 }
 
 const MIN_CELL_SIZE = 9;
@@ -19,10 +19,10 @@ const SCALE_STEP = 1.5;
 const SITE_RADIUS = 3;
 /** As a fraction of the image's width or height. */
 const SITE_SPACING = 0.115;
-/** Guesses closer than this many cells see much the same patch. */
-const MIN_GUESS_DISTANCE = 0.8;
+/** Candidates closer than this many cells sample nearly the same patch. */
+const MIN_CANDIDATE_DISTANCE = 0.8;
 
-const MIN_GUESS_LOGIT = -1.5;
+const MIN_CANDIDATE_LOGIT = -1.5;
 const MIN_SEED_LOGIT = 1;
 const MAX_CANDIDATE_COUNT = 2;
 const REFINEMENT_COUNT = 2;
@@ -48,7 +48,7 @@ function listLocations({ width, height }: ImagePyramid): Point[] {
 /** Lists where to look for a grid, from the center of the image outward. */
 export function listSearchSites(pyramid: ImagePyramid): SearchSite[] {
   const sites = listLocations(pyramid).map(
-    (location): SearchSite => ({ location, guesses: [] }),
+    (location): SearchSite => ({ location, candidates: [] }),
   );
   const maxCellSize = Math.min(pyramid.width, pyramid.height) / MIN_CELL_COUNT;
   for (
@@ -57,30 +57,31 @@ export function listSearchSites(pyramid: ImagePyramid): SearchSite[] {
     size *= SCALE_STEP
   ) {
     const visited: Point[] = [];
-    for (const { location, guesses } of sites) {
+    for (const { location, candidates } of sites) {
       const isNear = ({ x, y }: Point): boolean =>
-        Math.hypot(x - location.x, y - location.y) < MIN_GUESS_DISTANCE * size;
+        Math.hypot(x - location.x, y - location.y) <
+        MIN_CANDIDATE_DISTANCE * size;
       if (!visited.some(isNear)) {
         visited.push(location);
-        guesses.push(createSquareFrame(location, size, 0));
+        candidates.push(createSquareFrame(location, size, 0));
       }
     }
   }
   // A page held diagonally is rare, so only the center is searched for one.
-  const [{ location, guesses }] = sites;
-  const diagonalGuesses = guesses.map(({ xAxis }) =>
+  const [{ location, candidates }] = sites;
+  const diagonalCandidates = candidates.map(({ xAxis }) =>
     createSquareFrame(location, xAxis.x, Math.PI / 4),
   );
-  return [...sites, { location, guesses: diagonalGuesses }];
+  return [...sites, { location, candidates: diagonalCandidates }];
 }
 
 /** Turns `frame` by quarter turns until its x axis points to the right. */
-function orientFrame(frame: LocalFrame): LocalFrame {
+function rotateFrameUpright(frame: LocalFrame): LocalFrame {
   const { origin, xAxis, yAxis } = frame;
   if (xAxis.x + yAxis.y >= Math.abs(xAxis.y - yAxis.x)) {
     return frame;
   }
-  return orientFrame({
+  return rotateFrameUpright({
     origin,
     xAxis: yAxis,
     yAxis: { x: -xAxis.x, y: -xAxis.y },
@@ -94,7 +95,7 @@ function refineEstimate(
   let estimate = start;
   for (
     let pass = 0;
-    pass < REFINEMENT_COUNT && estimate.logit > MIN_GUESS_LOGIT;
+    pass < REFINEMENT_COUNT && estimate.logit > MIN_CANDIDATE_LOGIT;
     pass++
   ) {
     estimate = estimateFrame(pyramid, estimate.frame);
@@ -102,15 +103,15 @@ function refineEstimate(
   return estimate;
 }
 
-/** Returns the frames of grid points near `site`, the likeliest first. */
+/** Returns the frames of grid points near `site`, in descending order of logit. */
 export function findSeeds(
   pyramid: ImagePyramid,
   site: SearchSite,
 ): LocalFrame[] {
   const compareLogits = (first: FrameEstimate, second: FrameEstimate): number =>
     second.logit - first.logit;
-  return site.guesses
-    .map(guess => estimateFrame(pyramid, guess))
+  return site.candidates
+    .map(candidate => estimateFrame(pyramid, candidate))
     .sort(compareLogits)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(estimate => refineEstimate(pyramid, estimate))
@@ -118,5 +119,5 @@ export function findSeeds(
       ({ logit, frame }) => logit > MIN_SEED_LOGIT && getCellArea(frame) > 0,
     )
     .sort(compareLogits)
-    .map(({ frame }) => orientFrame(frame));
+    .map(({ frame }) => rotateFrameUpright(frame));
 }
