@@ -1,15 +1,11 @@
+import { rotateClockwise } from '../../dev/rotateClockwise';
 import {
   createRandomPosition,
   NEGATIVE_KINDS,
   renderBoardScene,
   renderNegativeScene,
 } from '../../dev/synthetic';
-import {
-  createEmptyBoard,
-  formatBoard,
-  parseBoard,
-  rotateClockwise,
-} from '../../src/go/board';
+import { createEmptyBoard, formatBoard, parseBoard } from '../../src/go/board';
 import { recognizeBoard } from '../../src/vision/recognizeBoard';
 import { CONFIDENCE_THRESHOLD } from '../../src/vision/types';
 

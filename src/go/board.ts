@@ -74,13 +74,6 @@ export function listPoints(board: Board, state: PointState): Point[] {
   return points;
 }
 
-/** Rotates any `[y][x]` matrix by a quarter turn clockwise. */
-export function rotateClockwise<T>(
-  matrix: ReadonlyArray<ReadonlyArray<T>>,
-): T[][] {
-  return matrix[0].map((_, x) => matrix.map(row => row[x]).reverse());
-}
-
 function parseSymbol(symbol: string): PointState {
   switch (symbol) {
     case SYMBOLS.B:

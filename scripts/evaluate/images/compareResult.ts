@@ -1,4 +1,5 @@
-import { diffBoards, parseBoard, rotateClockwise } from '../../../src/go/board';
+import { rotateClockwise } from '../../../dev/rotateClockwise';
+import { diffBoards, parseBoard } from '../../../src/go/board';
 import type { Board, Point } from '../../../src/types/board';
 import {
   CONFIDENCE_THRESHOLD,
