@@ -5,9 +5,11 @@ import {
 } from './diagram/printedBoard';
 import { createGrid } from './gridProjection';
 import { ImagePyramid } from './imagePyramid';
+import { hasClearEdges } from './lattice/acceptance';
 import { findBoard } from './lattice/findBoard';
 import { createLocator } from './lattice/locator';
 import { readStones } from './stones/readStones';
+import { verifyWindow } from './stones/verifyWindow';
 import type { RecognitionResult } from './types';
 import locatorModel from './weights/locator.json';
 
@@ -21,7 +23,9 @@ export function recognizeBoard(image: RgbaImage): RecognitionResult {
   if (!location) {
     return recognizePrintedBoard(pyramid) ?? { status: 'boardNotFound' };
   }
-  const { project } = location;
+  const project = hasClearEdges(location.evidence)
+    ? location.project
+    : verifyWindow({ pyramid, project: location.project }, location.size);
   const size = { columnCount: location.size, rowCount: location.size };
   const grid = createGrid(project, size, image);
   const reading = readStones({ pyramid, project }, size);

@@ -10,6 +10,7 @@ interface Thresholds {
 }
 
 const MAX_OUTSIDE_RATIO = 0.6;
+const MIN_CLEAR_EDGE_LOGIT = 1;
 
 /** Prisoners or lettering beside the grid may hide two of its edges. */
 const PLAUSIBLE_THRESHOLDS: Thresholds = {
@@ -21,10 +22,10 @@ const PLAUSIBLE_THRESHOLDS: Thresholds = {
 
 /** Sudoku, chess, othello and xiangqi have about 9 lines, so that size must show every edge. */
 const PLAUSIBLE_9X9_THRESHOLDS: Thresholds = {
-  insideRatio: 0.7,
-  fitRatio: 0.66,
+  insideRatio: 0.78,
+  fitRatio: 0.72,
   sideRatio: 0.3,
-  edgeLogits: [0, 1, 1, 1],
+  edgeLogits: [0.5, 1, 1, 1],
 };
 
 const CERTAIN_THRESHOLDS: Thresholds = {
@@ -64,6 +65,10 @@ export function isCertainBoard(evidence: WindowEvidence): boolean {
   return (
     isPlausibleBoard(evidence) && meetsThresholds(evidence, CERTAIN_THRESHOLDS)
   );
+}
+
+export function hasClearEdges({ edgeLogits }: WindowEvidence): boolean {
+  return edgeLogits.every(logit => logit >= MIN_CLEAR_EDGE_LOGIT);
 }
 
 /** Ranks plausible windows: about the number of points that each explains. */

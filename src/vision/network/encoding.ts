@@ -127,3 +127,25 @@ export function encodeColorPatch(patch: Patch): Tensor {
   );
   return { width, height, channelCount: COLOR_CHANNEL_COUNT, data };
 }
+
+/** Natural logarithms: of luminance, of red over green and of blue over green. */
+export interface LogColor {
+  luminance: number;
+  redness: number;
+  blueness: number;
+}
+
+export function getMeanLogColor({ pixels }: Patch): LogColor {
+  const [red, green, blue] = [0, 8, 16].map(shift => {
+    let sum = 0;
+    for (let index = 0; index < pixels.length; index++) {
+      sum += (pixels[index] >> shift) & 0xff;
+    }
+    return Math.log(sum / pixels.length + BLACK_LEVEL);
+  });
+  return {
+    luminance: (red + 2 * green + blue) / 4,
+    redness: red - green,
+    blueness: blue - green,
+  };
+}

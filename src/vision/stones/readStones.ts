@@ -4,6 +4,7 @@ import { DIRECTIONS } from '../lattice/locator';
 import type { GridReading, GridSize } from '../types';
 import classifierModel from '../weights/classifier.json';
 import { classifyRange, type GridView } from './classifier';
+import { addColorEvidence } from './colorEvidence';
 import { refineUncertainPoints } from './refineUncertainPoints';
 import {
   createGridReading,
@@ -42,7 +43,7 @@ function splitRows<T>(
   );
 }
 
-/** Classifies every point with the fast network, then the uncertain ones with the refiner. */
+/** Classifies every point with the fast network, then the uncertain ones with the refiner and by color. */
 export function readStones(view: GridView, size: GridSize): GridReading {
   const { columnCount } = size;
   const points = classifyRange(classifierModel, view, {
@@ -61,10 +62,9 @@ export function readStones(view: GridView, size: GridSize): GridReading {
       isVisible: isInImage(view, point),
     };
   });
-  refineUncertainPoints(
-    view,
-    points.filter(({ isVisible }) => isVisible),
-  );
+  const visiblePoints = points.filter(({ isVisible }) => isVisible);
+  refineUncertainPoints(view, visiblePoints);
+  addColorEvidence(view, visiblePoints);
   const rows = splitRows(
     points.map(({ logits, isVisible }) =>
       isVisible ? interpretLogits(logits) : UNKNOWN_POINT,

@@ -11,13 +11,16 @@ export interface PointEvidence {
   weight: number;
 }
 
-interface Round {
-  /** Turns or mirrors the patch, so that each round errs differently. */
-  transform(offset: Point): Point;
-  /** Points with a confidence below this take part. */
+interface Selection {
+  /** Points with a confidence below this are selected. */
   maxConfidence: number;
   /** Bounds the time; the least certain points go first. */
   maxPointCount: number;
+}
+
+interface Round extends Selection {
+  /** Turns or mirrors the patch, so that each round errs differently. */
+  transform(offset: Point): Point;
 }
 
 const ROUNDS: readonly Round[] = [
@@ -39,6 +42,18 @@ const ROUNDS: readonly Round[] = [
 ];
 
 const ORIGIN_RANGE = { left: 0, top: 0, columnCount: 1, rowCount: 1 };
+
+export function selectUncertainPoints(
+  points: readonly PointEvidence[],
+  { maxConfidence, maxPointCount }: Selection,
+): PointEvidence[] {
+  return points
+    .map(evidence => ({ evidence, ...interpretLogits(evidence.logits) }))
+    .filter(({ confidence }) => confidence < maxConfidence)
+    .sort((first, second) => first.confidence - second.confidence)
+    .slice(0, maxPointCount)
+    .map(({ evidence }) => evidence);
+}
 
 function addRefinerView(
   view: GridView,
@@ -68,12 +83,7 @@ export function refineUncertainPoints(
 ): void {
   let uncertainPoints = points;
   for (const round of ROUNDS) {
-    uncertainPoints = uncertainPoints
-      .map(evidence => ({ evidence, ...interpretLogits(evidence.logits) }))
-      .filter(({ confidence }) => confidence < round.maxConfidence)
-      .sort((first, second) => first.confidence - second.confidence)
-      .slice(0, round.maxPointCount)
-      .map(({ evidence }) => evidence);
+    uncertainPoints = selectUncertainPoints(uncertainPoints, round);
     uncertainPoints.forEach(evidence => addRefinerView(view, evidence, round));
   }
 }

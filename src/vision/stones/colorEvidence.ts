@@ -1,0 +1,91 @@
+import type { Point } from '../../types/board';
+import { getMeanLogColor, type LogColor } from '../network/encoding';
+import { getLocalFrame, sampleAffinePatch } from '../patchSampler';
+import type { GridView } from './classifier';
+import { interpretLogits, type PointReading } from './pointReading';
+import {
+  selectUncertainPoints,
+  type PointEvidence,
+} from './refineUncertainPoints';
+
+interface ColorSample extends PointReading {
+  point: Point;
+  color: LogColor;
+}
+
+/** The middle half of a cell. */
+const SAMPLE_LAYOUT = { width: 4, height: 4, pixelsPerCell: 8 };
+const SELECTION = { maxConfidence: 0.9995, maxPointCount: 32 };
+const MIN_REFERENCE_CONFIDENCE = 0.95;
+
+/** Widths of the kernels: in log luminance, in log color ratio, and in cells. */
+const LUMINANCE_WIDTH = 0.16;
+const CHROMA_WIDTH = 0.08;
+const SPATIAL_WIDTH = 4;
+/** A state with few references gets about this density. */
+const PRIOR_DENSITY = 0.1;
+const PRIOR_WEIGHT = 0.3;
+/** Bounds the evidence against a state, because a color can mislead. */
+const MIN_DENSITY = 0.01;
+/** The probability that glare gives an uncertain empty point the color of a white stone. */
+const GLARE_PROBABILITY = 0.5;
+const EVIDENCE_WEIGHT = 0.8;
+
+/** A kernel estimate of how typical the color of `sample` is of `references`, most of all the near ones. */
+function estimateDensity(
+  sample: ColorSample,
+  references: readonly ColorSample[],
+): number {
+  let densitySum = PRIOR_WEIGHT * PRIOR_DENSITY;
+  let weightSum = PRIOR_WEIGHT;
+  for (const { point, color } of references) {
+    const cellDistance =
+      (point.x - sample.point.x) ** 2 + (point.y - sample.point.y) ** 2;
+    if (cellDistance > 0) {
+      const colorDistance =
+        ((color.luminance - sample.color.luminance) / LUMINANCE_WIDTH) ** 2 +
+        ((color.redness - sample.color.redness) / CHROMA_WIDTH) ** 2 +
+        ((color.blueness - sample.color.blueness) / CHROMA_WIDTH) ** 2;
+      const weight = 1 / (1 + cellDistance / SPATIAL_WIDTH ** 2);
+      densitySum += weight / (1 + colorDistance) ** 2;
+      weightSum += weight;
+    }
+  }
+  return MIN_DENSITY + densitySum / weightSum;
+}
+
+/**
+ * Moves each uncertain point toward the state whose certain points on this
+ * board have its color. That adapts to boards and stones unlike the training data.
+ */
+export function addColorEvidence(
+  { pyramid, project }: GridView,
+  points: readonly PointEvidence[],
+): void {
+  const createSample = ({ point, logits }: PointEvidence): ColorSample => ({
+    ...interpretLogits(logits),
+    point,
+    color: getMeanLogColor(
+      sampleAffinePatch(pyramid, getLocalFrame(project, point), SAMPLE_LAYOUT),
+    ),
+  });
+  const references = points
+    .map(createSample)
+    .filter(({ confidence }) => confidence > MIN_REFERENCE_CONFIDENCE);
+  const referencesByState = [null, 'B', 'W'].map(state =>
+    references.filter(sample => sample.state === state),
+  );
+  for (const evidence of selectUncertainPoints(points, SELECTION)) {
+    const sample = createSample(evidence);
+    const [board, black, white] = referencesByState.map(group =>
+      estimateDensity(sample, group),
+    );
+    const empty = board + GLARE_PROBABILITY * white;
+    const densities = [empty, black, white];
+    // The classes after the three states count as empty.
+    evidence.logits = evidence.logits.map(
+      (logit, index) =>
+        logit + EVIDENCE_WEIGHT * Math.log(densities[index] ?? empty),
+    );
+  }
+}
