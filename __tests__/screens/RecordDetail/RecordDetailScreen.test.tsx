@@ -73,7 +73,7 @@ test('the notice about guessed moves leads to the first of them', async () => {
     moves: moves.map(move => ({ ...move, isOrderGuessed: move.index === 1 })),
   });
 
-  await press(/order was guessed/);
+  await press(/is a guess/);
 
   expect(screen.getByText('Move 2 of 4')).toBeVisible();
 });
