@@ -27,6 +27,8 @@ body,
 
 body {
   overflow: hidden;
+  /* As on a phone, only inputs and `selectable` text can be selected. */
+  user-select: none;
 }
 
 #root {

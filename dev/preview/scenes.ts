@@ -2,11 +2,8 @@ import type { BoardSize } from '../../src/types/board';
 import type { RgbaImage } from '../../src/types/image';
 import { createSampleBoard } from '../samples/games';
 import { SAMPLE_PROBLEM } from '../samples/records';
-import {
-  renderBoardScene,
-  renderDiagramScene,
-  renderNegativeScene,
-} from '../synthetic';
+import { renderBoardScene, renderDiagramScene } from '../synthetic';
+import { renderEmptyTable } from './emptyTable';
 
 const SIZE = { width: 768, height: 1024 };
 
@@ -29,7 +26,7 @@ const SCENES = {
       seed: 4,
       ...SIZE,
     }).image,
-  noBoard: () => renderNegativeScene({ kind: 'table', seed: 5, ...SIZE }),
+  noBoard: () => renderEmptyTable(SIZE),
 } satisfies Record<string, () => RgbaImage>;
 
 export type SceneName = keyof typeof SCENES;

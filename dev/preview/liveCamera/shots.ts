@@ -6,11 +6,8 @@ import {
 import type { Board } from '../../../src/types/board';
 import type { RgbaImage } from '../../../src/types/image';
 import type { Move } from '../../../src/types/record';
-import {
-  renderBoardScene,
-  renderNegativeScene,
-  type Hand,
-} from '../../synthetic';
+import { renderBoardScene, type Hand } from '../../synthetic';
+import { renderEmptyTable } from '../emptyTable';
 import type { LiveGame } from './games';
 
 const ROOM = { seed: 1, width: 600, height: 800 };
@@ -70,7 +67,7 @@ export function createShot(
 
 export function renderShot(shot: Shot): RgbaImage {
   if (shot === 'noBoard') {
-    return renderNegativeScene({ kind: 'table', ...ROOM });
+    return renderEmptyTable(ROOM);
   }
   if (shot === 'blackPicture') {
     const { width, height } = ROOM;
