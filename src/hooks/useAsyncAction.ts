@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react';
+import { useToastStore } from '../store';
 import { useToastActions } from './useToastActions';
 
 interface AsyncAction<Args extends unknown[]> {
@@ -11,9 +12,11 @@ export function useAsyncAction<Args extends unknown[]>(
   action: (...args: Args) => Promise<void>,
 ): AsyncAction<Args> {
   const { showError } = useToastActions();
+  const hideToast = useToastStore(state => state.hideToast);
   const [isRunning, setIsRunning] = useState(false);
   // State updates are deferred, so a second tap in the same frame needs a ref.
   const isRunningRef = useRef(false);
+  const hasFailedRef = useRef(false);
 
   async function run(...args: Args): Promise<void> {
     if (isRunningRef.current) {
@@ -21,9 +24,15 @@ export function useAsyncAction<Args extends unknown[]>(
     }
     isRunningRef.current = true;
     setIsRunning(true);
+    // The toast of a failure would otherwise outlast a successful retry.
+    if (hasFailedRef.current) {
+      hasFailedRef.current = false;
+      hideToast();
+    }
     try {
       await action(...args);
     } catch (error) {
+      hasFailedRef.current = true;
       showError(error);
     } finally {
       isRunningRef.current = false;

@@ -87,6 +87,18 @@ describe('a full board', () => {
     },
   );
 
+  test('a successful retry hides the error of the failed save', async () => {
+    const services = await takePhoto();
+    services.failWrites(operation => operation === 'setMany');
+    await press('Save');
+    await screen.findByText(/Your phone is full/);
+    services.failWrites(null);
+
+    await saveRecord(services);
+
+    expect(screen.queryByText(/Your phone is full/)).toBeNull();
+  });
+
   test('a group without liberties warns and still saves', async () => {
     const services = await takePhoto();
     for (const coordinate of ['A1', 'A1', 'A2', 'B1']) {

@@ -3,15 +3,10 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import {
-  createThemedStyles,
-  MIN_TOUCH_SIZE,
-  radius,
-  usePalette,
-} from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../theme';
 import { LiveText } from '../LiveText';
-import { PressTarget } from '../PressTarget';
+import { StepButton } from './StepButton';
 
 interface StepperProps {
   /** Names the value for screen readers. */
@@ -34,11 +29,9 @@ export function Stepper({
   onChange,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const palette = usePalette();
 
   function renderButton(
-    Icon: LucideIcon,
+    icon: LucideIcon,
     buttonLabel: string,
     change: number,
   ): ReactElement {
@@ -46,16 +39,12 @@ export function Stepper({
     const steppedValue = Number((value + change).toFixed(6));
     const nextValue = Math.min(max, Math.max(min, steppedValue));
     return (
-      <PressTarget
+      <StepButton
+        icon={icon}
         label={buttonLabel}
-        disabled={nextValue === value}
-        onPress={() => onChange(nextValue)}
-        style={styles.target}
-      >
-        <View style={styles.button}>
-          <Icon size={18} color={palette.text} />
-        </View>
-      </PressTarget>
+        isDisabled={nextValue === value}
+        onStep={() => onChange(nextValue)}
+      />
     );
   }
 
@@ -70,15 +59,7 @@ export function Stepper({
   );
 }
 
-const useStyles = createThemedStyles(palette => ({
+const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  target: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE, padding: 3 },
-  button: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.input,
-    backgroundColor: palette.inputFill,
-  },
   value: { minWidth: MIN_TOUCH_SIZE },
-}));
+});

@@ -85,6 +85,7 @@ function ToastView({
         styles.toast,
         {
           [edge]: insets[edge] + EDGE_OFFSETS[edge],
+          borderColor: palette.textSecondary,
           backgroundColor: palette[fill],
         },
       ]}
@@ -108,6 +109,8 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingHorizontal: 20,
     paddingVertical: space.md,
+    // The border separates a dark toast from the always-dark camera screen.
+    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radius.button,
     boxShadow: CARD_SHADOW,
     pointerEvents: 'none',
