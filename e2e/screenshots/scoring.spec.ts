@@ -13,7 +13,7 @@ captureState('scoring', page => openScoring(page), { isMainScreen: true });
 captureState('scoring-territory', async page => {
   await openScoring(page);
   await choose(page, 'Territory');
-  await page.getByText(/^A photo shows no prisoners/).scrollIntoViewIfNeeded();
+  await page.getByText(/^A photo shows no prisoners/).waitFor();
 });
 
 captureState('scoring-open-border', page => openScoring(page, /^Jun vs Mina/));

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
+import { doubleTextSize } from './textSize';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const SETTLE_DELAY_MS = 250;
@@ -10,26 +11,6 @@ const EXTRA_VIEWPORTS = {
   landscape: { width: 844, height: 390 },
   tablet: { width: 820, height: 1180 },
 };
-
-/** Browsers have no system text size, so this doubles each text element's own. */
-function doubleTextSize() {
-  const elements = [
-    ...document.querySelectorAll<HTMLElement>(
-      '[dir="auto"], span, input, textarea',
-    ),
-  ];
-  const sizes = elements.map(element => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return {
-      fontSize: parseFloat(fontSize),
-      lineHeight: parseFloat(lineHeight),
-    };
-  });
-  elements.forEach((element, index) => {
-    element.style.fontSize = `${2 * sizes[index].fontSize}px`;
-    element.style.lineHeight = `${2 * sizes[index].lineHeight}px`;
-  });
-}
 
 async function saveScreenshot(page: Page, name: string) {
   await page.waitForTimeout(SETTLE_DELAY_MS);
@@ -78,7 +59,7 @@ export function captureState(
     }
     await page.setViewportSize(PHONE_VIEWPORT);
     await page.waitForTimeout(SETTLE_DELAY_MS);
-    await page.evaluate(doubleTextSize);
+    await doubleTextSize(page);
     await saveScreenshot(page, `${name}-large-text`);
   });
 }

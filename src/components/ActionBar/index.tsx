@@ -9,15 +9,15 @@ import {
   BUTTON_HEIGHT,
   createThemedStyles,
   MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
   radius,
   space,
 } from '../../theme';
 import { AppText } from '../AppText';
+import { Button, type ButtonProps } from '../Button';
 import { PressTarget } from '../PressTarget';
 
-/** Five labels share the width of a phone, so larger text would break inside words. */
-const MAX_LABEL_SCALE = 1.5;
-
+/** Items are as wide as their labels, and wrap to a second row with large text. */
 export function ActionBar({ children }: PropsWithChildren): ReactElement {
   const styles = useStyles();
   const { bottom, left, right } = useSafeAreaInsets();
@@ -65,16 +65,19 @@ export function ActionBarItem({
           </View>
         )}
       </View>
-      <AppText
-        variant="captionStrong"
-        color="onNavy"
-        align="center"
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
-      >
+      <AppText variant="captionStrong" color="onNavy" align="center">
         {label}
       </AppText>
     </PressTarget>
   );
+}
+
+/** The main action, after the items. */
+export function ActionBarButton(
+  props: Omit<ButtonProps, 'variant' | 'style'>,
+): ReactElement {
+  const styles = useStyles();
+  return <Button variant="accent" style={styles.button} {...props} />;
 }
 
 const useStyles = createThemedStyles(palette => ({
@@ -89,16 +92,20 @@ const useStyles = createThemedStyles(palette => ({
     width: '100%',
     maxWidth: MAX_CONTENT_WIDTH,
     flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: space.xs,
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
   },
   item: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
     minHeight: BUTTON_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,
   },
+  button: { flexGrow: 1, maxWidth: '100%' },
   lockBadge: {
     position: 'absolute',
     top: -4,

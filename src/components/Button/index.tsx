@@ -27,7 +27,7 @@ const CONTENT_COLORS = {
 
 export type ButtonVariant = keyof typeof CONTENT_COLORS;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: ButtonVariant;

@@ -1,6 +1,10 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { space } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { space, textStyles } from '../../theme';
+import { AppText } from '../AppText';
+
+const NO_BREAK_SPACE = '\u00a0';
 
 interface FieldRowProps {
   /** The width that each child needs at the default text size; spare width is shared in proportion. */
@@ -8,13 +12,29 @@ interface FieldRowProps {
   children: ReactNode;
 }
 
-/** Fields side by side; they stack on a narrow screen or with large text. */
+/**
+ * Fields side by side; they stack on a narrow screen or with large text.
+ * An input has no stable intrinsic width, so `minWidths` grow with a measured
+ * line of text. `fontScale` would overstate Android's nonlinear text scaling.
+ */
 export function FieldRow({ minWidths, children }: FieldRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const [lineSize, handleLineLayout] = useLayoutSize();
+  const textScale = Math.max(
+    1,
+    (lineSize?.height ?? 0) / textStyles.label.lineHeight,
+  );
   return (
     <View style={styles.row}>
+      <AppText
+        aria-hidden
+        variant="label"
+        onLayout={handleLineLayout}
+        style={styles.measuredLine}
+      >
+        {NO_BREAK_SPACE}
+      </AppText>
       {Children.map(children, (child, index) => {
-        const minWidth = minWidths[index] * Math.max(1, fontScale);
+        const minWidth = minWidths[index] * textScale;
         return (
           <View
             style={[styles.cell, { flexBasis: minWidth, flexGrow: minWidth }]}
@@ -29,5 +49,6 @@ export function FieldRow({ minWidths, children }: FieldRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  measuredLine: { position: 'absolute' },
   cell: { flexShrink: 1 },
 });

@@ -67,8 +67,8 @@ export function ListRow({
 }
 
 export const rowStyles = StyleSheet.create({
-  /** For a segmented control in `trailing`. */
-  picker: { minWidth: 184 },
+  /** For a segmented control in `trailing`; it fits beside a title on a 320-point screen. */
+  picker: { minWidth: 164 },
 });
 
 const styles = StyleSheet.create({

@@ -11,8 +11,6 @@ import { MIN_TOUCH_SIZE, SCREEN_MARGIN, space } from '../../theme';
 import { ScreenLayout } from '../ScreenLayout';
 import { ScrollContent } from '../ScrollContent';
 
-const MIN_TABLET_WIDTH = 700;
-const MIN_TABLET_PANE_HEIGHT = 280;
 /** Below these heights the body scrolls instead of shrinking. */
 const MIN_BOARD_HEIGHT = 168;
 const MIN_PHOTO_HEIGHT = 112;
@@ -40,7 +38,7 @@ function fitWidth({ width, height }: Size, aspectRatio: number): number {
   return Math.min(width, Math.max(MIN_BOARD_HEIGHT, height) * aspectRatio);
 }
 
-/** Stacks the photo and the board on a phone; in landscape and on tablets they are side by side. */
+/** Stacks the photo and the board in portrait, and puts them side by side in landscape. */
 export function EditorLayout({
   header,
   photo,
@@ -81,27 +79,11 @@ export function EditorLayout({
     );
   }
 
-  const boardWidth = fitWidth(
-    { width: width * BOARD_WIDTH_SHARE, height: height - space.md },
-    boardAspectRatio,
-  );
-  const sideBoard = (
-    <View style={[styles.sideBoard, { width: boardWidth }]}>{board}</View>
-  );
-
-  function renderUprightTablet(): ReactElement {
-    return (
-      <View style={styles.tablet}>
-        <View style={styles.tabletPanes}>
-          {photoPane}
-          {sideBoard}
-        </View>
-        {notice}
-      </View>
-    );
-  }
-
   function renderLandscape(): ReactElement {
+    const boardWidth = fitWidth(
+      { width: width * BOARD_WIDTH_SHARE, height: height - space.md },
+      boardAspectRatio,
+    );
     return (
       <View style={styles.columns}>
         <ScrollView
@@ -114,24 +96,19 @@ export function EditorLayout({
           {hint}
           {controls}
         </ScrollView>
-        {board ? sideBoard : <View style={styles.widePhoto}>{photo}</View>}
+        {board ? (
+          <View style={[styles.sideBoard, { width: boardWidth }]}>{board}</View>
+        ) : (
+          <View style={styles.widePhoto}>{photo}</View>
+        )}
       </View>
     );
-  }
-
-  function renderBody(): ReactElement {
-    if (isLandscape) {
-      return renderLandscape();
-    }
-    return width >= MIN_TABLET_WIDTH && photo && board
-      ? renderUprightTablet()
-      : renderStacked();
   }
 
   return (
     <ScreenLayout header={header} footer={!isLandscape && controls}>
       <View onLayout={handleLayout} style={styles.body}>
-        {renderBody()}
+        {isLandscape ? renderLandscape() : renderStacked()}
       </View>
       {children}
     </ScreenLayout>
@@ -153,11 +130,5 @@ const styles = StyleSheet.create({
   },
   sideColumn: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm },
   sideBoard: { justifyContent: 'center' },
-  tablet: { gap: space.lg, paddingHorizontal: SCREEN_MARGIN },
-  tabletPanes: {
-    minHeight: MIN_TABLET_PANE_HEIGHT,
-    flexDirection: 'row',
-    gap: space.lg,
-  },
   widePhoto: { flex: 1.5 },
 });

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getVisibleRegion } from '../../go/draft';
+import { isPartialBoard } from '../../i18n/sizeLabel';
 import { createThemedStyles, radius, space } from '../../theme';
 import type { PositionDraft } from '../../types/position';
 import { IconButton } from '../IconButton';
@@ -30,7 +31,7 @@ export function EditorNotice({
   const styles = useStyles();
   const { cols, rows } = getVisibleRegion(draft);
   const size = `${cols}×${rows}`;
-  const shapeText = draft.region
+  const shapeText = isPartialBoard(draft.region)
     ? `${t(`review.corner.${draft.region.corner}`)} · ${size}`
     : t('review.shape.fullBoard', { size });
   const changeLabel = t('review.shape.change');

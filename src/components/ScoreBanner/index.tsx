@@ -13,6 +13,8 @@ import { StoneIcon } from '../StoneIcon';
 import { ScoreExplanation } from './ScoreExplanation';
 
 const STONE_SIZE = 40;
+/** Any larger, and a result such as W+104.5 would break across lines. */
+const MAX_RESULT_SCALE = 1.5;
 
 /** The result; tapping it opens the explanation. */
 export function ScoreBanner({ score }: { score: ScoreResult }): ReactElement {
@@ -43,18 +45,24 @@ export function ScoreBanner({ score }: { score: ScoreResult }): ReactElement {
           <StoneIcon color={winner} size={STONE_SIZE} />
         )}
         <View style={styles.text}>
-          <AppText variant="result" color="accent">
-            {result}
-          </AppText>
+          <View style={styles.resultLine}>
+            <AppText
+              variant="result"
+              color="accent"
+              maxFontSizeMultiplier={MAX_RESULT_SCALE}
+            >
+              {result}
+            </AppText>
+            <View style={styles.action}>
+              <AppText variant="secondary" color="onNavy">
+                {t('scoring.how')}
+              </AppText>
+              <ChevronRight size={18} color={brandColors.onNavy} />
+            </View>
+          </View>
           <AppText variant="secondary" color="onNavySecondary">
             {description}
           </AppText>
-        </View>
-        <View style={styles.action}>
-          <AppText variant="secondary" color="onNavy">
-            {t('scoring.how')}
-          </AppText>
-          <ChevronRight size={18} color={brandColors.onNavy} />
         </View>
       </PressTarget>
       <ScoreExplanation
@@ -87,8 +95,6 @@ const styles = StyleSheet.create({
   banner: {
     minHeight: 88,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
     alignItems: 'center',
     columnGap: space.md,
     paddingHorizontal: space.lg,
@@ -96,6 +102,13 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: brandColors.navy,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flex: 1 },
+  resultLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
   action: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

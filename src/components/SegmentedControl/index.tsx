@@ -71,7 +71,7 @@ const useStyles = createThemedStyles(palette => ({
   },
   target: {
     flexGrow: 1,
-    minWidth: 56,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     padding: TRACK_PADDING,
   },
@@ -81,7 +81,7 @@ const useStyles = createThemedStyles(palette => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderRadius: radius.button - TRACK_PADDING,
   },
   selectedSegment: { backgroundColor: palette.selected },

@@ -4,8 +4,11 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, ActionBarItem } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
+import {
+  ActionBar,
+  ActionBarButton,
+  ActionBarItem,
+} from '../../components/ActionBar';
 import { InsertSheet, SwapSheet } from './EditSheets';
 import type { MoveEditor } from './useMoveEditor';
 
@@ -55,8 +58,7 @@ export function EditActions({
           isDisabled={isInserting || moves.length === 0}
           onPress={() => editor.applyEdit({ kind: 'delete', index })}
         />
-        <Button
-          variant="accent"
+        <ActionBarButton
           label={t('common.save')}
           isDisabled={isInserting || !editor.hasChanges}
           isLoading={isSaving}

@@ -4,8 +4,11 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionBar, ActionBarItem } from '../../components/ActionBar';
-import { Button } from '../../components/Button';
+import {
+  ActionBar,
+  ActionBarButton,
+  ActionBarItem,
+} from '../../components/ActionBar';
 import type { RecordingState } from '../../store/live/recordingStore';
 import { listShownMoves } from './displayedPosition';
 
@@ -47,8 +50,7 @@ export function RecordingActions({
         isDisabled={isBusy}
         onPress={() => setPaused(!isPaused)}
       />
-      <Button
-        variant="accent"
+      <ActionBarButton
         label={t('live.finish.action')}
         isDisabled={isOpeningReview}
         isLoading={isFinishing}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { KomiStepper } from '../../components/KomiStepper';
 import { ListRow, rowStyles } from '../../components/ListRow';
@@ -7,6 +8,7 @@ import { RowCard } from '../../components/RowGroup';
 import { RulesPicker } from '../../components/RulesPicker';
 import { Stepper } from '../../components/Stepper';
 import { ToggleRow } from '../../components/ToggleRow';
+import { space } from '../../theme';
 import { COLORS } from '../../types/board';
 import type { GameRecord } from '../../types/record';
 import type { ScoringDraft } from './useScoringDraft';
@@ -31,69 +33,69 @@ export function ScoringOptions({
   const { handicap } = record.info;
   const isTerritory = draft.rules === 'territory';
   return (
-    <>
-      <RowCard>
-        <ListRow
-          title={t('common.rules.label')}
-          trailing={
-            <RulesPicker
-              value={draft.rules}
-              onChange={rules => onChange({ rules })}
-              style={rowStyles.picker}
-            />
-          }
-        />
-        {isTerritory &&
-          COLORS.map(color => (
-            <ListRow
-              key={color}
-              title={t(`scoring.prisoners.${color}`)}
-              trailing={
-                <Stepper
-                  label={t(`scoring.prisoners.${color}`)}
-                  value={draft.captures[color]}
-                  min={0}
-                  max={MAX_CAPTURE_COUNT}
-                  onChange={count =>
-                    onChange({
-                      captures: { ...draft.captures, [color]: count },
-                    })
-                  }
-                />
-              }
-            />
-          ))}
-        <ListRow
-          title={t('common.komi')}
-          trailing={
-            <KomiStepper
-              value={draft.komi}
-              onChange={komi => onChange({ komi })}
-            />
-          }
-        />
-        {isTerritory && hasSekiEyes && (
-          <ToggleRow
-            title={t('scoring.excludeSeki')}
-            subtitle={t('scoring.excludeSekiHint')}
-            value={draft.excludesSekiEyes}
-            onChange={excludesSekiEyes => onChange({ excludesSekiEyes })}
+    <RowCard>
+      <ListRow
+        title={t('common.rules.label')}
+        trailing={
+          <RulesPicker
+            value={draft.rules}
+            onChange={rules => onChange({ rules })}
+            style={rowStyles.picker}
           />
-        )}
-        {!isTerritory && handicap >= MIN_HANDICAP && (
-          <ToggleRow
-            title={t('scoring.compensate')}
-            subtitle={t('scoring.compensateHint', { value: handicap })}
-            value={draft.compensatesHandicap}
-            onChange={compensatesHandicap => onChange({ compensatesHandicap })}
-          />
-        )}
-      </RowCard>
+        }
+      />
       {isTerritory && record.type === 'position' && (
-        <AppText variant="secondary" color="textSecondary" align="center">
+        <AppText variant="secondary" color="warningText" style={styles.hint}>
           {t('scoring.prisonersHint')}
         </AppText>
       )}
-    </>
+      {isTerritory &&
+        COLORS.map(color => (
+          <ListRow
+            key={color}
+            title={t(`scoring.prisoners.${color}`)}
+            trailing={
+              <Stepper
+                label={t(`scoring.prisoners.${color}`)}
+                value={draft.captures[color]}
+                min={0}
+                max={MAX_CAPTURE_COUNT}
+                onChange={count =>
+                  onChange({
+                    captures: { ...draft.captures, [color]: count },
+                  })
+                }
+              />
+            }
+          />
+        ))}
+      <ListRow
+        title={t('common.komi')}
+        trailing={
+          <KomiStepper
+            value={draft.komi}
+            onChange={komi => onChange({ komi })}
+          />
+        }
+      />
+      {isTerritory && hasSekiEyes && (
+        <ToggleRow
+          title={t('scoring.excludeSeki')}
+          subtitle={t('scoring.excludeSekiHint')}
+          value={draft.excludesSekiEyes}
+          onChange={excludesSekiEyes => onChange({ excludesSekiEyes })}
+        />
+      )}
+      {!isTerritory && handicap >= MIN_HANDICAP && (
+        <ToggleRow
+          title={t('scoring.compensate')}
+          subtitle={t('scoring.compensateHint', { value: handicap })}
+          value={draft.compensatesHandicap}
+          onChange={compensatesHandicap => onChange({ compensatesHandicap })}
+        />
+      )}
+    </RowCard>
   );
 }
+
+const styles = StyleSheet.create({ hint: { paddingVertical: space.sm } });

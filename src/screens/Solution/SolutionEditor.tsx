@@ -5,12 +5,14 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { ActionBar, ActionBarItem } from '../../components/ActionBar';
+import {
+  ActionBar,
+  ActionBarButton,
+  ActionBarItem,
+} from '../../components/ActionBar';
 import { BoardLayout } from '../../components/BoardLayout';
 import { getPointKey } from '../../components/BoardView/pointKey';
 import type { PointLabel } from '../../components/BoardView/types';
-import { Button } from '../../components/Button';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { InteractiveBoard } from '../../components/InteractiveBoard';
 import { NoticeBanner } from '../../components/NoticeBanner';
@@ -77,13 +79,11 @@ export function SolutionEditor({
             isDisabled={isEmpty}
             onPress={() => truncateLine(0)}
           />
-          <Button
-            variant="accent"
+          <ActionBarButton
             label={t('common.save')}
             isLoading={saveSolution.isRunning}
             isDisabled={!isEdited}
             onPress={saveSolution.run}
-            style={styles.saveButton}
           />
         </ActionBar>
       }
@@ -122,5 +122,3 @@ export function SolutionEditor({
     </ScreenLayout>
   );
 }
-
-const styles = StyleSheet.create({ saveButton: { flex: 1.5 } });

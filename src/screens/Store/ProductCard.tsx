@@ -62,7 +62,11 @@ export function ProductCard({
             {offersQuery.status === 'loading' && (
               <SkeletonBlock style={styles.priceSkeleton} />
             )}
-            {offer && <AppText variant="heading">{offer.price}</AppText>}
+            {offer && (
+              <AppText variant="heading" style={styles.price}>
+                {offer.price}
+              </AppText>
+            )}
           </View>
           <View style={styles.summaryLine}>
             <StatusPill
@@ -70,7 +74,11 @@ export function ProductCard({
               text={statusText}
             />
             {offer && (
-              <AppText variant="caption" color="textSecondary">
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                style={styles.price}
+              >
                 {t('store.duration')}
               </AppText>
             )}
@@ -111,6 +119,8 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
+  // Stays at the trailing edge when it wraps to a line of its own.
+  price: { marginLeft: 'auto' },
   priceSkeleton: { width: 56, height: 20, marginVertical: 3 },
   benefits: { gap: space.sm },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
