@@ -6,6 +6,12 @@ import {
   type ControlValues,
 } from './controls';
 
+const MOVE_BUTTONS = [
+  { label: 'Play a move', moveCount: 1 },
+  { label: 'Play two', moveCount: 2 },
+  { label: 'Take back', moveCount: -1 },
+];
+
 function buildAppUrl(controls: ControlValues): string {
   return `?${new URLSearchParams({ ...controls, frame: 'off' })}`;
 }
@@ -59,6 +65,21 @@ export function ControlPanel({
             </select>
           </label>
         ))}
+        {controls.livePace === 'manual' && (
+          <div role="group" aria-label="Live moves" className="moves">
+            {MOVE_BUTTONS.map(({ label, moveCount }) => (
+              <button
+                key={label}
+                type="button"
+                onClick={() =>
+                  frameRef.current?.contentWindow?.playLiveMoves?.(moveCount)
+                }
+              >
+                {label}
+              </button>
+            ))}
+          </div>
+        )}
       </aside>
     </div>
   );

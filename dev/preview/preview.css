@@ -85,6 +85,16 @@ svg {
   justify-content: space-between;
 }
 
+.moves {
+  display: flex;
+  gap: 8px;
+}
+
+.moves button {
+  flex: 1;
+}
+
+.moves button,
 .controls select,
 .date-picker {
   padding: 8px;
