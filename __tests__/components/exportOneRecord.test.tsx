@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildRecord } from '../../dev/samples/records';
 import { serializeSgf } from '../../src/go/sgf';
 import { ServiceError } from '../../src/services/ServiceError';
@@ -146,5 +146,18 @@ test('a second tap during an upload does nothing', async () => {
   await press(CLOUD_LABEL);
   await act(async () => finishUpload());
 
+  expect(upload).toHaveBeenCalledTimes(1);
+});
+
+test('a tap on the closing sheet does not upload again', async () => {
+  const { cloudFiles } = await openSheet();
+  const upload = jest.spyOn(cloudFiles, 'upload');
+  const cloudRow = screen.getByLabelText(CLOUD_LABEL);
+  await act(async () => fireEvent.press(cloudRow));
+  expect(screen.getByText('Saved to Dropbox')).toBeOnTheScreen();
+
+  await act(async () => fireEvent.press(cloudRow));
+
+  expect(screen.getByText('Saved to Dropbox')).toBeOnTheScreen();
   expect(upload).toHaveBeenCalledTimes(1);
 });

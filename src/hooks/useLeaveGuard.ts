@@ -12,6 +12,8 @@ export interface LeaveGuard {
   cancelLeave(): void;
   /** Lets the following navigation through; call it after a successful save. */
   allowLeave(): void;
+  /** Goes back without asking, unless the screen was already left during the save. */
+  leaveAfterSave(): void;
 }
 
 /** Holds back leaving by button, gesture or Android back while `isActive`. */
@@ -41,6 +43,12 @@ export function useLeaveGuard(isActive: boolean): LeaveGuard {
     cancelLeave: () => setBlockedAction(null),
     allowLeave() {
       isLeaveAllowed.current = true;
+    },
+    leaveAfterSave() {
+      isLeaveAllowed.current = true;
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     },
   };
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { getKey } from '../../../src/storage/recordKeys';
 import {
@@ -114,6 +114,21 @@ test('a game with an unreadable session can still be finished', async () => {
   );
 });
 
+test('a failed read offers a retry and keeps the session', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const services = await recordFirstMove();
+  await restartApp(services);
+  const resumeButton = await screen.findByLabelText(/Resume$/);
+  jest
+    .spyOn(services.keyValueStorage, 'getMany')
+    .mockRejectedValueOnce(new Error('database is locked'));
+
+  fireEvent.press(resumeButton);
+  await press('Try again');
+
+  await expectSecondMoveRecorded(services);
+});
+
 test('an unlock that expires mid-game does not stop the game or its resumption', async () => {
   const services = await recordFirstMove();
   services.clock.setOffsetDays(366);
@@ -126,7 +141,7 @@ test('an unlock that expires mid-game does not stop the game or its resumption',
 test('a failed write is shown, and leaving warns about it', async () => {
   jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
   const services = await recordFirstMove();
-  services.failWrites(() => true);
+  services.failWrites(operation => operation === 'setMany');
   await expectSecondMoveRecorded(services);
   expect(screen.getByText(/latest moves are not saved yet/)).toBeVisible();
 

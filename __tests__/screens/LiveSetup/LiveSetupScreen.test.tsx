@@ -128,6 +128,18 @@ test('stores the players and the interval', async () => {
   expect(session.value.intervalSec).toBe(5);
 });
 
+test('leaving asks before the entered players are lost', async () => {
+  await openLiveSetup(createLiveServices());
+  await press(/^Players/);
+  fireEvent.changeText(await screen.findByLabelText('Black name'), 'Mina');
+  await press('Save');
+  await screen.findByText(/^Mina vs White/);
+
+  await press('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeVisible();
+});
+
 test('a failed start is shown and stays on the setup', async () => {
   const services = await openLiveSetup(createLiveServices());
   await screen.findByText('Board found');

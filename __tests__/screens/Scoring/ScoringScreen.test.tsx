@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   applyChanges,
   createEmptyBoard,
@@ -113,4 +113,20 @@ test.each([
   await openScoring(buildFinishedRecord(board));
 
   expect(await screen.findByText(expectedResult)).toBeVisible();
+});
+
+test('leaving during a save stays on the record', async () => {
+  const { keyValueStorage } = await openScoring();
+  await screen.findByText('W+5.5');
+  let finishWrite;
+  jest
+    .spyOn(keyValueStorage, 'setMany')
+    .mockReturnValueOnce(new Promise(resolve => (finishWrite = resolve)));
+  await press('Save result');
+  await press('Back');
+
+  await act(async () => finishWrite());
+
+  await screen.findByText('Result saved');
+  expect(screen.getByLabelText('Edit Info')).toBeVisible();
 });

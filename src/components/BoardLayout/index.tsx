@@ -8,8 +8,8 @@ import { getAspectRatio } from '../BoardView/geometry';
 import { ScrollContent } from '../ScrollContent';
 
 /** The largest part of the body that the board takes along the main axis. */
-const MAX_BOARD_HEIGHT_SHARE = 0.6;
-const MAX_BOARD_WIDTH_SHARE = 0.56;
+const MAX_BOARD_HEIGHT_RATIO = 0.6;
+const MAX_BOARD_WIDTH_RATIO = 0.56;
 
 interface BoardLayoutProps {
   /** Above the board in portrait. */
@@ -34,11 +34,11 @@ export function BoardLayout({
   const sideWidth = size
     ? Math.min(
         (size.height - space.lg) * aspectRatio,
-        size.width * MAX_BOARD_WIDTH_SHARE,
+        size.width * MAX_BOARD_WIDTH_RATIO,
       )
     : '40%';
   const maxStackedWidth = size
-    ? size.height * MAX_BOARD_HEIGHT_SHARE * aspectRatio
+    ? size.height * MAX_BOARD_HEIGHT_RATIO * aspectRatio
     : undefined;
 
   // Both orientations share one tree, so rotating keeps the state of summary and children.

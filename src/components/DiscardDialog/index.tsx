@@ -8,7 +8,7 @@ import { ConfirmDialog } from '../ConfirmDialog';
 export function DiscardDialog({
   guard,
 }: {
-  guard: Omit<LeaveGuard, 'allowLeave'>;
+  guard: Pick<LeaveGuard, 'isConfirming' | 'confirmLeave' | 'cancelLeave'>;
 }): ReactElement {
   const { t } = useTranslation();
   return (

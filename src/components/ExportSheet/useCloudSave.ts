@@ -31,6 +31,10 @@ export function useCloudSave(
   }, []);
 
   async function saveFiles(): Promise<void> {
+    // The row still receives taps while the sheet closes after a success.
+    if (savedCount === files.length) {
+      return;
+    }
     if (!isLinked && !(await linkAccount())) {
       return;
     }

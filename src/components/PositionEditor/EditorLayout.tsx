@@ -15,8 +15,8 @@ import { ScrollContent } from '../ScrollContent';
 const MIN_BOARD_HEIGHT = 168;
 const MIN_PHOTO_HEIGHT = 112;
 /** The largest part of the body that the board takes. */
-const BOARD_HEIGHT_SHARE = 0.68;
-const BOARD_WIDTH_SHARE = 0.54;
+const BOARD_HEIGHT_RATIO = 0.68;
+const BOARD_WIDTH_RATIO = 0.54;
 /** The notice row with the gaps and the padding of the stacked column. */
 const NOTICE_ALLOWANCE = MIN_TOUCH_SIZE + 2 * space.sm + 2 * space.xs;
 const HINT_ALLOWANCE = 40;
@@ -59,7 +59,7 @@ export function EditorLayout({
     const sharedHeight = height - NOTICE_ALLOWANCE;
     const boardHeight = photo
       ? Math.min(
-          sharedHeight * BOARD_HEIGHT_SHARE,
+          sharedHeight * BOARD_HEIGHT_RATIO,
           sharedHeight - MIN_PHOTO_HEIGHT,
         )
       : sharedHeight - HINT_ALLOWANCE;
@@ -81,7 +81,7 @@ export function EditorLayout({
 
   function renderLandscape(): ReactElement {
     const boardWidth = fitWidth(
-      { width: width * BOARD_WIDTH_SHARE, height: height - space.md },
+      { width: width * BOARD_WIDTH_RATIO, height: height - space.md },
       boardAspectRatio,
     );
     return (

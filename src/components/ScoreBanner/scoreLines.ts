@@ -1,3 +1,4 @@
+import { hasExcludedSekiEyes } from '../../go/scoring';
 import type { ScoreResult } from '../../types/score';
 
 export interface ScoreLine {
@@ -23,7 +24,7 @@ export function listScoreLines(score: ScoreResult): ScoreLine[] {
       white: score.whiteTerritory,
     },
   ];
-  if (score.blackSekiEyePoints + score.whiteSekiEyePoints > 0) {
+  if (hasExcludedSekiEyes(score)) {
     lines.push({
       name: 'sekiEyes',
       black: -score.blackSekiEyePoints,

@@ -50,13 +50,23 @@ export function ToastHost({
 }): ReactElement | null {
   const hostId = useId();
   const addHost = useToastStore(state => state.addHost);
-  const toast = useToastStore(state =>
-    state.hostIds.at(-1) === hostId ? state.toast : null,
-  );
+  const hideToast = useToastStore(state => state.hideToast);
+  const toast = useToastStore(state => state.toast);
+  const isRootHost = useToastStore(state => state.hostIds[0] === hostId);
+  const isTopHost = useToastStore(state => state.hostIds.at(-1) === hostId);
 
   useEffect(() => addHost(hostId), [addHost, hostId]);
 
-  return toast && <ToastView toast={toast} edge={edge} />;
+  // The root host outlives every modal, so opening one does not restart the timer.
+  useEffect(() => {
+    if (toast !== null && isRootHost) {
+      AccessibilityInfo.announceForAccessibility(toast.text);
+      const timer = setTimeout(hideToast, TOAST_KINDS[toast.kind].durationMs);
+      return () => clearTimeout(timer);
+    }
+  }, [toast, isRootHost, hideToast]);
+
+  return toast && isTopHost ? <ToastView toast={toast} edge={edge} /> : null;
 }
 
 function ToastView({
@@ -68,14 +78,7 @@ function ToastView({
 }): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const hideToast = useToastStore(state => state.hideToast);
-  const { icon: Icon, fill, content, durationMs } = TOAST_KINDS[toast.kind];
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(hideToast, durationMs);
-    return () => clearTimeout(timer);
-  }, [toast, durationMs, hideToast]);
+  const { icon: Icon, fill, content } = TOAST_KINDS[toast.kind];
 
   return (
     <Animated.View

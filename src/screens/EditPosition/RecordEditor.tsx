@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DiscardDialog } from '../../components/DiscardDialog';
@@ -25,7 +24,6 @@ export function RecordEditor({
   title,
 }: RecordEditorProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const updateRecord = useLibraryStore(state => state.updateRecord);
   const editor = useDraftEditor(() => createRecordDraft(record), photo);
   const guard = useLeaveGuard(editor.isEdited);
@@ -44,8 +42,7 @@ export function RecordEditor({
 
   async function saveDraft(draft: PositionDraft): Promise<void> {
     await updateRecord(record.id, stored => applyDraft(stored, draft));
-    guard.allowLeave();
-    navigation.goBack();
+    guard.leaveAfterSave();
   }
 
   return (

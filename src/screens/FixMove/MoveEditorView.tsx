@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +40,6 @@ export function MoveEditorView({
   initialIndex,
 }: MoveEditorViewProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showSuccess } = useToastActions();
   const updateRecord = useLibraryStore(state => state.updateRecord);
   const editor = useMoveEditor(record, initialIndex);
@@ -52,8 +50,7 @@ export function MoveEditorView({
   const save = useAsyncAction(async () => {
     await updateRecord(record.id, stored => replaceMoves(stored, draft.moves));
     showSuccess(t('moves.saved'));
-    guard.allowLeave();
-    navigation.goBack();
+    guard.leaveAfterSave();
   });
 
   return (

@@ -77,10 +77,10 @@ export function editMove(
     return { conflict: { edit, reason: result.reason, blockedMove } };
   }
   const index = edit.kind === 'swap' ? edit.otherIndex : edit.index;
-  return { draft: createDraft(result.moves, index) };
+  return { draft: createMoveDraft(result.moves, index) };
 }
 
-export function createDraft(moves: Move[], index: number): MoveDraft {
+export function createMoveDraft(moves: Move[], index: number): MoveDraft {
   return { moves, index: Math.max(0, Math.min(index, moves.length - 1)) };
 }
 

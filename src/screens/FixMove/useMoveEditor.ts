@@ -4,7 +4,7 @@ import { getSetupBoard, replayMoves } from '../../go/replay';
 import type { Board, Color, Point } from '../../types/board';
 import type { GameRecord } from '../../types/record';
 import {
-  createDraft,
+  createMoveDraft,
   editMove,
   getColorAfter,
   type Conflict,
@@ -46,7 +46,7 @@ export function useMoveEditor(
   initialIndex: number,
 ): MoveEditor {
   const [state, setState] = useState<EditorState>(() => ({
-    draft: createDraft(record.moves, initialIndex),
+    draft: createMoveDraft(record.moves, initialIndex),
     history: [],
     insertion: null,
     conflict: null,
@@ -95,7 +95,7 @@ export function useMoveEditor(
     conflict,
     hasChanges: history.length > 0,
     selectMove: nextIndex =>
-      updateState({ draft: createDraft(moves, nextIndex) }),
+      updateState({ draft: createMoveDraft(moves, nextIndex) }),
     applyEdit,
     placeMove,
     startInsertion: (

@@ -1,4 +1,5 @@
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -21,7 +22,7 @@ export function LiveRecordingScreen({
   const { t } = useTranslation();
   const palette = usePalette();
   const { recordId } = route.params;
-  const recording = useStoredRecording(recordId);
+  const [recording, retryLoading] = useStoredRecording(recordId);
   const endLiveSession = useLibraryStore(state => state.endLiveSession);
 
   function openRecord(): void {
@@ -41,13 +42,23 @@ export function LiveRecordingScreen({
   }
   return (
     <ScreenLayout header={<TitleBar title={t('live.title')} />}>
-      {recording.status === 'loading' ? (
+      {recording.status === 'loading' && (
         <ActivityIndicator
           color={palette.text}
           aria-label={t('common.loading')}
           style={styles.fill}
         />
-      ) : (
+      )}
+      {recording.status === 'failed' && (
+        <MessageView
+          icon={TriangleAlert}
+          title={t('live.failed.title')}
+          message={t('live.failed.message')}
+        >
+          <Button label={t('common.retry')} onPress={retryLoading} />
+        </MessageView>
+      )}
+      {recording.status === 'unreadable' && (
         <MessageView
           icon={FileQuestionMark}
           title={t('live.unreadable.title')}

@@ -1,8 +1,5 @@
-import type {
-  BoardViewProps,
-  PointLabel,
-} from '../../components/BoardView/types';
-import { isSamePoint } from '../../go/board';
+import { listMoveLabels } from '../../components/BoardView/moveLabels';
+import type { BoardViewProps } from '../../components/BoardView/types';
 import type { LiveState, Proposal } from '../../live';
 import type { Move } from '../../types/record';
 
@@ -25,18 +22,6 @@ export function listShownMoves(live: LiveState): Move[] {
     : [...live.moves.slice(0, proposal.keptMoveCount), ...proposal.moves];
 }
 
-/** Numbers the proposed stones that are still on the board, in the order of play. */
-function listOrderLabels({ moves, board }: Proposal): PointLabel[] {
-  const labels = moves
-    .flatMap(({ point }) => point ?? [])
-    .map((point, index) => ({ point, text: String(index + 1) }));
-  return labels.filter(
-    ({ point }, index) =>
-      board[point.y][point.x] !== null &&
-      !labels.slice(index + 1).some(later => isSamePoint(later.point, point)),
-  );
-}
-
 export function getBoardProps(live: LiveState): BoardViewProps {
   const proposal = getShownProposal(live);
   const flaggedPoints = live.unclear?.points;
@@ -49,6 +34,6 @@ export function getBoardProps(live: LiveState): BoardViewProps {
   }
   const { board, moves } = proposal;
   return moves.length <= MAX_MARKED_MOVE_COUNT
-    ? { board, flaggedPoints, labels: listOrderLabels(proposal) }
+    ? { board, flaggedPoints, labels: listMoveLabels(board, moves) }
     : { board, lastMove: moves.at(-1)?.point };
 }

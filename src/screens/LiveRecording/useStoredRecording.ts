@@ -6,8 +6,9 @@ import {
 } from '../../store/live/recordingStore';
 import type { GameRecord } from '../../types/record';
 
+/** `unreadable` is a damaged session; `failed` is a read that may succeed when repeated. */
 type StoredRecording =
-  | { status: 'loading' | 'unreadable' }
+  | { status: 'loading' | 'unreadable' | 'failed' }
   | { status: 'loaded'; record: GameRecord; store: RecordingStore };
 
 async function loadRecording(
@@ -27,16 +28,19 @@ async function loadRecording(
     return { status: 'loaded', record, store };
   } catch (error) {
     console.warn(`Resuming record ${recordId} failed`, error);
-    return { status: 'unreadable' };
+    return { status: 'failed' };
   }
 }
 
-/** Opens the recording of `recordId` from storage, and closes it on unmount. */
-export function useStoredRecording(recordId: string): StoredRecording {
+/** Opens the recording of `recordId` from storage, and closes it on unmount. The returned function reads it again. */
+export function useStoredRecording(
+  recordId: string,
+): [StoredRecording, () => void] {
   const scope = useAppScope();
   const [recording, setRecording] = useState<StoredRecording>({
     status: 'loading',
   });
+  const [retryCount, setRetryCount] = useState(0);
 
   useEffect(() => {
     const loading = loadRecording(scope, recordId);
@@ -48,7 +52,12 @@ export function useStoredRecording(recordId: string): StoredRecording {
         }
       });
     };
-  }, [scope, recordId]);
+  }, [scope, recordId, retryCount]);
 
-  return recording;
+  function retryLoading(): void {
+    setRecording({ status: 'loading' });
+    setRetryCount(retryCount + 1);
+  }
+
+  return [recording, retryLoading];
 }

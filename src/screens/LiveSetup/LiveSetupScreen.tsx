@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CameraProblemView } from '../../components/CameraProblemView';
+import { DiscardDialog } from '../../components/DiscardDialog';
 import { useFrameCamera } from '../../components/FrameCamera';
 import { FrameReview, useFrameReview } from '../../components/FrameReview';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -12,6 +13,7 @@ import { TitleBar } from '../../components/TitleBar';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import type { PositionDraft } from '../../types/position';
 import { BlockerNotice } from './BlockerNotice';
@@ -31,11 +33,19 @@ export function LiveSetupScreen({
   const camera = useFrameCamera();
   const { frame, openReview, closeReview } = useFrameReview();
   const { finder, plan, info } = setup;
+  const guard = useLeaveGuard(Object.keys(infoEdits).length > 0);
   useKeepAwake();
 
   const start = useAsyncAction(async () => {
+    // The button still receives taps while the screen slides away.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const recordId = await setup.storeGame();
-    navigation.replace('LiveRecording', { recordId });
+    if (navigation.isFocused()) {
+      guard.allowLeave();
+      navigation.replace('LiveRecording', { recordId });
+    }
   });
 
   const review = useAsyncAction(async () => {
@@ -70,7 +80,12 @@ export function LiveSetupScreen({
       />
     );
   }
-  const header = <TitleBar title={t('live.setup.title')} />;
+  const header = (
+    <>
+      <TitleBar title={t('live.setup.title')} />
+      <DiscardDialog guard={guard} />
+    </>
+  );
   if (camera.problem === 'denied' || camera.problem === 'noCamera') {
     return (
       <ScreenLayout header={header}>

@@ -1,9 +1,12 @@
 import { listPoints } from '../../go/board';
-import type { Board, BoardSize, ByColor, Color } from '../../types/board';
+import {
+  MIN_HANDICAP_STONE_COUNT,
+  type Board,
+  type BoardSize,
+  type ByColor,
+  type Color,
+} from '../../types/board';
 import { MAX_HANDICAP } from '../../types/gameInfo';
-
-/** A handicap of 1 is the first move without komi, so stones start at 2. */
-const MIN_HANDICAP_STONE_COUNT = 2;
 
 /** What the player chose; an omitted field follows the board. */
 export interface GameChoices {

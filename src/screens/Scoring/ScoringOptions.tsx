@@ -9,12 +9,11 @@ import { RulesPicker } from '../../components/RulesPicker';
 import { Stepper } from '../../components/Stepper';
 import { ToggleRow } from '../../components/ToggleRow';
 import { space } from '../../theme';
-import { COLORS } from '../../types/board';
+import { COLORS, MIN_HANDICAP_STONE_COUNT } from '../../types/board';
 import type { GameRecord } from '../../types/record';
 import type { ScoringDraft } from './useScoringDraft';
 
 const MAX_CAPTURE_COUNT = 999;
-const MIN_HANDICAP = 2;
 
 interface ScoringOptionsProps {
   record: GameRecord;
@@ -86,7 +85,7 @@ export function ScoringOptions({
           onChange={excludesSekiEyes => onChange({ excludesSekiEyes })}
         />
       )}
-      {!isTerritory && handicap >= MIN_HANDICAP && (
+      {!isTerritory && handicap >= MIN_HANDICAP_STONE_COUNT && (
         <ToggleRow
           title={t('scoring.compensate')}
           subtitle={t('scoring.compensateHint', { value: handicap })}

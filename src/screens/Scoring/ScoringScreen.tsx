@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Eraser from 'lucide-react-native/icons/eraser';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -60,7 +59,6 @@ export function ScoringScreen({ route }: ScreenProps<'Scoring'>): ReactElement {
 
 function ScoringEditor({ record }: { record: GameRecord }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showSuccess } = useToastActions();
   const updateRecord = useLibraryStore(state => state.updateRecord);
   const [board] = useState(() => getMainBoard(record));
@@ -86,8 +84,7 @@ function ScoringEditor({ record }: { record: GameRecord }): ReactElement {
   const saving = useAsyncAction(async (score: ScoreResult) => {
     await updateRecord(record.id, stored => applyScore(stored, score, draft));
     showSuccess(t('scoring.saved'));
-    guard.allowLeave();
-    navigation.goBack();
+    guard.leaveAfterSave();
   });
 
   function toggleGroup(point: Point): void {

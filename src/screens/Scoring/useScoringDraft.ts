@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState } from 'react';
+import { hasExcludedSekiEyes } from '../../go/scoring';
 import { useToastActions } from '../../hooks/useToastActions';
 import { useServices } from '../../store';
 import type { Board, ByColor, Point, Rules } from '../../types/board';
@@ -21,14 +22,13 @@ interface ScoringDraftState {
   editDraft(changes: Partial<ScoringDraft>): void;
 }
 
-function createDraft({ info, score }: GameRecord): ScoringDraft {
+function createScoringDraft({ info, score }: GameRecord): ScoringDraft {
   return {
     deadStones: score?.deadStones ?? null,
     rules: info.rules,
     komi: info.komi,
     captures: { B: info.capturesBlack, W: info.capturesWhite },
-    excludesSekiEyes:
-      score !== null && score.blackSekiEyePoints + score.whiteSekiEyePoints > 0,
+    excludesSekiEyes: score !== null && hasExcludedSekiEyes(score),
     compensatesHandicap: score !== null && score.handicapCompensation > 0,
   };
 }
@@ -40,7 +40,7 @@ export function useScoringDraft(
 ): ScoringDraftState {
   const { analyzer } = useServices();
   const { showError } = useToastActions();
-  const [draft, setDraft] = useState(() => createDraft(record));
+  const [draft, setDraft] = useState(() => createScoringDraft(record));
   const [isEdited, setIsEdited] = useState(false);
   const needsEstimate = draft.deadStones === null;
 

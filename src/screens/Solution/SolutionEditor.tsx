@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Eraser from 'lucide-react-native/icons/eraser';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -11,8 +10,7 @@ import {
   ActionBarItem,
 } from '../../components/ActionBar';
 import { BoardLayout } from '../../components/BoardLayout';
-import { getPointKey } from '../../components/BoardView/pointKey';
-import type { PointLabel } from '../../components/BoardView/types';
+import { listMoveLabels } from '../../components/BoardView/moveLabels';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { InteractiveBoard } from '../../components/InteractiveBoard';
 import { NoticeBanner } from '../../components/NoticeBanner';
@@ -24,21 +22,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useToastActions } from '../../hooks/useToastActions';
 import { useLibraryStore } from '../../store';
-import type { Board } from '../../types/board';
-import type { GameRecord, Move } from '../../types/record';
+import type { GameRecord } from '../../types/record';
 import { MoveList } from './MoveList';
 import { useSolutionLine } from './useSolutionLine';
-
-/** Numbers the stones of `moves` that are still on `board`. */
-function listMoveLabels(board: Board, moves: Move[]): PointLabel[] {
-  const labels = new Map<string, PointLabel>();
-  for (const { index, point } of moves) {
-    if (point && board[point.y][point.x] !== null) {
-      labels.set(getPointKey(point), { point, text: String(index + 1) });
-    }
-  }
-  return [...labels.values()];
-}
 
 export function SolutionEditor({
   record,
@@ -46,7 +32,6 @@ export function SolutionEditor({
   record: GameRecord;
 }): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { showSuccess } = useToastActions();
   const updateRecord = useLibraryStore(state => state.updateRecord);
   const { moves, board, rejectedMove, isEdited, playPoint, truncateLine } =
@@ -58,8 +43,7 @@ export function SolutionEditor({
   const saveSolution = useAsyncAction(async () => {
     await updateRecord(record.id, stored => ({ ...stored, moves }));
     showSuccess(t(`review.solution.${isEmpty ? 'removed' : 'saved'}`));
-    guard.allowLeave();
-    navigation.goBack();
+    guard.leaveAfterSave();
   });
 
   return (

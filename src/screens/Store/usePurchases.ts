@@ -31,7 +31,8 @@ export function usePurchases(): Purchases {
   ): Promise<void> {
     try {
       await entitlementStore.getState().addPurchases(purchases);
-    } catch {
+    } catch (error) {
+      console.warn('Storing purchases failed', error);
       // The user has paid, so the general "try again" would invite a second charge.
       setNotice(t('store.notStored'));
       return;

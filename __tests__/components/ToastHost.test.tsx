@@ -1,0 +1,26 @@
+import { act, screen } from '@testing-library/react-native';
+import { press, renderApp } from '../support/renderApp';
+
+jest.useFakeTimers();
+
+const OVER_HALF_OF_ERROR_DURATION_MS = 3000;
+
+async function advanceOverHalfOfDuration() {
+  await act(() =>
+    jest.advanceTimersByTimeAsync(OVER_HALF_OF_ERROR_DURATION_MS),
+  );
+}
+
+test('opening a sheet does not extend a toast', async () => {
+  const services = await renderApp();
+  await press('Settings');
+  services.failWrites(() => true);
+  await press('Increase Komi');
+  await advanceOverHalfOfDuration();
+
+  await press(/^Language/);
+  expect(screen.getByText(/^Your phone is full/)).toBeOnTheScreen();
+  await advanceOverHalfOfDuration();
+
+  expect(screen.queryByText(/^Your phone is full/)).toBeNull();
+});
