@@ -11,6 +11,8 @@ const SIZE = 9;
 const FRAME_INTERVAL_MS = 1000;
 
 export const EMPTY_BOARD = createEmptyBoard(SIZE);
+export const TEN_MOVES =
+  'B D3, W F3, B D4, W F4, B D5, W F5, B D6, W F6, B D7, W F7'.split(', ');
 
 export function parsePoint(name) {
   return { x: 'ABCDEFGHJ'.indexOf(name[0]), y: SIZE - Number(name.slice(1)) };

@@ -3,8 +3,9 @@ import { trackBoard } from '../vision/tracking/trackBoard';
 import type { FrameObservation, TrackerState } from '../vision/tracking/types';
 import { createReading, type Reading } from './reading';
 import { STATE_MASK } from './search/position';
+import { addFrame } from './search/recovery';
 import type { SearchWindow } from './search/types';
-import { addFrame, type SearchResult } from './search/window';
+import type { SearchResult } from './search/window';
 
 /** The bounded part of the state that the analysis of a frame needs. */
 interface FrameContext {

@@ -34,7 +34,10 @@ function countCommonMoves(
   second: readonly Move[],
 ): number {
   const index = first.findIndex(
-    (move, offset) => !second[offset] || !isSameMove(move, second[offset]),
+    (move, offset) =>
+      !second[offset] ||
+      !isSameMove(move, second[offset]) ||
+      move.corrections.length !== second[offset].corrections.length,
   );
   return index === -1 ? first.length : index;
 }

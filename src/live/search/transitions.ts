@@ -17,9 +17,9 @@ import {
 } from './types';
 
 // Costs are negative log-likelihoods, on the scale of a reading's weights.
-const PASS_COST = 9;
+const PASS_COST = 11;
 const REPEATED_PASS_COST = 4;
-const UNSEEN_MOVE_COST = 3;
+const UNSEEN_MOVE_COST = 2;
 const TAKEBACK_COST = 7;
 const NUDGE_COST = 9;
 const DOUBLE_READING_COST = 9;

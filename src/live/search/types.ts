@@ -28,6 +28,16 @@ export interface SearchWindow {
   frames: KeyFrame[];
   /** The most likely position after `frames`. */
   finalCells: Uint8Array;
+  /** Set while the board is rearranged. */
+  recovery: Recovery | null;
+}
+
+/** A second search, from a rearranged board, that tells whether play goes on. */
+export interface Recovery {
+  window: SearchWindow;
+  /** The game in that case; the move before `firstIndex` holds the rearrangement. */
+  continuation: Continuation;
+  firstIndex: number;
 }
 
 /** A move in a hypothesis, linked to the one before it. */

@@ -54,6 +54,7 @@ export function createSearchWindow(start: WindowStart): SearchWindow {
     startIndex,
     frames: [],
     finalCells: cells,
+    recovery: null,
   };
 }
 
@@ -89,7 +90,7 @@ function countMissingStones(
   return stoneCount === 0 ? vanishedCount : missingCount;
 }
 
-function searchWindow(window: SearchWindow): Hypothesis {
+export function searchWindow(window: SearchWindow): Hypothesis {
   const { frames, size } = window;
   return findBestHypothesis(createStartHypothesis(window), frames, size);
 }
@@ -164,13 +165,13 @@ function searchBeforeRearrangement(window: SearchWindow): SearchResult {
 }
 
 /** Adds a frame to `previous` and revises the moves that explain the window. */
-export function addFrame(
+export function extendWindow(
   previous: SearchWindow,
   reading: Reading,
   timestamp: string,
 ): SearchResult {
   const frames = appendReading(previous, reading, timestamp);
-  const extended = { ...previous, frames };
+  const extended = { ...previous, frames, recovery: null };
   const best = searchWindow(extended);
   const missingCount = countMissingStones(best, previous, reading);
   if (missingCount >= REARRANGED_STONE_COUNT) {

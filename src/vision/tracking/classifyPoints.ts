@@ -3,7 +3,10 @@ import { createPixelProjection } from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
 import { computeSoftmax } from '../network/inference';
 import { classifyRange, type PointRange } from '../stones/classifier';
-import { refineUncertainPoints, type PointEvidence } from '../stones/refineUncertainPoints';
+import {
+  refineUncertainPoints,
+  type PointEvidence,
+} from '../stones/refineUncertainPoints';
 import { interpretLogits } from '../stones/pointReading';
 import { CLASSIFIER_WEIGHT } from '../stones/readStones';
 import classifierModel from '../weights/classifier.json';
