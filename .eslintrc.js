@@ -65,6 +65,7 @@ module.exports = {
   ignorePatterns: ['build/', 'android/', 'ios/', '*.generated.js'],
   rules: { 'no-bitwise': 'off', 'no-void': 'off' },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     {
       files: ['App.tsx', '{src,dev,scripts}/**/*.{ts,tsx,mts}'],
       rules: {
