@@ -1,5 +1,6 @@
 import type { Point } from '../../types/board';
 import type { ImagePyramid } from '../imagePyramid';
+import { getKey } from '../lattice/Lattice';
 import { LeastSquares } from '../linearSystem';
 import type { LocalFrame } from '../patchSampler';
 import { probePoint, type PointProbe } from './probe';
@@ -11,11 +12,6 @@ const NEIGHBOR_WEIGHTS = [1, 0.8, 0.35, 0.06];
 const AXIS_PRIOR_WEIGHT = 0.3;
 /** Keeps a fit determined where no neighbor looks like an intersection. */
 const MIN_PRESENCE = 0.02;
-const KEY_STRIDE = 256;
-
-function getKey(x: number, y: number): number {
-  return y * KEY_STRIDE + x;
-}
 
 /**
  * Probes points around a seed at (0, 0). Each location is extrapolated from
@@ -25,12 +21,12 @@ export class CurvedLattice {
   private readonly probes = new Map<number, PointProbe>();
 
   constructor(readonly pyramid: ImagePyramid, seed: LocalFrame) {
-    this.probes.set(getKey(0, 0), probePoint(pyramid, seed));
+    this.probes.set(getKey({ x: 0, y: 0 }), probePoint(pyramid, seed));
   }
 
   /** `point` lies within one step of `bounds`, whose points are all probed. */
   getProbe(point: Point, bounds: Bounds): PointProbe {
-    const key = getKey(point.x, point.y);
+    const key = getKey(point);
     const probe =
       this.probes.get(key) ??
       probePoint(this.pyramid, this.fitFrame(point, bounds));

@@ -5,13 +5,9 @@ import {
 } from '../../types/board';
 import { createGrid } from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
+import { clampLogit } from '../lattice/boardWindow';
 import { CurvedLattice } from './CurvedLattice';
-import {
-  clampLogit,
-  countLines,
-  growBounds,
-  listSideProbes,
-} from './growBounds';
+import { countLines, growBounds, listSideProbes } from './growBounds';
 import { readProbes } from './readProbes';
 import { findSeeds, listSearchSites } from './seeds';
 import { SIDES, type Bounds, type Diagram, type Side } from './types';

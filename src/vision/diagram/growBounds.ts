@@ -1,18 +1,19 @@
-import { PROBLEM_BOARD_SIZE, type Point } from '../../types/board';
+import {
+  MIN_REGION_SIZE,
+  PROBLEM_BOARD_SIZE,
+  type Point,
+} from '../../types/board';
+import { clampLogit } from '../lattice/boardWindow';
 import { DIRECTIONS } from '../lattice/locator';
 import type { CurvedLattice } from './CurvedLattice';
 import { isInsideImage } from './modelInput';
 import type { PointProbe } from './probe';
 import { SIDES, type Bounds, type Side } from './types';
 
-/** Limits the log-odds of one point, so that a caption or a smudge cannot outweigh its line. */
-const MAX_LOGIT = 4;
+/** Cancels the largest score that one visible point can add to its line. */
+const OUTSIDE_POINT_PENALTY = 8;
 /** Growth stops here, because no board has this many lines. */
 const MAX_LINE_COUNT = PROBLEM_BOARD_SIZE + 2;
-
-export function clampLogit(logit: number): number {
-  return Math.max(-MAX_LOGIT, Math.min(MAX_LOGIT, logit));
-}
 
 export function countLines(bounds: Bounds, side: Side): number {
   return side === 'left' || side === 'right'
@@ -57,7 +58,7 @@ function scoreExtension(
   const outer = listSideProbes(lattice, bounds, { side, distance: 1 });
   return outer.reduce((score, { frame, presence }, index) => {
     if (!isInsideImage(lattice.pyramid, frame.origin)) {
-      return score - 2 * MAX_LOGIT;
+      return score - OUTSIDE_POINT_PENALTY;
     }
     const endLogit = inner[index].endLogits[SIDES.indexOf(side)];
     return (
@@ -79,6 +80,36 @@ function trimBounds(lattice: CurvedLattice, bounds: Bounds): Bounds {
   return weakest?.score < 0 ? trimBounds(lattice, weakest.trimmed) : bounds;
 }
 
+/** The fraction of the line on `side` that is outside the image; 0 when the grid ends there. */
+function getCutOffRatio(
+  lattice: CurvedLattice,
+  bounds: Bounds,
+  side: Side,
+): number {
+  const probes = listSideProbes(lattice, bounds, { side, distance: 0 });
+  const visibleProbes = probes.filter(({ frame }) =>
+    isInsideImage(lattice.pyramid, frame.origin),
+  );
+  const endScore = visibleProbes.reduce(
+    (sum, { endLogits }) => sum + clampLogit(endLogits[SIDES.indexOf(side)]),
+    0,
+  );
+  return endScore > 0 ? 0 : 1 - visibleProbes.length / probes.length;
+}
+
+/** Where a grid runs out of the image at an angle, keeps only the lines that are wholly visible. */
+function cropBounds(lattice: CurvedLattice, bounds: Bounds): Bounds {
+  const ratios = SIDES.map(side =>
+    countLines(bounds, side) > MIN_REGION_SIZE
+      ? getCutOffRatio(lattice, bounds, side)
+      : 0,
+  );
+  const maxRatio = Math.max(...ratios);
+  return maxRatio > 0
+    ? cropBounds(lattice, moveSide(bounds, SIDES[ratios.indexOf(maxRatio)], -1))
+    : bounds;
+}
+
 /** Grows a rectangle from the seed, one whole line at a time, the highest-scoring line first. */
 export function growBounds(lattice: CurvedLattice): Bounds {
   let bounds = { left: 0, right: 0, top: 0, bottom: 0 };
@@ -91,5 +122,5 @@ export function growBounds(lattice: CurvedLattice): Bounds {
     }
     bounds = moveSide(bounds, SIDES[scores.indexOf(bestScore)], 1);
   }
-  return trimBounds(lattice, bounds);
+  return cropBounds(lattice, trimBounds(lattice, bounds));
 }

@@ -22,15 +22,20 @@ const MAX_CENTERED_OFFSET = 0.15;
 const MAX_OFFSET = 0.4;
 const MIN_PRESENCE_TO_MOVE = 0.2;
 
-/** The quick model's output is used when its class and each of its edges reach these limits. */
-const MIN_QUICK_PROBABILITY = 0.99;
+/**
+ * The quick model's output is used when its class and each of its edges reach
+ * these limits. Stones need more, because it cannot resolve the numbers on them.
+ */
+const MIN_QUICK_PROBABILITIES = [0.99, 0.9995, 0.9995, 0.99];
 const MIN_QUICK_EDGE_LOGIT = 2;
 
 function isDecisive({ classLogits, edgeLogits }: PointEstimate): boolean {
-  const probabilities = computeSoftmax(classLogits);
+  const classIndex = computeSoftmax(classLogits).findIndex(
+    (probability, index) => probability > MIN_QUICK_PROBABILITIES[index],
+  );
   return (
-    probabilities[OFF_GRID_CLASS] > MIN_QUICK_PROBABILITY ||
-    (Math.max(...probabilities) > MIN_QUICK_PROBABILITY &&
+    classIndex === OFF_GRID_CLASS ||
+    (classIndex >= 0 &&
       edgeLogits.every(logit => Math.abs(logit) > MIN_QUICK_EDGE_LOGIT))
   );
 }

@@ -47,8 +47,12 @@ function readPoint(pyramid: ImagePyramid, probe: PointProbe): PointReading {
     (_, index) =>
       views.reduce((sum, view) => sum + view[index], 0) / views.length,
   );
-  const confidence = Math.max(...probabilities);
-  return { state: POINT_STATES[probabilities.indexOf(confidence)], confidence };
+  const [best, second] = [...probabilities].sort((first, next) => next - first);
+  // The margin understates the probability, which allows for books unlike the training images.
+  return {
+    state: POINT_STATES[probabilities.indexOf(best)],
+    confidence: best - second,
+  };
 }
 
 /** Reads the stones of `probes`, which is indexed `[y][x]`. */

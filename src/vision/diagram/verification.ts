@@ -7,6 +7,8 @@ import type { Diagram } from './types';
 const MIN_MEAN_PRESENCE = 0.88;
 /** Rows of coins, letters or squares pass for stones, but never for crossing lines. */
 const MIN_CROSSING_RATIO = 0.1;
+/** The corner of a finished game has few bare points. */
+const SUFFICIENT_CROSSING_COUNT = 4;
 const MIN_CROSSING_PROBABILITY = 0.95;
 const EMPTY_CLASS = POINT_STATES.indexOf(null);
 
@@ -19,7 +21,8 @@ export function isLineGrid(probes: readonly PointProbe[]): boolean {
   ).length;
   return (
     totalPresence >= MIN_MEAN_PRESENCE * probes.length &&
-    crossingCount >= MIN_CROSSING_RATIO * probes.length
+    crossingCount >=
+      Math.min(SUFFICIENT_CROSSING_COUNT, MIN_CROSSING_RATIO * probes.length)
   );
 }
 
