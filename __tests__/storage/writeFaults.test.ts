@@ -41,15 +41,13 @@ const STEPS = [
   ({ settingsStore }) =>
     settingsStore.getState().updateSettings({ defaultKomi: 6.5 }),
   ({ entitlementStore }) =>
-    entitlementStore
-      .getState()
-      .addPurchases([
-        {
-          product: 'recording',
-          purchasedAt: '2027-01-10T12:00:00.000Z',
-          source: 'test',
-        },
-      ]),
+    entitlementStore.getState().addPurchases([
+      {
+        product: 'recording',
+        purchasedAt: '2027-01-10T12:00:00.000Z',
+        source: 'test',
+      },
+    ]),
   ({ getLibrary }) => getLibrary().saveLiveProgress(liveRecord, liveSession),
   recordMove,
   ({ getLibrary }) => getLibrary().endLiveSession('live'),
