@@ -1,6 +1,5 @@
 import { createRandom, type Random } from '../../../dev/synthetic';
 import type { Patch } from '../../../src/vision/patchSampler';
-import { paintBlemish } from './blemishes';
 
 const noiseRandom = createRandom(0);
 const NOISE = Float32Array.from({ length: 1 << 16 }, () =>
@@ -8,7 +7,6 @@ const NOISE = Float32Array.from({ length: 1 << 16 }, () =>
 );
 const NOISE_INDEX_MASK = NOISE.length - 1;
 const MAX_INTENSITY = 255;
-const BLEMISH_PROBABILITY = 0.15;
 
 /** Distances are in cells. */
 interface Light {
@@ -93,11 +91,6 @@ export function augmentPatch(
   random: Random,
 ): void {
   const { width, height, pixels } = patch;
-  if (random.getBoolean(BLEMISH_PROBABILITY)) {
-    for (let count = random.getInteger(1, 3); count > 0; count--) {
-      paintBlemish(patch, pixelsPerCell, random);
-    }
-  }
   for (const step of [1, width]) {
     if (random.getBoolean(0.12)) {
       blurPixels(pixels, step);

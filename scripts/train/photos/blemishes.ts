@@ -3,12 +3,14 @@ import { sampleNoise } from '../../../dev/synthetic/raster/noise';
 import type { Patch } from '../../../src/vision/patchSampler';
 
 const MAX_INTENSITY = 255;
+const BLEMISH_PROBABILITY = 0.15;
+const MAX_BLEMISH_COUNT = 3;
 
 /**
  * Paints an irregular stain or reflection over `patch`. It is translucent and
  * rarely round, which teaches that brightness alone does not make a stone.
  */
-export function paintBlemish(
+function paintBlemish(
   { width, height, pixels }: Patch,
   pixelsPerCell: number,
   random: Random,
@@ -50,6 +52,23 @@ export function paintBlemish(
         pixel |= (value + opacity * (intensity - value)) << shift;
       }
       pixels[index] = pixel;
+    }
+  }
+}
+
+/** Paints a few blemishes on some patches, in place. */
+export function addBlemishes(
+  patch: Patch,
+  pixelsPerCell: number,
+  random: Random,
+): void {
+  if (random.getBoolean(BLEMISH_PROBABILITY)) {
+    for (
+      let count = random.getInteger(1, MAX_BLEMISH_COUNT);
+      count > 0;
+      count--
+    ) {
+      paintBlemish(patch, pixelsPerCell, random);
     }
   }
 }

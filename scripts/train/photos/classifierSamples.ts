@@ -10,6 +10,7 @@ import { sampleProjectedPatch } from '../../../src/vision/patchSampler';
 import { ReplayBuffer } from '../engine/ReplayBuffer';
 import type { Sample, TrainingSettings } from '../engine/trainModel';
 import { augmentPatch } from './augmentation';
+import { addBlemishes } from './blemishes';
 import { paintOccluder } from './occluder';
 import {
   getSymbol,
@@ -29,6 +30,7 @@ const MIN_HARD_LOSS = 0.3;
 const MAX_HARD_LOSS = 5;
 const HARD_POINT_CAPACITY = 4000;
 const HARD_POINT_RATIO = 0.5;
+const PHOTO_RATIO = 0.55;
 const OCCLUDER_RATIO = 0.06;
 /** A point this near an occluder, in cells, may be read or not. */
 const OCCLUDER_FRINGE = 0.35;
@@ -61,7 +63,7 @@ function createGridError(random: Random): (point: Point) => Point {
 
 function pickScenePoint(random: Random, scenes: SceneSet): ScenePoint {
   const scene = random.pickItem(
-    random.getBoolean(0.55) ? scenes.photos : scenes.synthetic,
+    random.getBoolean(PHOTO_RATIO) ? scenes.photos : scenes.synthetic,
   );
   return { scene, point: pickPoint(random, scene, 0) };
 }
@@ -142,6 +144,7 @@ export function createClassifierSampler(
             random,
           )
         : null;
+    addBlemishes(patch, pixelsPerCell, random);
     augmentPatch(patch, pixelsPerCell, random);
 
     const scenePoints = points.map(point => ({

@@ -44,16 +44,19 @@ const WRONG_AXES: Axes[] = [
   [3, 0, 0, 2],
 ];
 
+const PHOTO_RATIO = 0.65;
+const NEGATIVE_SCENE_RATIO = 0.03;
+const WRONG_AXES_RATIO = 0.15;
 const MAX_OFFSET = 0.45;
 const NEGATIVE_TARGETS = [0, NaN, NaN, ...DIRECTIONS.map(() => NaN)];
 const IGNORED_TARGETS = NEGATIVE_TARGETS.map(() => NaN);
 
 function pickScene(random: Random, scenes: SceneSet): Scene {
-  if (random.getBoolean(0.03)) {
+  if (random.getBoolean(NEGATIVE_SCENE_RATIO)) {
     return random.pickItem(scenes.negatives);
   }
   return random.pickItem(
-    random.getBoolean(0.55) ? scenes.photos : scenes.synthetic,
+    random.getBoolean(PHOTO_RATIO) ? scenes.photos : scenes.synthetic,
   );
 }
 
@@ -111,7 +114,7 @@ export function createLocatorSampler(
       const { x, y } = symmetry(step);
       return { x: point.x + x, y: point.y + y };
     };
-    const axes = random.getBoolean(0.15)
+    const axes = random.getBoolean(WRONG_AXES_RATIO)
       ? random.pickItem(WRONG_AXES)
       : TRUE_AXES;
     const offset = { x: pickOffset(random), y: pickOffset(random) };

@@ -38,7 +38,7 @@ const REFIT_GROWTH = 1.12;
 const AFFINE_WEIGHT = 1;
 const SEED_WEIGHT = 0.2;
 
-function getKey({ x, y }: Point): number {
+export function getKey({ x, y }: Point): number {
   return y * KEY_STRIDE + x;
 }
 

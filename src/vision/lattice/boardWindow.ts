@@ -16,7 +16,7 @@ const EDGE_WEIGHT = 0.5;
 /** Edges are scored for this many of the windows with the best interiors. */
 const MAX_CANDIDATE_COUNT = 6;
 
-function clampLogit(logit: number): number {
+export function clampLogit(logit: number): number {
   return Math.max(-MAX_LOGIT, Math.min(MAX_LOGIT, logit));
 }
 
