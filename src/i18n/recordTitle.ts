@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { GameInfo } from '../types/gameInfo';
 
-/** The players, else the event, else "Untitled". */
+/** The players, or "Untitled". */
 export function getRecordTitle(
-  info: Pick<GameInfo, 'blackName' | 'whiteName' | 'event'>,
+  info: Pick<GameInfo, 'blackName' | 'whiteName'>,
   t: TFunction,
 ): string {
   if (info.blackName === '' && info.whiteName === '') {
-    return info.event || t('common.untitled');
+    return t('common.untitled');
   }
   return t('common.versus', {
     black: info.blackName || t('common.color.B'),

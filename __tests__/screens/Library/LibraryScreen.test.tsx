@@ -10,12 +10,12 @@ import {
 
 const records = createSampleRecords(new Date(2027, 0, 10, 19, 42));
 
-test('a row names the players, type, size, move count and date', async () => {
+test('a row names the players, type, size, move count, date and event', async () => {
   await renderApp({ records });
 
   expect(
     await screen.findByLabelText(
-      'Mina vs Tomas, Game · 19×19 · 87 moves, Today, 19:42',
+      'Mina vs Tomas, Game · 19×19 · 87 moves, Today, 19:42, Thursday club night',
     ),
   ).toBeVisible();
 });

@@ -1,6 +1,5 @@
 import { memo, useId, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, {
+import {
   Defs,
   G,
   LinearGradient,
@@ -11,6 +10,7 @@ import Svg, {
 } from 'react-native-svg';
 import { getColumnLabel, getRowLabel } from '../../go/coordinates';
 import { boardColors, fonts } from '../../theme';
+import { BoardLayer } from './BoardLayer';
 import {
   buildCirclesPath,
   buildGridPaths,
@@ -77,13 +77,7 @@ export const BoardSurface = memo(function BoardSurfaceComponent({
   const { innerLines, edges } = buildGridPaths(geometry);
   const lineWidth = 1.2 + Math.max(width, height) / 720;
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox={geometry.viewBox}
-      style={StyleSheet.absoluteFill}
-      aria-hidden
-    >
+    <BoardLayer geometry={geometry}>
       <Defs>
         <LinearGradient id={woodId} x1="0" y1="0" x2="1" y2="1">
           <Stop offset={0} stopColor={boardColors.woodStart} />
@@ -119,6 +113,6 @@ export const BoardSurface = memo(function BoardSurfaceComponent({
         fill={boardColors.line}
       />
       {geometry.labelSize > 0 && <Coordinates geometry={geometry} />}
-    </Svg>
+    </BoardLayer>
   );
 });

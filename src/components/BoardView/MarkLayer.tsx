@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Path, Text } from 'react-native-svg';
+import { Circle, Path, Text } from 'react-native-svg';
 import { listPoints } from '../../go/board';
 import { boardColors, fonts } from '../../theme';
 import { COLORS, type Board, type Point } from '../../types/board';
+import { BoardLayer } from './BoardLayer';
 import { buildCirclesPath, CELL, type BoardGeometry } from './geometry';
 import { getPointKey } from './pointKey';
 import type { BoardMarks } from './types';
@@ -42,13 +42,7 @@ export function MarkLayer({
     boardColors.onStone[board[y][x] ?? 'W'];
   const flagPath = buildCirclesPath(flaggedPoints, FLAG_RADIUS);
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox={geometry.viewBox}
-      style={StyleSheet.absoluteFill}
-      aria-hidden
-    >
+    <BoardLayer geometry={geometry}>
       {territory &&
         COLORS.map(color => (
           <Path
@@ -105,6 +99,6 @@ export function MarkLayer({
           />
         </>
       )}
-    </Svg>
+    </BoardLayer>
   );
 }

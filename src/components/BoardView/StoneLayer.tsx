@@ -1,7 +1,6 @@
 import { memo, useId, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg from 'react-native-svg';
 import type { Board, Point } from '../../types/board';
+import { BoardLayer } from './BoardLayer';
 import { listColumns, listRows, type BoardGeometry } from './geometry';
 import { getPointKey, toPointKeySet } from './pointKey';
 import { StonePaints, StoneShape } from './StoneShape';
@@ -39,15 +38,9 @@ export const StoneLayer = memo(function StoneLayerComponent({
     }),
   );
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox={geometry.viewBox}
-      style={StyleSheet.absoluteFill}
-      aria-hidden
-    >
+    <BoardLayer geometry={geometry}>
       <StonePaints paintId={paintId} />
       {stones}
-    </Svg>
+    </BoardLayer>
   );
 });

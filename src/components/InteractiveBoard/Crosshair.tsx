@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { Circle, Path } from 'react-native-svg';
 import { boardColors } from '../../theme';
 import type { Point } from '../../types/board';
+import { BoardLayer } from '../BoardView/BoardLayer';
 import { CELL, type BoardGeometry } from '../BoardView/geometry';
 
 /** Lines across the whole board, which stay visible around the finger. */
@@ -17,13 +17,7 @@ export function Crosshair({
   const x = point.x * CELL;
   const y = point.y * CELL;
   return (
-    <Svg
-      width="100%"
-      height="100%"
-      viewBox={geometry.viewBox}
-      style={StyleSheet.absoluteFill}
-      pointerEvents="none"
-    >
+    <BoardLayer geometry={geometry}>
       <Path
         d={`M${left} ${y}h${width}M${x} ${top}v${height}`}
         stroke={boardColors.flag}
@@ -37,6 +31,6 @@ export function Crosshair({
         strokeWidth={12}
         fill="none"
       />
-    </Svg>
+    </BoardLayer>
   );
 }

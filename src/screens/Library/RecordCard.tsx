@@ -50,7 +50,7 @@ export function RecordCard({
       <PressTarget
         role={isSelected === null ? 'button' : 'checkbox'}
         aria-checked={isSelected ?? undefined}
-        label={[title, content, date, summary.result]
+        label={[title, content, date, summary.event, summary.result]
           .filter(Boolean)
           .join(', ')}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
@@ -71,8 +71,8 @@ export function RecordCard({
           <AppText variant="secondary" color="textSecondary">
             {content}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {date}
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {[date, summary.event].filter(Boolean).join(' · ')}
           </AppText>
         </View>
         <View>

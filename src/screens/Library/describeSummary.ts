@@ -1,17 +1,13 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import type { TFunction } from 'i18next';
 import { formatDisplayDate, formatDisplayTime } from '../../i18n/dates';
+import { getSizeLabel } from '../../i18n/sizeLabel';
 import type { RecordSummary } from '../../types/recordSummary';
 
 /** Such as "Game · 19×19 · 87 moves". */
-export function describeContent(
-  { type, boardSize, region, moveCount }: RecordSummary,
-  t: TFunction,
-): string {
-  const size = region
-    ? t('library.cornerSize', { size: `${region.cols}×${region.rows}` })
-    : `${boardSize}×${boardSize}`;
-  const parts = [t(`common.recordType.${type}`), size];
+export function describeContent(summary: RecordSummary, t: TFunction): string {
+  const { type, moveCount } = summary;
+  const parts = [t(`common.recordType.${type}`), getSizeLabel(summary, t)];
   if (type === 'game') {
     parts.push(t('library.moveCount', { count: moveCount }));
   }

@@ -9,7 +9,9 @@ import { PhotoButton } from '../../components/PhotoButton';
 import { StatusPill } from '../../components/StatusPill';
 import { formatScoreResult } from '../../go/scoring';
 import { formatDisplayDate } from '../../i18n/dates';
+import { getSizeLabel } from '../../i18n/sizeLabel';
 import { space, usePalette } from '../../theme';
+import { MIN_HANDICAP_STONE_COUNT } from '../../types/board';
 import type { GameRecord } from '../../types/record';
 
 interface InfoCardProps {
@@ -20,15 +22,14 @@ interface InfoCardProps {
 export function InfoCard({ record, photoPath }: InfoCardProps): ReactElement {
   const { t, i18n } = useTranslation();
   const palette = usePalette();
-  const { info, score, type, boardSize, region } = record;
+  const { info, score, type } = record;
   const [title, ...details] = [
     info.event,
     formatDisplayDate(parseISO(info.date), i18n.language),
-    region
-      ? t('library.cornerSize', { size: `${region.cols}×${region.rows}` })
-      : `${boardSize}×${boardSize}`,
+    getSizeLabel(record, t),
     type !== 'problem' && t(`detail.rules.${info.rules}`),
-    info.handicap > 1 && t('detail.handicap', { value: info.handicap }),
+    info.handicap >= MIN_HANDICAP_STONE_COUNT &&
+      t('detail.handicap', { value: info.handicap }),
     type === 'position' && t(`common.toPlay.${record.toMove}`),
   ].filter(Boolean);
   const isResultInBanner =
