@@ -1,7 +1,7 @@
 import type { Board, Color, Point, PointState } from '../../src/types/board';
 import { createRandom, type Random } from './random';
 
-export interface PositionOptions {
+interface PositionOptions {
   seed: number;
   columnCount: number;
   /** Defaults to `columnCount`. */

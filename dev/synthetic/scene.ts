@@ -11,7 +11,7 @@ export interface SceneOptions extends Size {
   difficulty?: Difficulty;
 }
 
-export function toImagePoint(
+function toImagePoint(
   { canvas, toPixel }: Surface,
   x: number,
   y: number,

@@ -32,7 +32,7 @@ export interface Hand {
 }
 
 /** A line segment with round ends, in pixels. */
-export interface Capsule {
+interface Capsule {
   from: Vector2;
   to: Vector2;
   radius: number;

@@ -16,7 +16,7 @@ export interface Surface {
   toPixel(x: number, y: number): Vector2;
 }
 
-export interface Paint {
+interface Paint {
   color: Rgb;
   opacity?: number;
 }
@@ -25,7 +25,7 @@ export interface Pen extends Paint {
   width: number;
 }
 
-export interface Disc extends Paint {
+interface Disc extends Paint {
   center: Vector2;
   radius: number;
   /** Makes the disc a ring. */
@@ -149,7 +149,7 @@ export function drawDisc({ canvas, toPixel }: Surface, disc: Disc): void {
   }
 }
 
-export interface Polygon extends Paint {
+interface Polygon extends Paint {
   /** The vertices of a convex polygon, in pixels. */
   vertices: readonly Vector2[];
   /** Width of the blurred rim, in pixels. */

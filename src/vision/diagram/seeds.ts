@@ -5,7 +5,7 @@ import { createSquareFrame } from './modelInput';
 import { estimateFrame, type FrameEstimate } from './networks';
 
 /** Candidates that share a location and differ in scale or angle. */
-export interface SearchSite {
+interface SearchSite {
   location: Point;
   candidates: LocalFrame[];
 }
@@ -24,6 +24,8 @@ const MIN_CANDIDATE_DISTANCE = 0.8;
 
 const MIN_CANDIDATE_LOGIT = -1.5;
 const MIN_SEED_LOGIT = 1;
+/** A line and a diagonal of the cells also span the lattice, at a sine of 0.71. */
+const MIN_AXIS_SINE = 0.85;
 const MAX_CANDIDATE_COUNT = 2;
 const REFINEMENT_COUNT = 2;
 
@@ -72,7 +74,8 @@ export function listSearchSites(pyramid: ImagePyramid): SearchSite[] {
   const diagonalCandidates = candidates.map(({ xAxis }) =>
     createSquareFrame(location, xAxis.x, Math.PI / 4),
   );
-  return [...sites, { location, candidates: diagonalCandidates }];
+  candidates.push(...diagonalCandidates);
+  return sites;
 }
 
 /** Turns `frame` by quarter turns until its x axis points to the right. */
@@ -86,6 +89,15 @@ function rotateFrameUpright(frame: LocalFrame): LocalFrame {
     xAxis: yAxis,
     yAxis: { x: -xAxis.x, y: -xAxis.y },
   });
+}
+
+/** The sine of the angle between the axes; negative when `frame` is mirrored. */
+function getAxisSine(frame: LocalFrame): number {
+  const { xAxis, yAxis } = frame;
+  return (
+    getCellArea(frame) /
+    (Math.hypot(xAxis.x, xAxis.y) * Math.hypot(yAxis.x, yAxis.y))
+  );
 }
 
 function refineEstimate(
@@ -116,7 +128,8 @@ export function findSeeds(
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(estimate => refineEstimate(pyramid, estimate))
     .filter(
-      ({ logit, frame }) => logit > MIN_SEED_LOGIT && getCellArea(frame) > 0,
+      ({ logit, frame }) =>
+        logit > MIN_SEED_LOGIT && getAxisSine(frame) > MIN_AXIS_SINE,
     )
     .sort(compareLogits)
     .map(({ frame }) => rotateFrameUpright(frame));
