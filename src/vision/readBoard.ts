@@ -36,8 +36,11 @@ export function readBoard({
       }),
     createPixelProjection(grid, image),
   );
-  const reading = readStones({ pyramid, project }, grid);
-  return hasPrintedStones(pyramid, { grid, reading })
+  const { quickReading, refineReading } = readStones(
+    { pyramid, project },
+    grid,
+  );
+  return hasPrintedStones(pyramid, { grid, reading: quickReading })
     ? readDiagram({ image, grid })
-    : reading;
+    : refineReading();
 }

@@ -28,10 +28,23 @@ export function recognizeBoard(image: RgbaImage): RecognitionResult {
     : verifyWindow({ pyramid, project: location.project }, location.size);
   const size = { columnCount: location.size, rowCount: location.size };
   const grid = createGrid(project, size, image);
-  const reading = readStones({ pyramid, project }, size);
+  const { quickReading, refineReading } = readStones(
+    { pyramid, project },
+    size,
+  );
   // Outlined and numbered stones need the models of Corner mode.
-  const printedBoard = hasPrintedStones(pyramid, { grid, reading })
+  const printedBoard = hasPrintedStones(pyramid, {
+    grid,
+    reading: quickReading,
+  })
     ? recognizePrintedBoard(pyramid)
     : null;
-  return printedBoard ?? { status: 'recognized', grid, reading, region: null };
+  return (
+    printedBoard ?? {
+      status: 'recognized',
+      grid,
+      reading: refineReading(),
+      region: null,
+    }
+  );
 }

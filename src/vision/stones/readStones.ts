@@ -15,12 +15,13 @@ import {
 /** The weight of the fast classifier's logits, relative to one view of the refiner. */
 export const CLASSIFIER_WEIGHT = 0.5;
 
+/** Softens the final logits; the networks are overconfident on unfamiliar boards. */
+const TEMPERATURE = 1.6;
+
 /** Part of a stone still shows when its point is this far outside the image, in cells. */
 const VISIBLE_MARGIN = 0.25;
 
 function isInImage({ pyramid, project }: GridView, point: Point): boolean {
-  const containsPoint = ({ x, y }: Point): boolean =>
-    x >= 0 && y >= 0 && x <= pyramid.width && y <= pyramid.height;
   return (
     containsPoint(project(point)) ||
     DIRECTIONS.some(({ x, y }) =>
@@ -43,8 +44,15 @@ function splitRows<T>(
   );
 }
 
-/** Classifies every point with the fast network, then the uncertain ones with the refiner and by color. */
-export function readStones(view: GridView, size: GridSize): GridReading {
+export interface StoneReader {
+  /** The reading of the fast classifier alone. */
+  quickReading: GridReading;
+  /** Reads the uncertain points again, with the refiner and by color. Call it once. */
+  refineReading(): GridReading;
+}
+
+/** Classifies every point with the fast network; the costlier steps run on request. */
+export function readStones(view: GridView, size: GridSize): StoneReader {
   const { columnCount } = size;
   const points = classifyRange(classifierModel, view, {
     left: 0,
@@ -62,16 +70,23 @@ export function readStones(view: GridView, size: GridSize): GridReading {
       isVisible: isInImage(view, point),
     };
   });
-  const visiblePoints = points.filter(({ isVisible }) => isVisible);
-  refineUncertainPoints(view, visiblePoints);
-  addColorEvidence(view, visiblePoints);
-  const rows = splitRows(
-    points.map(({ logits, isVisible }) =>
-      isVisible ? interpretLogits(logits) : UNKNOWN_POINT,
-    ),
-    size,
-  );
-  return createGridReading(rows);
+  const createReading = (): GridReading => {
+    const readings = points.map(({ logits, isVisible }) =>
+      isVisible
+        ? interpretLogits(logits.map(logit => logit / TEMPERATURE))
+        : UNKNOWN_POINT,
+    );
+    return createGridReading(splitRows(readings, size));
+  };
+  return {
+    quickReading: createReading(),
+    refineReading: () => {
+      const visiblePoints = points.filter(({ isVisible }) => isVisible);
+      refineUncertainPoints(view, visiblePoints);
+      addColorEvidence(view, visiblePoints);
+      return createReading();
+    },
+  };
 }
 
 /** An empty board with a confidence of 0 everywhere, for a grid that cannot be read. */

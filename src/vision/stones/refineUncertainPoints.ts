@@ -26,7 +26,7 @@ interface Round extends Selection {
 const ROUNDS: readonly Round[] = [
   {
     transform: ({ x, y }) => ({ x: y, y: x }),
-    maxConfidence: 0.99,
+    maxConfidence: 0.995,
     maxPointCount: 40,
   },
   {

@@ -1,0 +1,80 @@
+import { createRandomPosition, renderBoardScene } from '../../dev/synthetic';
+import { listPoints } from '../../src/go/board';
+import { createPixelProjection } from '../../src/vision/gridProjection';
+import { ImagePyramid } from '../../src/vision/imagePyramid';
+import { addColorEvidence } from '../../src/vision/stones/colorEvidence';
+import { interpretLogits } from '../../src/vision/stones/pointReading';
+import { refineUncertainPoints } from '../../src/vision/stones/refineUncertainPoints';
+import { verifyWindow } from '../../src/vision/stones/verifyWindow';
+import { CONFIDENCE_THRESHOLD } from '../../src/vision/types';
+
+const SEED = 50_003;
+const SIZE = 9;
+const STATES = [null, 'B', 'W'];
+const board = createRandomPosition({
+  seed: SEED,
+  columnCount: SIZE,
+  density: 0.5,
+});
+const { image, grid } = renderBoardScene({
+  board,
+  seed: SEED,
+  width: 480,
+  height: 480,
+});
+const view = {
+  pyramid: new ImagePyramid(image),
+  project: createPixelProjection(grid, image),
+};
+
+/** Every point is certain and right, except the first with `state`, which is undecided. */
+function createEvidence(state) {
+  const points = STATES.flatMap((pointState, classIndex) =>
+    listPoints(board, pointState).map(point => ({
+      point,
+      logits: [0, 1, 2, 3, 4].map(index => (index === classIndex ? 20 : 0)),
+      weight: 0.5,
+    })),
+  );
+  const undecided = points.find(
+    ({ point }) => board[point.y][point.x] === state,
+  );
+  undecided.logits = [0, 0, 0, -20, -20];
+  return { points, undecided };
+}
+
+test.each(STATES)('the refiner decides a point with state %s', state => {
+  const { points, undecided } = createEvidence(state);
+  refineUncertainPoints(view, points);
+  expect(interpretLogits(undecided.logits).state).toBe(state);
+});
+
+test.each(STATES)(
+  'the colors of other points decide a point with state %s',
+  state => {
+    const { points, undecided } = createEvidence(state);
+    addColorEvidence(view, points);
+    expect(interpretLogits(undecided.logits).state).toBe(state);
+  },
+);
+
+test('a hidden point reads as empty and is flagged', () => {
+  const { state, confidence } = interpretLogits([0, 1, 2, 9, 0]);
+  expect(state).toBeNull();
+  expect(confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
+
+test.each([
+  [0, 0],
+  [1, 0],
+  [0, -1],
+])(
+  'a window that is off by (%i, %i) cells ends on the board',
+  (shiftX, shiftY) => {
+    const project = ({ x, y }) =>
+      view.project({ x: x + shiftX, y: y + shiftY });
+    expect(verifyWindow({ ...view, project }, SIZE)({ x: 4, y: 4 })).toEqual(
+      view.project({ x: 4, y: 4 }),
+    );
+  },
+);
