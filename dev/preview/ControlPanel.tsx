@@ -29,8 +29,8 @@ export function ControlPanel({
   function changeControl(name: ControlName, value: string): void {
     const nextControls = { ...controls, [name]: value };
     setControls(nextControls);
-    if ('isSeed' in CONTROLS[name]) {
-      // Seeds are written before the app starts, so they restart it.
+    if ('restartsApp' in CONTROLS[name]) {
+      // These controls take effect while the app starts.
       setAppUrl(buildAppUrl(nextControls));
     } else {
       frameRef.current?.contentWindow?.setPreviewControls?.(nextControls);

@@ -2,6 +2,7 @@ import { BILLING_MODES } from '../billing.fake';
 import { CLOUD_MODES } from '../cloudFiles.fake';
 import { LIVE_GAME_NAMES } from './liveCamera/games';
 import { LIVE_VIEWS } from './liveCamera/shots';
+import { READ_MODES } from './readFaults';
 import { SCENE_NAMES } from './scenes';
 
 /** Each control is also a URL parameter. Its first option is the default. */
@@ -21,16 +22,17 @@ export const CONTROLS = {
   billing: { label: 'App store', options: BILLING_MODES },
   cloud: { label: 'Dropbox', options: CLOUD_MODES },
   disk: { label: 'Disk', options: ['available', 'fullForPhotos', 'full'] },
+  reads: { label: 'Storage reads', options: READ_MODES, restartsApp: true },
   clockOffset: { label: 'Days from now', options: ['0', '200', '366'] },
   unlock: {
     label: 'Already bought',
     options: ['none', 'scoring', 'recording'],
-    isSeed: true,
+    restartsApp: true,
   },
   library: {
     label: 'Add records',
     options: ['none', 'sample', 'large', 'damaged'],
-    isSeed: true,
+    restartsApp: true,
   },
 } as const;
 

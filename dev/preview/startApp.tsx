@@ -4,6 +4,7 @@ import { seedStorage } from '../samples/seedStorage';
 import { createCameraFeed } from './cameraFeed';
 import type { ControlValues } from './controls';
 import { createPreviewServices, type PreviewServices } from './previewServices';
+import { addReadFaults } from './readFaults';
 
 function applyControls(
   services: PreviewServices,
@@ -39,7 +40,13 @@ export async function startApp(
   window.setPreviewControls({});
   window.playLiveMoves = cameraFeed.playLiveMoves;
 
+  const keyValueStorage = addReadFaults(
+    services.keyValueStorage,
+    () => controls.reads,
+  );
   createRoot(container).render(
-    <App services={{ ...services, analyzer: cameraFeed.analyzer }} />,
+    <App
+      services={{ ...services, keyValueStorage, analyzer: cameraFeed.analyzer }}
+    />,
   );
 }

@@ -35,3 +35,12 @@ captureState('library-delete', async page => {
   await dragBy(page.getByText('Mina vs Tomas'), -130, 0);
   await page.getByText('Delete this record?').waitFor();
 });
+
+captureState('library-loading', page => openPreview(page, { reads: 'slowLibrary' }));
+
+captureState('library-failed', page => openPreview(page, { reads: 'failLibrary' }));
+
+captureState('app-failure', async page => {
+  await page.goto('/?frame=off&reads=failAll');
+  await page.getByText('Something went wrong').waitFor();
+});

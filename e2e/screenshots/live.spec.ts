@@ -121,6 +121,15 @@ captureState('live-leave', async page => {
   await press(page, 'Back');
 });
 
+captureState('live-resume-failed', async page => {
+  await startMiddleGame(page);
+  await press(page, 'Back');
+  await press(page, 'Leave');
+  await setControls(page, { reads: 'failAll' });
+  await press(page, /Resume$/);
+  await page.getByRole('button', { name: 'Try again' }).waitFor();
+});
+
 captureState('library-resume', async page => {
   await startMiddleGame(page);
   await press(page, 'Back');

@@ -16,11 +16,11 @@ jest.useFakeTimers();
 const MOVES = parseMoves(9, 'A1 B1 E5 A2 G7');
 
 async function openMove(moveNumber, { moves = MOVES, capturesWhite = 1 } = {}) {
-  const info = { event: 'Club night', capturesWhite };
+  const info = { capturesWhite };
   const services = await renderApp({
     records: [buildRecord({ type: 'game', boardSize: 9, moves, info })],
   });
-  await press(/^Club night/);
+  await press(/^Untitled/);
   await press('Fix this move');
   await screen.findByText('Fix a move');
   for (let number = moves.length; number > moveNumber; number--) {
