@@ -1,5 +1,6 @@
 import { createEmptyBoard } from '../../go/board';
 import type { Point } from '../../types/board';
+import { isInsideImage } from '../diagram/modelInput';
 import { DIRECTIONS } from '../lattice/locator';
 import type { GridReading, GridSize } from '../types';
 import classifierModel from '../weights/classifier.json';
@@ -21,11 +22,12 @@ const TEMPERATURE = 1.6;
 /** Part of a stone still shows when its point is this far outside the image, in cells. */
 const VISIBLE_MARGIN = 0.25;
 
-function isInImage({ pyramid, project }: GridView, point: Point): boolean {
+function isPointVisible({ pyramid, project }: GridView, point: Point): boolean {
   return (
-    containsPoint(project(point)) ||
+    isInsideImage(pyramid, project(point)) ||
     DIRECTIONS.some(({ x, y }) =>
-      containsPoint(
+      isInsideImage(
+        pyramid,
         project({
           x: point.x + VISIBLE_MARGIN * x,
           y: point.y + VISIBLE_MARGIN * y,
@@ -67,7 +69,7 @@ export function readStones(view: GridView, size: GridSize): StoneReader {
       point,
       logits,
       weight: CLASSIFIER_WEIGHT,
-      isVisible: isInImage(view, point),
+      isVisible: isPointVisible(view, point),
     };
   });
   const createReading = (): GridReading => {
