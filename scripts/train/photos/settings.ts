@@ -9,7 +9,7 @@ export const LOCATOR_SETTINGS: TrainingSettings = {
   inputChannelCount: 1,
   layers: [
     { kernelSize: 6, stride: 4, channelCount: 16 },
-    { kernelSize: 3, stride: 2, channelCount: 32 },
+    { kernelSize: 3, stride: 2, channelCount: 48 },
     { kernelSize: 2, stride: 1, channelCount: 64 },
     { kernelSize: 1, stride: 1, channelCount: 64 },
     { kernelSize: 1, stride: 1, channelCount: 16 },
@@ -22,7 +22,7 @@ export const LOCATOR_SETTINGS: TrainingSettings = {
   ],
   outputSize: 1,
   batchSize: 384,
-  stepCount: 26_000,
+  stepCount: 28_000,
   learningRate: 0.008,
   sparsityWeight: 4e-4,
   seed: 1,
