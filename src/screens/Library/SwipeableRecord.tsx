@@ -22,7 +22,7 @@ const MAX_SWIPE_DISTANCE = 96;
 export const SwipeableRecord = memo(function SwipeableRecordComponent(
   props: RecordCardProps,
 ): ReactElement {
-  const { summary, isSelected, onDelete } = props;
+  const { summary, isSelected, onPress, onDelete } = props;
   const recordId = summary.id;
   const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
@@ -52,15 +52,19 @@ export const SwipeableRecord = memo(function SwipeableRecordComponent(
     },
   });
 
+  // The card moves with the pointer, so releasing a swipe can also count as a press.
+  function openUnlessSwiped(): void {
+    if (offset.get() === 0) {
+      onPress(recordId);
+    }
+  }
+
   return (
     <View>
       {isSwiping && <DeleteHint />}
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <Animated.View style={slideStyle}>
-          {/* A flattened view would remount the touched card when the swipe starts. */}
-          <View collapsable={false} style={isSwiping && styles.untouchable}>
-            <RecordCard {...props} />
-          </View>
+          <RecordCard {...props} onPress={openUnlessSwiped} />
         </Animated.View>
       </GestureDetector>
     </View>
@@ -93,7 +97,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: brandColors.destructive,
   },
-  untouchable: { pointerEvents: 'none' },
   hintContent: {
     alignItems: 'center',
     gap: space.xs,
