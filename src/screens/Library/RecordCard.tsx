@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     padding: 10,
     paddingRight: space.lg,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });
