@@ -15,7 +15,9 @@ import { CLASS_COUNT } from './types';
 
 /** The classifier also reads this many cells around a range, in total per axis. */
 const CONTEXT_CELLS = 3;
-const MAX_EXPERT_POINT_COUNT = 3;
+const MAX_REFINED_POINT_COUNT = 6;
+/** More hidden points than this are taken for a hand. */
+const MAX_HIDDEN_POINT_COUNT = 3;
 
 function getCost({ columnCount, rowCount }: PointRange): number {
   return (columnCount + CONTEXT_CELLS) * (rowCount + CONTEXT_CELLS);
@@ -64,13 +66,13 @@ function isHidden({ logits }: PointEvidence): boolean {
 
 /** Lists the few least certain points, or none while a hand is over the board. */
 function selectDoubtfulPoints(points: PointEvidence[]): PointEvidence[] {
-  if (points.filter(isHidden).length > MAX_EXPERT_POINT_COUNT) {
+  if (points.filter(isHidden).length > MAX_HIDDEN_POINT_COUNT) {
     return [];
   }
   return points
     .map(point => ({ point, ...interpretLogits(point.logits) }))
     .sort((first, second) => first.confidence - second.confidence)
-    .slice(0, MAX_EXPERT_POINT_COUNT)
+    .slice(0, MAX_REFINED_POINT_COUNT)
     .map(({ point }) => point);
 }
 
