@@ -11,12 +11,15 @@ interface PressTargetProps extends Omit<PressableProps, 'style'> {
   /** What a screen reader announces. */
   label: string;
   style?: StyleProp<ViewStyle>;
+  /** Replaces the default dimming while pressed. */
+  pressedStyle?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a labeled button with pressed and disabled looks. */
 export function PressTarget({
   label,
   style,
+  pressedStyle = styles.pressed,
   disabled,
   ...pressableProps
 }: PressTargetProps): ReactElement {
@@ -27,7 +30,7 @@ export function PressTarget({
       disabled={disabled}
       style={({ pressed }) => [
         style,
-        pressed && styles.pressed,
+        pressed && pressedStyle,
         disabled && styles.disabled,
       ]}
       {...pressableProps}

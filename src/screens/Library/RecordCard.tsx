@@ -10,7 +10,7 @@ import { PressTarget } from '../../components/PressTarget';
 import { StatusPill } from '../../components/StatusPill';
 import { getRecordTitle } from '../../i18n/recordTitle';
 import { useServices } from '../../store';
-import { space, usePalette } from '../../theme';
+import { radius, space, usePalette } from '../../theme';
 import type { RecordSummary } from '../../types/recordSummary';
 import { describeContent, describeDate } from './describeSummary';
 
@@ -58,6 +58,7 @@ export function RecordCard({
         onPress={() => (isSelected === null ? onPress : onSelect)(summary.id)}
         onLongPress={() => onSelect(summary.id)}
         style={styles.content}
+        pressedStyle={{ backgroundColor: palette.track }}
       >
         <BoardThumbnail
           boardText={summary.boardText}
@@ -101,6 +102,7 @@ const styles = StyleSheet.create({
     gap: 14,
     padding: 10,
     paddingRight: space.lg,
+    borderRadius: radius.card,
   },
-  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  text: { flex: 1, gap: 2 },
 });
