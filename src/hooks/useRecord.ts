@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useAppScope } from '../store';
 import type { GameRecord } from '../types/record';
 
@@ -16,7 +16,8 @@ export function useRecord(recordId: string): RecordQuery {
     let isAwaitingLoad = true;
     function finishLoad(result: RecordQuery): void {
       if (isAwaitingLoad) {
-        setQuery(result);
+        // The screen's placeholder is painted before the slower board.
+        startTransition(() => setQuery(result));
       }
     }
     libraryStore

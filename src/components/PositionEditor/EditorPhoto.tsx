@@ -1,9 +1,11 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { moveGrid } from '../../go/draft';
 import { brandColors, radius, space } from '../../theme';
+import type { Grid } from '../../types/image';
+import type { PhotoFile } from '../../types/position';
 import { GridPhoto } from '../GridPhoto';
 import { IconButton } from '../IconButton';
 import type { DraftEditor } from './useDraftEditor';
@@ -13,34 +15,44 @@ const EXPANDED_PADDING = { x: 32, y: 32 };
 const COMPACT_PADDING = { x: 56, y: 22 };
 
 interface EditorPhotoProps {
-  editor: DraftEditor;
+  photo: PhotoFile;
+  grid: Grid;
+  /** The grid to zoom to; null shows the whole photo. */
+  focusGrid: Grid | null;
   isExpanded: boolean;
+  applyEdit: DraftEditor['applyEdit'];
   onExpand(): void;
 }
 
-/** The photo zoomed to the board, or the whole photo when no board was found in it. */
-export function EditorPhoto({
-  editor: { photo, draft, initialDraft, applyEdit },
-  isExpanded,
-  onExpand,
-}: EditorPhotoProps): ReactElement | null {
-  const { t } = useTranslation();
-  if (photo === null || draft.grid === null) {
+/** The grid that the photo is zoomed to, or null when no board was found in it. */
+export function getFocusGrid({
+  draft,
+  initialDraft,
+}: DraftEditor): Grid | null {
+  if (initialDraft.isGridManual) {
     return null;
   }
   // The initial grid keeps the photo still while a handle is adjusted.
-  const focusGrid = draft.isGridManual ? initialDraft.grid : draft.grid;
+  return draft.isGridManual ? initialDraft.grid : draft.grid;
+}
+
+/** Takes no stones, so editing a point does not render the photo again. */
+export const EditorPhoto = memo(function EditorPhotoComponent({
+  photo,
+  grid,
+  focusGrid,
+  isExpanded,
+  applyEdit,
+  onExpand,
+}: EditorPhotoProps): ReactElement {
+  const { t } = useTranslation();
   const padding = isExpanded ? EXPANDED_PADDING : COMPACT_PADDING;
-  const focus =
-    focusGrid && !initialDraft.isGridManual
-      ? { grid: focusGrid, padding }
-      : null;
   return (
     <GridPhoto
       photo={photo}
-      grid={draft.grid}
-      focus={focus}
-      onChangeGrid={grid => applyEdit(current => moveGrid(current, grid))}
+      grid={grid}
+      focus={focusGrid && { grid: focusGrid, padding }}
+      onChangeGrid={movedGrid => applyEdit(draft => moveGrid(draft, movedGrid))}
       style={StyleSheet.absoluteFill}
     >
       {!isExpanded && (
@@ -54,7 +66,7 @@ export function EditorPhoto({
       )}
     </GridPhoto>
   );
-}
+});
 
 const styles = StyleSheet.create({
   expandButton: {

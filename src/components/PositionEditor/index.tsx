@@ -1,6 +1,12 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { cyclePoint, rotateDraft } from '../../go/draft';
 import { findStonesWithoutLiberties } from '../../go/rules';
@@ -15,7 +21,7 @@ import { TitleBar } from '../TitleBar';
 import { EditorControls } from './EditorControls';
 import { EditorLayout } from './EditorLayout';
 import { EditorNotice } from './EditorNotice';
-import { EditorPhoto } from './EditorPhoto';
+import { EditorPhoto, getFocusGrid } from './EditorPhoto';
 import { FlaggedPointSheet } from './FlaggedPointSheet';
 import { ShapeSheet } from './ShapeSheet';
 import type { DraftEditor } from './useDraftEditor';
@@ -57,6 +63,7 @@ export function PositionEditor({
     () => findStonesWithoutLiberties(board),
     [board],
   );
+  const expandPhoto = useCallback(() => setIsPhotoExpanded(true), []);
   const collapsePhoto = (): void => setIsPhotoExpanded(false);
   const closeSheet = (): void => setOpenSheet(null);
   useAndroidBack(isPhotoExpanded, collapsePhoto);
@@ -100,11 +107,15 @@ export function PositionEditor({
         />
       }
       photo={
-        photo && (
+        photo &&
+        draft.grid && (
           <EditorPhoto
-            editor={editor}
+            photo={photo}
+            grid={draft.grid}
+            focusGrid={getFocusGrid(editor)}
+            applyEdit={applyEdit}
             isExpanded={isPhotoExpanded}
-            onExpand={() => setIsPhotoExpanded(true)}
+            onExpand={expandPhoto}
           />
         )
       }

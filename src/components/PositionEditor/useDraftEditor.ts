@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { applyReading } from '../../go/draft';
 import { usePhotoFiles } from '../../hooks/usePhotoFiles';
 import { useToastActions } from '../../hooks/useToastActions';
@@ -77,21 +83,27 @@ export function useDraftEditor(
     };
   }, [enqueue, pendingGrid, photoUri]);
 
-  return {
-    photo,
-    draft,
-    initialDraft: history[history.length - 1],
-    isEdited: history.length > 1,
-    applyEdit: edit =>
+  const hasPhoto = photo !== null;
+  const applyEdit = useCallback(
+    (edit: DraftEdit) =>
       setHistory(drafts => {
         const editedDraft = edit(drafts[0]);
         if (editedDraft === drafts[0]) {
           return drafts;
         }
         // A record whose photo is missing still has a grid, but nothing to read.
-        const isReadingPending = editedDraft.isReadingPending && photo !== null;
+        const isReadingPending = editedDraft.isReadingPending && hasPhoto;
         return [{ ...editedDraft, isReadingPending }, ...drafts];
       }),
+    [hasPhoto],
+  );
+
+  return {
+    photo,
+    draft,
+    initialDraft: history[history.length - 1],
+    isEdited: history.length > 1,
+    applyEdit,
     undoEdit: () =>
       setHistory(drafts => (drafts.length > 1 ? drafts.slice(1) : drafts)),
   };

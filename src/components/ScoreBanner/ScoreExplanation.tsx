@@ -47,30 +47,13 @@ function TableRow({
   );
 }
 
-interface ScoreExplanationProps {
-  score: ScoreResult;
-  isVisible: boolean;
-  onClose(): void;
-}
-
-export function ScoreExplanation({
-  score,
-  isVisible,
-  onClose,
-}: ScoreExplanationProps): ReactElement {
+function ScoreTable({ score }: { score: ScoreResult }): ReactElement {
   const { t } = useTranslation();
   const { blackTotal, whiteTotal, margin } = score;
   const higherTotal = formatPoints(Math.max(blackTotal, whiteTotal));
   const lowerTotal = formatPoints(Math.min(blackTotal, whiteTotal));
   return (
-    <BottomSheet
-      isVisible={isVisible}
-      title={t('scoring.explanation.title', {
-        result: formatScoreResult(score),
-      })}
-      subtitle={t(`scoring.explanation.${score.rules}`)}
-      onClose={onClose}
-    >
+    <>
       <RowGroup>
         <View style={styles.row} aria-hidden>
           <View style={styles.label} />
@@ -117,6 +100,32 @@ export function ScoreExplanation({
           color="accent"
         >{`${higherTotal} − ${lowerTotal} = ${margin}`}</AppText>
       </View>
+    </>
+  );
+}
+
+interface ScoreExplanationProps {
+  score: ScoreResult;
+  isVisible: boolean;
+  onClose(): void;
+}
+
+export function ScoreExplanation({
+  score,
+  isVisible,
+  onClose,
+}: ScoreExplanationProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={t('scoring.explanation.title', {
+        result: formatScoreResult(score),
+      })}
+      subtitle={t(`scoring.explanation.${score.rules}`)}
+      onClose={onClose}
+    >
+      <ScoreTable score={score} />
     </BottomSheet>
   );
 }

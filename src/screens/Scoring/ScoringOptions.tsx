@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -15,29 +15,29 @@ import type { ScoringDraft } from './useScoringDraft';
 
 const MAX_CAPTURE_COUNT = 999;
 
-interface ScoringOptionsProps {
+/** Takes no dead stones, so toggling a group does not render the options again. */
+interface ScoringOptionsProps extends Omit<ScoringDraft, 'deadStones'> {
   record: GameRecord;
-  draft: ScoringDraft;
   hasSekiEyes: boolean;
   onChange(changes: Partial<ScoringDraft>): void;
 }
 
-export function ScoringOptions({
+export const ScoringOptions = memo(function ScoringOptionsComponent({
   record,
-  draft,
   hasSekiEyes,
   onChange,
+  ...settings
 }: ScoringOptionsProps): ReactElement {
   const { t } = useTranslation();
   const { handicap } = record.info;
-  const isTerritory = draft.rules === 'territory';
+  const isTerritory = settings.rules === 'territory';
   return (
     <RowCard>
       <ListRow
         title={t('common.rules.label')}
         trailing={
           <RulesPicker
-            value={draft.rules}
+            value={settings.rules}
             onChange={rules => onChange({ rules })}
             style={rowStyles.picker}
           />
@@ -56,12 +56,12 @@ export function ScoringOptions({
             trailing={
               <Stepper
                 label={t(`scoring.prisoners.${color}`)}
-                value={draft.captures[color]}
+                value={settings.captures[color]}
                 min={0}
                 max={MAX_CAPTURE_COUNT}
                 onChange={count =>
                   onChange({
-                    captures: { ...draft.captures, [color]: count },
+                    captures: { ...settings.captures, [color]: count },
                   })
                 }
               />
@@ -72,7 +72,7 @@ export function ScoringOptions({
         title={t('common.komi')}
         trailing={
           <KomiStepper
-            value={draft.komi}
+            value={settings.komi}
             onChange={komi => onChange({ komi })}
           />
         }
@@ -81,7 +81,7 @@ export function ScoringOptions({
         <ToggleRow
           title={t('scoring.excludeSeki')}
           subtitle={t('scoring.excludeSekiHint')}
-          value={draft.excludesSekiEyes}
+          value={settings.excludesSekiEyes}
           onChange={excludesSekiEyes => onChange({ excludesSekiEyes })}
         />
       )}
@@ -89,12 +89,12 @@ export function ScoringOptions({
         <ToggleRow
           title={t('scoring.compensate')}
           subtitle={t('scoring.compensateHint', { value: handicap })}
-          value={draft.compensatesHandicap}
+          value={settings.compensatesHandicap}
           onChange={compensatesHandicap => onChange({ compensatesHandicap })}
         />
       )}
     </RowCard>
   );
-}
+});
 
 const styles = StyleSheet.create({ hint: { paddingVertical: space.sm } });
