@@ -35,3 +35,26 @@ test('dragging the slider to its start shows move 0', async ({ page }) => {
 
   await expect(page.getByText('Move 0 of 87')).toBeVisible();
 });
+
+test('a swipe under reduced motion does not open the record', async ({
+  page,
+}) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.reload();
+  await dragBy(page.getByText('Mina vs Tomas'), -130, 0);
+
+  await press(page, 'Cancel');
+
+  await expect(
+    page.getByRole('button', { name: /^Mina vs Tomas/ }),
+  ).toBeVisible();
+});
+
+test('a record opens on the tap after a cancelled swipe', async ({ page }) => {
+  await dragBy(page.getByText('Mina vs Tomas'), -130, 0);
+  await press(page, 'Cancel');
+
+  await press(page, /^Mina vs Tomas/);
+
+  await expect(page.getByText('Move 87 of 87')).toBeVisible();
+});

@@ -26,6 +26,7 @@ export const SwipeableRecord = memo(function SwipeableRecordComponent(
   const recordId = summary.id;
   const [isSwiping, setIsSwiping] = useState(false);
   const offset = useSharedValue(0);
+  const hasTouchSwiped = useSharedValue(false);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));
@@ -34,7 +35,11 @@ export const SwipeableRecord = memo(function SwipeableRecordComponent(
     enabled: isSelected === null,
     activeOffsetX: -SWIPE_START_DISTANCE,
     failOffsetY: [-SWIPE_START_DISTANCE, SWIPE_START_DISTANCE],
+    onBegin: () => {
+      hasTouchSwiped.set(false);
+    },
     onActivate: () => {
+      hasTouchSwiped.set(true);
       scheduleOnRN(setIsSwiping, true);
     },
     onUpdate: event => {
@@ -54,7 +59,7 @@ export const SwipeableRecord = memo(function SwipeableRecordComponent(
 
   // The card moves with the pointer, so releasing a swipe can also count as a press.
   function openUnlessSwiped(): void {
-    if (offset.get() === 0) {
+    if (!hasTouchSwiped.get()) {
       onPress(recordId);
     }
   }
