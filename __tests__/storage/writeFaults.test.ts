@@ -1,23 +1,18 @@
 import { parseMoves } from '../../dev/samples/games';
 import { buildRecord } from '../../dev/samples/records';
+import { createCenteredGrid } from '../../dev/simulation/observation';
 import { createEmptyBoard } from '../../src/go/board';
 import { createLiveSession, startRecording } from '../../src/live';
 import { loadStoredRecords } from '../support/renderApp';
 import { startScope } from '../support/storage';
 
-const GRID = {
-  corners: [
-    { x: 0, y: 0 },
-    { x: 1, y: 0 },
-    { x: 1, y: 1 },
-    { x: 0, y: 1 },
-  ],
-  columnCount: 9,
-  rowCount: 9,
-};
 const liveRecord = buildRecord({ id: 'live', type: 'game', boardSize: 9 });
 const liveSession = createLiveSession(
-  startRecording({ grid: GRID, board: createEmptyBoard(9), firstColor: 'B' }),
+  startRecording({
+    grid: createCenteredGrid(9),
+    board: createEmptyBoard(9),
+    firstColor: 'B',
+  }),
   { id: 'session', recordId: 'live', intervalSec: 4, isPaused: false },
 );
 

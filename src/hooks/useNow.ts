@@ -17,7 +17,7 @@ export function useNow(): Date {
       clearInterval(timer);
       subscription.remove();
     };
-  }, [clock]);
+  }, []);
 
   return clock.now();
 }

@@ -107,7 +107,11 @@ function createCapsules(
   ];
 }
 
-function getDistance({ from, to }: Capsule, x: number, y: number): number {
+function getCapsuleDistance(
+  { from, to }: Capsule,
+  x: number,
+  y: number,
+): number {
   const axisX = to.x - from.x;
   const axisY = to.y - from.y;
   const fraction = clampToUnit(
@@ -140,7 +144,7 @@ function drawCapsules(
     );
     for (let y = top; y <= bottom; y++) {
       for (let x = left; x <= right; x++) {
-        const depth = radius - getDistance(capsule, x + 0.5, y + 0.5);
+        const depth = radius - getCapsuleDistance(capsule, x + 0.5, y + 0.5);
         const index = y * canvas.width + x;
         if (depth > depths[index]) {
           depths[index] = depth;
@@ -194,6 +198,6 @@ export function isCovered(
   const radius = hypot(rim.x - center.x, rim.y - center.y);
   return capsules.some(
     capsule =>
-      getDistance(capsule, center.x, center.y) < capsule.radius + radius,
+      getCapsuleDistance(capsule, center.x, center.y) < capsule.radius + radius,
   );
 }

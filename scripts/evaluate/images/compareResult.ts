@@ -35,7 +35,7 @@ function listExpectedBoards(rows: string[], mode: ImageEntry['mode']): Board[] {
   return boards;
 }
 
-function formatSize(board: Board): string {
+function formatBoardSize(board: Board): string {
   return `${board[0].length}×${board.length}`;
 }
 
@@ -65,13 +65,15 @@ export function compareResult(
   });
   if (!entry.rows) {
     return createMismatch(
-      `found a ${formatSize(board)} board where there is none`,
+      `found a ${formatBoardSize(board)} board where there is none`,
     );
   }
   const expectedBoards = listExpectedBoards(entry.rows, entry.mode);
-  if (formatSize(board) !== formatSize(expectedBoards[0])) {
+  if (formatBoardSize(board) !== formatBoardSize(expectedBoards[0])) {
     return createMismatch(
-      `size ${formatSize(board)}, expected ${formatSize(expectedBoards[0])}`,
+      `size ${formatBoardSize(board)}, expected ${formatBoardSize(
+        expectedBoards[0],
+      )}`,
     );
   }
   const corner = result.region?.corner;

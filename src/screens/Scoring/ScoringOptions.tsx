@@ -26,18 +26,18 @@ export const ScoringOptions = memo(function ScoringOptionsComponent({
   record,
   hasSekiEyes,
   onChange,
-  ...settings
+  ...options
 }: ScoringOptionsProps): ReactElement {
   const { t } = useTranslation();
   const { handicap } = record.info;
-  const isTerritory = settings.rules === 'territory';
+  const isTerritory = options.rules === 'territory';
   return (
     <RowCard>
       <ListRow
         title={t('common.rules.label')}
         trailing={
           <RulesPicker
-            value={settings.rules}
+            value={options.rules}
             onChange={rules => onChange({ rules })}
             style={rowStyles.picker}
           />
@@ -56,12 +56,12 @@ export const ScoringOptions = memo(function ScoringOptionsComponent({
             trailing={
               <Stepper
                 label={t(`scoring.prisoners.${color}`)}
-                value={settings.captures[color]}
+                value={options.captures[color]}
                 min={0}
                 max={MAX_CAPTURE_COUNT}
                 onChange={count =>
                   onChange({
-                    captures: { ...settings.captures, [color]: count },
+                    captures: { ...options.captures, [color]: count },
                   })
                 }
               />
@@ -72,7 +72,7 @@ export const ScoringOptions = memo(function ScoringOptionsComponent({
         title={t('common.komi')}
         trailing={
           <KomiStepper
-            value={settings.komi}
+            value={options.komi}
             onChange={komi => onChange({ komi })}
           />
         }
@@ -81,7 +81,7 @@ export const ScoringOptions = memo(function ScoringOptionsComponent({
         <ToggleRow
           title={t('scoring.excludeSeki')}
           subtitle={t('scoring.excludeSekiHint')}
-          value={settings.excludesSekiEyes}
+          value={options.excludesSekiEyes}
           onChange={excludesSekiEyes => onChange({ excludesSekiEyes })}
         />
       )}
@@ -89,7 +89,7 @@ export const ScoringOptions = memo(function ScoringOptionsComponent({
         <ToggleRow
           title={t('scoring.compensate')}
           subtitle={t('scoring.compensateHint', { value: handicap })}
-          value={settings.compensatesHandicap}
+          value={options.compensatesHandicap}
           onChange={compensatesHandicap => onChange({ compensatesHandicap })}
         />
       )}

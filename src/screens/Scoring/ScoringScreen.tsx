@@ -64,7 +64,7 @@ function ScoringEditor({ record }: { record: GameRecord }): ReactElement {
   const [board] = useState(() => getMainBoard(record));
   const { draft, isEdited, editDraft } = useScoringDraft(record, board);
   const guard = useLeaveGuard(isEdited);
-  const { deadStones, ...settings } = draft;
+  const { deadStones, ...options } = draft;
   const handicapCompensation = draft.compensatesHandicap
     ? record.info.handicap
     : 0;
@@ -150,7 +150,7 @@ function ScoringEditor({ record }: { record: GameRecord }): ReactElement {
         )}
         <ScoringOptions
           record={record}
-          {...settings}
+          {...options}
           hasSekiEyes={Boolean(count?.sekiEyePoints.length)}
           onChange={editDraft}
         />
