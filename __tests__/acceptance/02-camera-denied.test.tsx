@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakeServices';
 import { openCapture } from '../support/capture';
-import { press } from '../support/renderApp';
+import { pressButton } from '../support/renderApp';
 
 test('without camera permission, New Capture offers the settings and Import', async () => {
   const services = createFakeServices();
@@ -11,6 +11,6 @@ test('without camera permission, New Capture offers the settings and Import', as
 
   expect(screen.getByText('The camera is switched off')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled();
-  await press('Open settings');
+  await pressButton('Open settings');
   expect(services.camera.store.getState().hasOpenedSystemSettings).toBe(true);
 });

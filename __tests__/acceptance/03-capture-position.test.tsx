@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakeServices';
 import { renderBoardScene } from '../../dev/synthetic';
 import { copySgf, NINE_STONES, takePhoto } from '../support/capture';
-import { press } from '../support/renderApp';
+import { pressButton } from '../support/renderApp';
 
 test('a photo of a 9×9 board becomes a record and SGF with its nine stones', async () => {
   const services = createFakeServices();
@@ -16,7 +16,7 @@ test('a photo of a 9×9 board becomes a record and SGF with its nine stones', as
   services.camera.store.setState({ scene: image });
 
   await takePhoto(services, '9×9');
-  await press('Save');
+  await pressButton('Save');
 
   await screen.findByLabelText('Export');
   expect(

@@ -3,7 +3,7 @@ import { createFakeServices } from '../../dev/fakeServices';
 import { renderDiagramScene } from '../../dev/synthetic';
 import { parseBoard } from '../../src/go/board';
 import { copySgf, takePhoto } from '../support/capture';
-import { loadStoredRecords, press } from '../support/renderApp';
+import { loadStoredRecords, pressButton } from '../support/renderApp';
 
 const PROBLEM = parseBoard(`
   . O . . X . .
@@ -26,7 +26,7 @@ test('a book photo of a 7×6 top-left corner becomes a problem in that corner of
   services.camera.store.setState({ scene: image });
 
   await takePhoto(services, 'Corner');
-  await press('Save');
+  await pressButton('Save');
 
   const [{ data }] = parse(await copySgf(services));
   expect(await loadStoredRecords(services)).toMatchObject([

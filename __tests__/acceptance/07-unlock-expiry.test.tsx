@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
-import { press, restartApp } from '../support/renderApp';
+import { pressButton, restartApp } from '../support/renderApp';
 import { openScoring } from '../support/scoring';
 
 test('after 366 days Score is locked again and the saved result stays', async () => {
   const services = await openScoring();
   await screen.findByText('W+5.5');
-  await press('Save result');
+  await pressButton('Save result');
   await screen.findByText('Result saved');
 
   services.clock.setOffsetDays(366);
   await restartApp(services);
-  await press(/^Untitled/);
+  await pressButton(/^Untitled/);
 
   expect(await screen.findByText('White wins by 5.5 points')).toBeVisible();
-  await press('Score, locked');
+  await pressButton('Score, locked');
   expect(await screen.findByText('Not active since 10 Jan 2028')).toBeVisible();
 });

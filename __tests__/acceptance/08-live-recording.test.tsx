@@ -7,7 +7,7 @@ import {
   showRenderedBoard,
   startLiveRecording,
 } from '../support/live';
-import { loadStoredRecords, press } from '../support/renderApp';
+import { loadStoredRecords, pressButton } from '../support/renderApp';
 
 jest.useFakeTimers();
 
@@ -38,7 +38,7 @@ test('a move appears after two stable frames, and a white capture is counted', a
   }
   expect(screen.getByLabelText('A1, empty')).toBeVisible();
 
-  await press('Finish');
+  await pressButton('Finish');
   await screen.findByLabelText('Edit Info');
   const [record] = await loadStoredRecords(services);
   expect(record).toMatchObject({

@@ -6,7 +6,7 @@ import {
   showRenderedBoard,
   startLiveRecording,
 } from '../support/live';
-import { loadStoredRecords, press, tapPoint } from '../support/renderApp';
+import { loadStoredRecords, pressButton, tapPoint } from '../support/renderApp';
 
 jest.useFakeTimers();
 
@@ -24,7 +24,7 @@ test('two stones at once are unclear, and recording continues from the corrected
   await screen.findByText('Correct the board');
   await tapPoint('C3');
   await showRenderedBoard(services, playBoard('E5'));
-  await press('Continue');
+  await pressButton('Continue');
   expect(await screen.findByText('Move 1')).toBeVisible();
   expect(screen.getByText('Watching')).toBeVisible();
 

@@ -1,7 +1,7 @@
 import { parse } from '@sabaki/sgf';
 import { screen } from '@testing-library/react-native';
 import { buildRecord } from '../../dev/samples/records';
-import { press, renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 
 test('Copy SGF puts the names and ranks on the clipboard', async () => {
   const record = buildRecord({
@@ -14,9 +14,9 @@ test('Copy SGF puts the names and ranks on the clipboard', async () => {
   });
   const services = await renderApp({ records: [record] });
 
-  await press(/^Mina vs Tomas/);
-  await press('Export');
-  await press('Copy SGF');
+  await pressButton(/^Mina vs Tomas/);
+  await pressButton('Export');
+  await pressButton('Copy SGF');
 
   expect(await screen.findByText('SGF copied')).toBeOnTheScreen();
   expect(parse(services.clipboard.getText())[0].data).toMatchObject({

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildRecord } from '../../dev/samples/records';
-import { loadStoredRecords, press, renderApp } from '../support/renderApp';
+import {
+  loadStoredRecords,
+  pressButton,
+  renderApp,
+} from '../support/renderApp';
 
 test('saving to cloud files offline shows an error and leaves the record unchanged', async () => {
   const record = buildRecord();
@@ -8,9 +12,9 @@ test('saving to cloud files offline shows an error and leaves the record unchang
   services.network.setOnline(false);
   services.cloudFiles.setMode('offline');
 
-  await press(/^Untitled/);
-  await press('Export');
-  await press(/^Save to cloud files/);
+  await pressButton(/^Untitled/);
+  await pressButton('Export');
+  await pressButton(/^Save to cloud files/);
 
   expect(
     await screen.findByText('No connection — try again later'),

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildRecord } from '../../dev/samples/records';
-import { press, renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 
 test('a screen that crashes offers the way back to the Library', async () => {
   const services = await renderApp({
@@ -10,9 +10,9 @@ test('a screen that crashes offers the way back to the Library', async () => {
   jest.spyOn(services.fileSystem, 'getDocumentUri').mockImplementation(() => {
     throw new Error('injected render failure');
   });
-  await press(/^Untitled/);
+  await pressButton(/^Untitled/);
 
-  await press('Back to Library');
+  await pressButton('Back to Library');
 
   expect(await screen.findByLabelText(/^Untitled/)).toBeVisible();
 });

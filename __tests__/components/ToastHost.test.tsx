@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { press, renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 
 jest.useFakeTimers();
 
@@ -13,12 +13,12 @@ async function advanceOverHalfOfDuration() {
 
 test('opening a sheet does not extend a toast', async () => {
   const services = await renderApp();
-  await press('Settings');
+  await pressButton('Settings');
   services.failWrites(() => true);
-  await press('Increase Komi');
+  await pressButton('Increase Komi');
   await advanceOverHalfOfDuration();
 
-  await press(/^Language/);
+  await pressButton(/^Language/);
   expect(screen.getByText(/^Your phone is full/)).toBeOnTheScreen();
   await advanceOverHalfOfDuration();
 

@@ -4,7 +4,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { buildRecord } from '../../dev/samples/records';
 import { ServiceError } from '../../src/services/ServiceError';
 import { getKey } from '../../src/storage/recordKeys';
-import { press, renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 
 const CLOUD_LABEL = /^Save to cloud files/;
 const START_DATE = new Date(2027, 0, 10, 1);
@@ -30,9 +30,9 @@ async function openSheet(records, { damagedIds = [] } = {}) {
   for (const id of damagedIds) {
     services.keyValueStorage.values.set(getKey('record', id), '{');
   }
-  await press('Select');
-  await press('Select all');
-  await press('Export');
+  await pressButton('Select');
+  await pressButton('Select all');
+  await pressButton('Export');
   return services;
 }
 
@@ -44,7 +44,7 @@ test('500 problems export as one collection, oldest first', async () => {
   const problems = buildProblems(500);
   const { sharing } = await openSheet(problems);
 
-  await press('Open in another app');
+  await pressButton('Open in another app');
 
   expect(sharing.sharedFiles).toMatchObject([
     { name: '2027-01-10 Collection of 500 problems.sgf' },
@@ -57,8 +57,8 @@ test('500 problems export as one collection, oldest first', async () => {
 test('separate files are numbered oldest first', async () => {
   const { sharing } = await openSheet(buildProblems(2));
 
-  await press('Separate files');
-  await press('Open in another app');
+  await pressButton('Separate files');
+  await pressButton('Open in another app');
 
   expect(sharing.sharedFiles.map(({ name }) => name)).toEqual([
     '2027-01-10 Problem (1).sgf',
@@ -71,7 +71,7 @@ test('an unreadable record is reported and the others are exported', async () =>
   const { sharing } = await openSheet(buildProblems(3), { damagedIds: ['1'] });
 
   await screen.findByText('1 record can’t be read and is left out: Untitled');
-  await press('Open in another app');
+  await pressButton('Open in another app');
 
   expect(listComments(sharing.sharedFiles)).toEqual(['0', '2']);
 });
@@ -87,7 +87,7 @@ test('no export is offered when every record is unreadable', async () => {
 test('more than 100 separate files can go to the cloud only', async () => {
   await openSheet(buildProblems(101));
 
-  await press('Separate files');
+  await pressButton('Separate files');
 
   expect(screen.getByText(/up to 100 files at once/)).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail')).toBeDisabled();
@@ -114,8 +114,8 @@ describe('saving three separate files to the cloud', () => {
         await beforeSecondUpload();
         await upload(name, text);
       });
-    await press('Separate files');
-    await press(CLOUD_LABEL);
+    await pressButton('Separate files');
+    await pressButton(CLOUD_LABEL);
     return cloudFiles;
   }
 
@@ -139,7 +139,7 @@ describe('saving three separate files to the cloud', () => {
   test('continues with the remaining files after a failure', async () => {
     const cloudFiles = await startSaving(rejectAsFull);
 
-    await press(CLOUD_LABEL);
+    await pressButton(CLOUD_LABEL);
 
     await screen.findByText('Saved to Dropbox');
     expect(listComments(cloudFiles.files)).toEqual(['0', '1', '2']);
@@ -151,7 +151,7 @@ describe('saving three separate files to the cloud', () => {
       () => new Promise(resolve => (finishUpload = resolve)),
     );
 
-    await press('Close');
+    await pressButton('Close');
     await act(async () => finishUpload());
 
     await screen.findByText('Stopped after saving 2 of 3 files');

@@ -3,7 +3,7 @@ import { Modal } from 'react-native';
 import { buildRecord } from '../../dev/samples/records';
 import { serializeSgf } from '../../src/go/sgf';
 import { ServiceError } from '../../src/services/ServiceError';
-import { press, renderApp } from '../support/renderApp';
+import { pressButton, renderApp } from '../support/renderApp';
 
 const RECORD = buildRecord({ info: { blackName: 'Mina', whiteName: 'Tomas' } });
 const FILE = {
@@ -15,8 +15,8 @@ const CLOUD_LABEL = /^Save to cloud files/;
 async function openSheet({ isOnline = true } = {}) {
   const services = await renderApp({ records: [RECORD] });
   services.network.setOnline(isOnline);
-  await press(/^Mina vs Tomas/);
-  await press('Export');
+  await pressButton(/^Mina vs Tomas/);
+  await pressButton('Export');
   await screen.findByText(FILE.name);
   return services;
 }
@@ -29,7 +29,7 @@ function expectIdleSheet() {
 test('Open in another app hands over the file and closes the sheet', async () => {
   const { sharing } = await openSheet();
 
-  await press('Open in another app');
+  await pressButton('Open in another app');
 
   expect(await screen.findByText('SGF shared')).toBeOnTheScreen();
   expect(sharing.sharedFiles).toEqual([FILE]);
@@ -39,7 +39,7 @@ test('Open in another app hands over the file and closes the sheet', async () =>
 test('E-mail opens a draft with the file attached and leaves the sheet open', async () => {
   const { sharing } = await openSheet();
 
-  await press('E-mail');
+  await pressButton('E-mail');
 
   expect(await screen.findByText('E-mail draft opened')).toBeOnTheScreen();
   expect(sharing.mailDrafts).toMatchObject([{ files: [FILE] }]);
@@ -52,7 +52,7 @@ test('E-mail without a mail account points to another way', async () => {
     .spyOn(sharing, 'composeMail')
     .mockRejectedValue(new ServiceError('mailUnavailable', 'no account'));
 
-  await press('E-mail');
+  await pressButton('E-mail');
 
   expect(await screen.findByText(/^No mail account/)).toBeOnTheScreen();
 });
@@ -64,7 +64,7 @@ test.each(['E-mail', 'Open in another app', CLOUD_LABEL])(
     sharing.setOutcome('cancelled');
     cloudFiles.setMode('cancel');
 
-    await press(label);
+    await pressButton(label);
 
     expect(screen.queryByText(/shared|opened|Saved|try again/)).toBeNull();
     expect(cloudFiles.files).toEqual([]);
@@ -81,7 +81,7 @@ test('the sheet says when the phone is offline', async () => {
 test('E-mail is refused offline', async () => {
   const { sharing } = await openSheet({ isOnline: false });
 
-  await press('E-mail');
+  await pressButton('E-mail');
 
   expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
   expect(sharing.mailDrafts).toEqual([]);
@@ -93,7 +93,7 @@ test.each([
 ])('%s works offline', async (label, expectedToast) => {
   await openSheet({ isOnline: false });
 
-  await press(label);
+  await pressButton(label);
 
   expect(await screen.findByText(expectedToast)).toBeOnTheScreen();
 });
@@ -102,10 +102,10 @@ test('only the first cloud save links the account', async () => {
   const { cloudFiles } = await openSheet();
   const link = jest.spyOn(cloudFiles, 'link');
 
-  await press(CLOUD_LABEL);
+  await pressButton(CLOUD_LABEL);
   await screen.findByText('Saved to Dropbox');
-  await press('Export');
-  await press(CLOUD_LABEL);
+  await pressButton('Export');
+  await pressButton(CLOUD_LABEL);
 
   expect(link).toHaveBeenCalledTimes(1);
   expect(cloudFiles.files).toEqual([FILE, FILE]);
@@ -118,9 +118,9 @@ test('after an expired link, the next cloud save links again', async () => {
     .spyOn(cloudFiles, 'upload')
     .mockRejectedValueOnce(new ServiceError('cloudLinkExpired', 'revoked'));
 
-  await press(CLOUD_LABEL);
+  await pressButton(CLOUD_LABEL);
   await screen.findByText(/^Your Dropbox link has ended/);
-  await press(CLOUD_LABEL);
+  await pressButton(CLOUD_LABEL);
 
   expect(link).toHaveBeenCalledTimes(2);
   expect(cloudFiles.files).toEqual([FILE]);
@@ -130,7 +130,7 @@ test('a refused link shows its reason and ends the spinner', async () => {
   const { cloudFiles } = await openSheet();
   cloudFiles.setMode('refuse');
 
-  await press(CLOUD_LABEL);
+  await pressButton(CLOUD_LABEL);
 
   expect(await screen.findByText(/access was not allowed/)).toBeOnTheScreen();
   expectIdleSheet();
@@ -143,8 +143,8 @@ test('a second tap during an upload does nothing', async () => {
     .spyOn(cloudFiles, 'upload')
     .mockReturnValue(new Promise(resolve => (finishUpload = resolve)));
 
-  await press(CLOUD_LABEL);
-  await press(CLOUD_LABEL);
+  await pressButton(CLOUD_LABEL);
+  await pressButton(CLOUD_LABEL);
   await act(async () => finishUpload());
 
   expect(upload).toHaveBeenCalledTimes(1);
@@ -160,10 +160,10 @@ test('a tap on the closing sheet does not upload again', async () => {
       return render.call({ props: { ...this.props, visible: true } });
     });
   const upload = jest.spyOn(cloudFiles, 'upload');
-  await press(CLOUD_LABEL);
+  await pressButton(CLOUD_LABEL);
   expect(screen.getByText('Saved to Dropbox')).toBeOnTheScreen();
 
-  await press(CLOUD_LABEL);
+  await pressButton(CLOUD_LABEL);
 
   renderModal.mockRestore();
   expect(screen.getByText('Saved to Dropbox')).toBeOnTheScreen();

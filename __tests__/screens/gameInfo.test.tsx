@@ -4,7 +4,7 @@ import { createEmptyBoard } from '../../src/go/board';
 import { countScore } from '../../src/go/scoring';
 import {
   loadStoredRecords,
-  press,
+  pressButton,
   pressInDialog,
   renderApp,
 } from '../support/renderApp';
@@ -12,8 +12,8 @@ import {
 async function openEditor(fields = {}, otherRecords = []) {
   const records = [buildRecord(fields), ...otherRecords];
   const services = await renderApp({ records });
-  await press(/^Untitled/);
-  await press('Edit Info');
+  await pressButton(/^Untitled/);
+  await pressButton('Edit Info');
   await screen.findByLabelText('Black name');
   return services;
 }
@@ -29,7 +29,7 @@ async function fillFields(textsByLabel) {
 }
 
 async function saveRecord(services) {
-  await press('Save');
+  await pressButton('Save');
   await screen.findByText('Game info saved');
   return (await loadStoredRecords(services))[0];
 }
@@ -49,9 +49,9 @@ test('every field is saved in its normal form', async () => {
     Event: 'Club\nnight',
     Comment: 'Two\nlines',
   });
-  await press('Territory');
-  await press('Increase Handicap');
-  await press(/^Date, /);
+  await pressButton('Territory');
+  await pressButton('Increase Handicap');
+  await pressButton(/^Date, /);
   await fillFields({ 'Date picker': '2026-12-31' });
 
   expect((await saveRecord(services)).info).toEqual({
@@ -96,7 +96,7 @@ test.each([
     await openEditor();
     await fillFields({ [label]: text });
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText(error)).toBeOnTheScreen();
     expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
@@ -131,7 +131,7 @@ test('a suggested player fills in the name and the rank', async () => {
 
   await fireFieldEvent('Black name', 'focus');
   await fillFields({ 'Black name': 'mi' });
-  await press('Use Mina 3k');
+  await pressButton('Use Mina 3k');
 
   expect(screen.getByLabelText('Black name')).toHaveDisplayValue('Mina');
   expect(screen.getByLabelText('Black rank')).toHaveDisplayValue('3k');
@@ -162,7 +162,7 @@ test('a failed save keeps the edits', async () => {
   await fillFields({ Event: 'Club night' });
   services.failWrites(() => true);
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(/^Your phone is full/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Event')).toHaveDisplayValue('Club night');
@@ -171,7 +171,7 @@ test('a failed save keeps the edits', async () => {
 test('leaving without edits does not ask', async () => {
   await openEditor();
 
-  await press('Back');
+  await pressButton('Back');
 
   expect(screen.queryByLabelText('Black name')).toBeNull();
   expect(screen.queryByText('Discard your changes?')).toBeNull();
@@ -181,7 +181,7 @@ test('Keep editing returns to the edits', async () => {
   await openEditor();
   await fillFields({ Event: 'Club night' });
 
-  await press('Back');
+  await pressButton('Back');
   await pressInDialog('Keep editing');
 
   expect(screen.getByLabelText('Event')).toHaveDisplayValue('Club night');
@@ -191,7 +191,7 @@ test('Discard leaves the record unchanged', async () => {
   const services = await openEditor();
   await fillFields({ Event: 'Club night' });
 
-  await press('Back');
+  await pressButton('Back');
   await pressInDialog('Discard');
 
   expect(screen.queryByLabelText('Black name')).toBeNull();

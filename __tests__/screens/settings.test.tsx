@@ -4,7 +4,7 @@ import { APP_VERSION } from '../../src/appVersion';
 import { createAppScope } from '../../src/store';
 import { DEFAULT_SETTINGS } from '../../src/types/settings';
 import {
-  press,
+  pressButton,
   pressInDialog,
   renderApp,
   restartApp,
@@ -12,7 +12,7 @@ import {
 
 async function openSettings(options = {}) {
   const services = await renderApp(options);
-  await press('Settings');
+  await pressButton('Settings');
   return services;
 }
 
@@ -42,7 +42,7 @@ test.each([
 ])('pressing %s stores %j', async (label, expectedChange) => {
   const services = await openSettings();
 
-  await press(label);
+  await pressButton(label);
 
   expect(await loadStoredSettings(services)).toEqual({
     ...DEFAULT_SETTINGS,
@@ -54,7 +54,7 @@ test('a failed write reverts the control and says why', async () => {
   const services = await openSettings();
   services.failWrites(() => true);
 
-  await press('13');
+  await pressButton('13');
 
   expect(await screen.findByText(/^Your phone is full/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: '19' })).toBeChecked();
@@ -63,8 +63,8 @@ test('a failed write reverts the control and says why', async () => {
 test('a chosen language applies at once', async () => {
   await openSettings();
 
-  await press(/^Language/);
-  await press('日本語');
+  await pressButton(/^Language/);
+  await pressButton('日本語');
 
   expect(await screen.findByText('設定')).toBeOnTheScreen();
 });
@@ -72,9 +72,9 @@ test('a chosen language applies at once', async () => {
 test('unlinking asks first and then ends the link', async () => {
   const { cloudFiles } = await openSettings();
   const unlink = jest.spyOn(cloudFiles, 'unlink');
-  await press('Link');
+  await pressButton('Link');
 
-  await press('Unlink');
+  await pressButton('Unlink');
   expect(unlink).not.toHaveBeenCalled();
   await pressInDialog('Unlink');
 
@@ -86,7 +86,7 @@ test('an abandoned sign-in leaves the account unlinked, without a spinner', asyn
   const { cloudFiles } = await openSettings();
   cloudFiles.setMode('cancel');
 
-  await press('Link');
+  await pressButton('Link');
 
   expect(screen.getByLabelText('Link')).toBeEnabled();
   expect(screen.queryByText('Dropbox linked')).toBeNull();
@@ -96,7 +96,7 @@ test('linking is refused offline', async () => {
   const { network } = await openSettings();
   network.setOnline(false);
 
-  await press('Link');
+  await pressButton('Link');
 
   expect(await screen.findByText(/^No connection/)).toBeOnTheScreen();
 });
@@ -115,7 +115,7 @@ test('the Store row does not show an expired unlock', async () => {
   services.clock.setOffsetDays(366);
   await restartApp(services);
 
-  await press('Settings');
+  await pressButton('Settings');
 
   expect(screen.getByText('No active unlock')).toBeOnTheScreen();
 });
@@ -123,7 +123,7 @@ test('the Store row does not show an expired unlock', async () => {
 test('the Store row opens the Store', async () => {
   await openSettings();
 
-  await press(/^Store/);
+  await pressButton(/^Store/);
 
   expect(await screen.findByText('Restore purchases')).toBeOnTheScreen();
 });
@@ -131,7 +131,7 @@ test('the Store row opens the Store', async () => {
 test('About shows the version and the required notices', async () => {
   await openSettings();
 
-  await press(/^About/);
+  await pressButton(/^About/);
 
   for (const text of [
     `Version ${APP_VERSION}`,
@@ -148,9 +148,9 @@ test('About shows the version and the required notices', async () => {
 test('a credit links to its license', async () => {
   jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await openSettings();
-  await press(/^About/);
+  await pressButton(/^About/);
 
-  await press('GO board, CC BY 4.0');
+  await pressButton('GO board, CC BY 4.0');
 
   expect(Linking.openURL).toHaveBeenCalledWith(
     'https://creativecommons.org/licenses/by/4.0/',

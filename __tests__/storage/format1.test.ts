@@ -59,7 +59,7 @@ test('the unfinished recording resumes with its proposal', async () => {
     session: (await scope.records.loadLiveSession('live')).value,
   });
 
-  await recording.getState().finish({ isProposalAccepted: true });
+  await recording.getState().finishGame({ isProposalAccepted: true });
 
   expect(formatMoves(await scope.getLibrary().loadRecord('live'))).toBe(
     'B E5, W C3, B G7',

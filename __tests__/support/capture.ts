@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakeServices';
 import { parseBoard } from '../../src/go/board';
 import { createCenteredGrid } from '../../src/go/draft';
-import { press, renderApp } from './renderApp';
+import { pressButton, renderApp } from './renderApp';
 
 export const NINE_STONES = parseBoard(`
   . . . . . . . . .
@@ -59,8 +59,9 @@ export function createScriptedServices(
           readRequests.push({
             name,
             grid: input.grid,
-            finish: board => act(async () => resolve(createReading(board))),
-            fail: error => act(async () => reject(error)),
+            resolveReading: board =>
+              act(async () => resolve(createReading(board))),
+            rejectReading: error => act(async () => reject(error)),
           }),
         );
   services.camera.store.setState({ scene: createBlankImage() });
@@ -70,7 +71,7 @@ export function createScriptedServices(
 
 export async function openCapture(services = createScriptedServices()) {
   await renderApp({ services });
-  await press('New Capture');
+  await pressButton('New Capture');
   return services;
 }
 
@@ -80,8 +81,8 @@ export async function takePhoto(
   option = '9×9',
 ) {
   await openCapture(services);
-  await press(option);
-  await press('Take photo');
+  await pressButton(option);
+  await pressButton('Take photo');
   await screen.findByText(/^Check the/);
   return services;
 }
@@ -95,8 +96,8 @@ export async function moveHandle(actionName = 'moveRight') {
 }
 
 export async function copySgf(services) {
-  await press('Export');
-  await press(/^Copy SGF/);
+  await pressButton('Export');
+  await pressButton(/^Copy SGF/);
   await screen.findByText('SGF copied');
   return services.clipboard.getText();
 }

@@ -10,7 +10,7 @@ import { createEmptyBoard } from '../../src/go/board';
 import { formatPoint } from '../../src/go/coordinates';
 import { applyMove } from '../../src/go/replay';
 import { interpretObservation } from '../../src/live/frameAnalysis';
-import { press, renderApp } from './renderApp';
+import { pressButton, renderApp } from './renderApp';
 
 /** Covers the default interval and the confirming frames. */
 const SETTLE_TIME_MS = 6000;
@@ -100,14 +100,14 @@ export async function showFrame(services, content) {
 
 export async function openLiveSetup(services) {
   await renderApp({ services, unlock: 'recording' });
-  await press('Live Record');
+  await pressButton('Live Record');
   return services;
 }
 
 export async function startLiveRecording(services = createLiveServices()) {
   await openLiveSetup(services);
   await screen.findByText('Board found');
-  await press('Start');
+  await pressButton('Start');
   await screen.findByText('Watching');
   return services;
 }

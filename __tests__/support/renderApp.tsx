@@ -35,7 +35,7 @@ export async function restartApp(services) {
 }
 
 /** Presses the control with this accessibility label, a string or a pattern. */
-export async function press(label) {
+export async function pressButton(label) {
   await userEvent.press(await screen.findByLabelText(label));
 }
 

@@ -1,6 +1,6 @@
 import { buildRecord, getPositionFields } from '../../dev/samples/records';
 import { parseBoard } from '../../src/go/board';
-import { press, renderApp } from './renderApp';
+import { pressButton, renderApp } from './renderApp';
 
 /** Black's area is 41 and White's 40. */
 export const FINISHED_BOARD = parseBoard(`
@@ -24,7 +24,7 @@ export function buildFinishedRecord(board = FINISHED_BOARD, info = {}) {
 
 export async function openScoring(record = buildFinishedRecord()) {
   const services = await renderApp({ records: [record], unlock: 'scoring' });
-  await press(/^Untitled/);
-  await press('Score');
+  await pressButton(/^Untitled/);
+  await pressButton('Score');
   return services;
 }

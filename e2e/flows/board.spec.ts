@@ -1,5 +1,10 @@
 import { expect, test } from '@playwright/test';
-import { getCenter, getPoint, openPreview, press } from '../support/preview';
+import {
+  getCenter,
+  getPoint,
+  openPreview,
+  pressButton,
+} from '../support/preview';
 
 const LONG_PRESS_MS = 600;
 
@@ -27,8 +32,8 @@ test.use({ hasTouch: true });
 
 test.beforeEach(async ({ page }) => {
   await openPreview(page, { library: 'sample', unlock: 'scoring' });
-  await press(page, /^Ada vs Jun/);
-  await press(page, 'Score');
+  await pressButton(page, /^Ada vs Jun/);
+  await pressButton(page, 'Score');
   await expect(getPoint(page, 'D6')).toHaveAccessibleName(/dead/);
 });
 

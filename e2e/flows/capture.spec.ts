@@ -9,11 +9,11 @@ import {
   photographScene,
 } from '../support/capture';
 import {
-  choose,
+  selectOption,
   dragBy,
   getCenter,
   getPoint,
-  press,
+  pressButton,
   startDrag,
 } from '../support/preview';
 
@@ -49,15 +49,15 @@ test('an imported photo survives a reload and is copied as SGF', async ({
   page,
 }) => {
   await openCamera(page);
-  await choose(page, '9×9');
+  await selectOption(page, '9×9');
   await importFile(page, await createPhoto());
-  await press(page, 'Save');
+  await pressButton(page, 'Save');
   await page.getByRole('button', { name: 'Export' }).waitFor();
 
   await page.reload();
-  await press(page, /^Untitled/);
-  await press(page, 'Export');
-  await press(page, /^Copy SGF/);
+  await pressButton(page, /^Untitled/);
+  await pressButton(page, 'Export');
+  await pressButton(page, /^Copy SGF/);
 
   await page.getByText('SGF copied').waitFor();
   const sgf = await page.evaluate(() => navigator.clipboard.readText());

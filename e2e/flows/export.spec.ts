@@ -1,20 +1,20 @@
 import { readFile } from 'node:fs/promises';
 import { expect, test } from '@playwright/test';
 import { parse } from '@sabaki/sgf';
-import { openPreview, press } from '../support/preview';
+import { openPreview, pressButton } from '../support/preview';
 
 async function downloadSgf(page, label) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    press(page, label),
+    pressButton(page, label),
   ]);
   const text = await readFile(await download.path(), 'utf8');
   return { name: download.suggestedFilename(), trees: parse(text) };
 }
 
 async function openEditor(page) {
-  await press(page, /^Mina vs Tomas/);
-  await press(page, 'Edit Info');
+  await pressButton(page, /^Mina vs Tomas/);
+  await pressButton(page, 'Edit Info');
 }
 
 test.beforeEach(({ page }) => openPreview(page, { library: 'sample' }));
@@ -26,8 +26,8 @@ for (const label of ['Open in another app', 'E-mail']) {
     await openEditor(page);
     await page.getByRole('textbox', { name: 'White name' }).fill('To]m\\as');
     await page.getByRole('textbox', { name: 'Result' }).fill('b + r');
-    await press(page, 'Save');
-    await press(page, 'Export');
+    await pressButton(page, 'Save');
+    await pressButton(page, 'Export');
 
     const { name, trees } = await downloadSgf(page, label);
 
@@ -39,9 +39,9 @@ for (const label of ['Open in another app', 'E-mail']) {
 test('selected records download as one collection, oldest first', async ({
   page,
 }) => {
-  await press(page, 'Select');
-  await press(page, 'Select all');
-  await press(page, 'Export');
+  await pressButton(page, 'Select');
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Export');
 
   const { trees } = await downloadSgf(page, 'Open in another app');
 

@@ -1,5 +1,10 @@
 import { expect, test, type Locator, type Page } from '@playwright/test';
-import { choose, getCenter, openPreview, press } from '../support/preview';
+import {
+  selectOption,
+  getCenter,
+  openPreview,
+  pressButton,
+} from '../support/preview';
 import { doubleTextSize } from '../support/textSize';
 
 const SMALL_VIEWPORT = { width: 320, height: 568 };
@@ -10,7 +15,7 @@ async function getBox(locator: Locator) {
 
 async function openSampleGame(page: Page) {
   await openPreview(page, { library: 'sample' });
-  await press(page, /^Mina vs Tomas/);
+  await pressButton(page, /^Mina vs Tomas/);
 }
 
 test('the board size picker stays beside its title on a small phone', async ({
@@ -18,7 +23,7 @@ test('the board size picker stays beside its title on a small phone', async ({
 }) => {
   await page.setViewportSize(SMALL_VIEWPORT);
   await openPreview(page);
-  await press(page, 'Settings');
+  await pressButton(page, 'Settings');
 
   const title = await getCenter(page.getByText('Board size'));
   const picker = await getCenter(
@@ -30,7 +35,7 @@ test('the board size picker stays beside its title on a small phone', async ({
 
 test('a name and its rank stack at 200% text', async ({ page }) => {
   await openSampleGame(page);
-  await press(page, 'Edit Info');
+  await pressButton(page, 'Edit Info');
   const rank = page.getByLabel('Black rank');
   const name = page.getByLabel('Black name');
   expect((await getBox(rank)).y).toBe((await getBox(name)).y);
@@ -48,7 +53,7 @@ test('action bar labels stay inside their buttons at 200% text', async ({
   page,
 }) => {
   await openSampleGame(page);
-  await press(page, 'Fix this move');
+  await pressButton(page, 'Fix this move');
   await page.getByText('Fix a move').last().waitFor();
 
   await doubleTextSize(page);
@@ -65,10 +70,10 @@ test('Territory rules ask for prisoners without scrolling', async ({
   page,
 }) => {
   await openPreview(page, { library: 'sample', unlock: 'scoring' });
-  await press(page, /^Ada vs Jun/);
-  await press(page, 'Score');
+  await pressButton(page, /^Ada vs Jun/);
+  await pressButton(page, 'Score');
 
-  await choose(page, 'Territory');
+  await selectOption(page, 'Territory');
 
   await expect(page.getByText(/^A photo shows no prisoners/)).toBeInViewport({
     ratio: 1,

@@ -1,5 +1,5 @@
 import { expect, test } from '@playwright/test';
-import { dragBy, openPreview, press } from '../support/preview';
+import { dragBy, openPreview, pressButton } from '../support/preview';
 
 test.beforeEach(({ page }) => openPreview(page, { library: 'sample' }));
 
@@ -7,7 +7,7 @@ test('a record that is swiped away and confirmed stays deleted after a reload', 
   page,
 }) => {
   await dragBy(page.getByText('Mina vs Tomas'), -130, 0);
-  await press(page, 'Delete');
+  await pressButton(page, 'Delete');
   await expect(page.getByText('Mina vs Tomas')).toHaveCount(0);
 
   await page.reload();
@@ -21,7 +21,7 @@ test('cancelling after a swipe keeps the record in the Library', async ({
 }) => {
   await dragBy(page.getByText('Mina vs Tomas'), -130, 0);
 
-  await press(page, 'Cancel');
+  await pressButton(page, 'Cancel');
 
   await expect(
     page.getByRole('button', { name: /^Mina vs Tomas/ }),
@@ -29,7 +29,7 @@ test('cancelling after a swipe keeps the record in the Library', async ({
 });
 
 test('dragging the slider to its start shows move 0', async ({ page }) => {
-  await press(page, /^Mina vs Tomas/);
+  await pressButton(page, /^Mina vs Tomas/);
 
   await dragBy(page.getByRole('slider'), -185, 0);
 
@@ -43,7 +43,7 @@ test('a swipe under reduced motion does not open the record', async ({
   await page.reload();
   await dragBy(page.getByText('Mina vs Tomas'), -130, 0);
 
-  await press(page, 'Cancel');
+  await pressButton(page, 'Cancel');
 
   await expect(
     page.getByRole('button', { name: /^Mina vs Tomas/ }),
@@ -52,9 +52,9 @@ test('a swipe under reduced motion does not open the record', async ({
 
 test('a record opens on the tap after a cancelled swipe', async ({ page }) => {
   await dragBy(page.getByText('Mina vs Tomas'), -130, 0);
-  await press(page, 'Cancel');
+  await pressButton(page, 'Cancel');
 
-  await press(page, /^Mina vs Tomas/);
+  await pressButton(page, /^Mina vs Tomas/);
 
   await expect(page.getByText('Move 87 of 87')).toBeVisible();
 });

@@ -6,7 +6,7 @@ import {
   startRecording,
   waitForText,
 } from '../support/live';
-import { getCenter, getPoint, press } from '../support/preview';
+import { getCenter, getPoint, pressButton } from '../support/preview';
 
 test('a game that the camera plays by itself is recorded without a tap', async ({
   page,
@@ -27,8 +27,8 @@ test('a reload loses neither a move nor a proposal', async ({ page }) => {
   await waitForText(page, 'Two new stones appeared');
 
   await page.reload();
-  await press(page, /Resume$/);
-  await press(page, 'Yes, add both');
+  await pressButton(page, /Resume$/);
+  await pressButton(page, 'Yes, add both');
   await recordMove(page, 4);
 
   await expect(getPoint(page, 'E3')).toHaveAccessibleName(/white.*last move/);
@@ -39,7 +39,7 @@ test('handicap stones are read wherever they stand and White plays first', async
 }) => {
   await openLiveSetup(page, { liveGame: 'handicap' });
   await waitForText(page, /^3 handicap stones/);
-  await press(page, 'Start');
+  await pressButton(page, 'Start');
   await recordMove(page, 1);
 
   await expect(getPoint(page, 'D13')).toHaveAccessibleName(/black/);
@@ -51,14 +51,14 @@ test('a move of the finished game is relocated with a tap', async ({
 }) => {
   await startRecording(page, { liveGame: 'even9' });
   await recordMove(page, 1);
-  await press(page, 'Finish');
-  await press(page, 'Fix this move');
+  await pressButton(page, 'Finish');
+  await pressButton(page, 'Fix this move');
   await waitForText(page, 'Black F5');
 
   const { x, y } = await getCenter(getPoint(page, 'C3'));
   await page.mouse.click(x, y);
   await waitForText(page, 'Black C3');
-  await press(page, 'Save');
+  await pressButton(page, 'Save');
 
   await waitForText(page, 'Moves saved');
   await expect(getPoint(page, 'C3')).toHaveAccessibleName(/black/);

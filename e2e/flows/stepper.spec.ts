@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { openPreview, press } from '../support/preview';
+import { openPreview, pressButton } from '../support/preview';
 
 /** Several repeat intervals. */
 const IDLE_DELAY_MS = 600;
@@ -11,7 +11,7 @@ async function holdButton(page: Page, name: string) {
 
 test.beforeEach(async ({ page }) => {
   await openPreview(page);
-  await press(page, 'Settings');
+  await pressButton(page, 'Settings');
 });
 
 test('a held stepper button repeats until it is released', async ({ page }) => {
@@ -34,7 +34,7 @@ test('a stepper that was held to its limit steps back once', async ({
   await page.waitForTimeout(IDLE_DELAY_MS);
   await page.mouse.up();
 
-  await press(page, 'Decrease Photo every');
+  await pressButton(page, 'Decrease Photo every');
   await page.waitForTimeout(IDLE_DELAY_MS);
 
   await expect(page.getByText('9 s')).toBeVisible();

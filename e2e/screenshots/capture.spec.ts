@@ -1,10 +1,10 @@
 import { importFile, openCamera } from '../support/capture';
-import { choose, press } from '../support/preview';
+import { selectOption, pressButton } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 captureState('capture', async page => {
   await openCamera(page);
-  await press(page, 'Got it');
+  await pressButton(page, 'Got it');
 }, { isMainScreen: true });
 
 captureState('capture-tip', async page => {
@@ -14,7 +14,7 @@ captureState('capture-tip', async page => {
 
 captureState('capture-corner', async page => {
   await openCamera(page, { scene: 'problem' });
-  await choose(page, 'Corner');
+  await selectOption(page, 'Corner');
   await page.getByRole('switch', { name: 'Light' }).click();
 });
 
@@ -24,7 +24,7 @@ captureState('capture-reading', async page => {
     Worker.prototype.postMessage = () => undefined;
   });
   await openCamera(page);
-  await press(page, 'Take photo');
+  await pressButton(page, 'Take photo');
   await page.getByText('Reading the board…').waitFor();
 });
 
@@ -36,7 +36,7 @@ captureState('capture-camera-error', page => openCamera(page, { camera: 'cameraE
 
 captureState('capture-unreadable-photo', async page => {
   await openCamera(page);
-  await press(page, 'Got it');
+  await pressButton(page, 'Got it');
   await importFile(page, Buffer.from('not a photo'));
   await page.getByRole('alert').waitFor();
 });

@@ -1,9 +1,9 @@
-import { openPreview, press } from '../support/preview';
+import { openPreview, pressButton } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 async function openRecord(page, title, controls = {}) {
   await openPreview(page, { library: 'sample', ...controls });
-  await press(page, title);
+  await pressButton(page, title);
   await page.getByRole('button', { name: 'Back' }).waitFor();
 }
 
@@ -17,12 +17,12 @@ captureState('detail-unreadable', page => openRecord(page, /^Jun vs Mina/, { lib
 
 captureState('detail-photo', async page => {
   await openRecord(page, /^Ada vs Jun/);
-  await press(page, 'Show the photo');
+  await pressButton(page, 'Show the photo');
 });
 
 captureState('detail-scored', async page => {
   await openRecord(page, /^Ada vs Jun/, { unlock: 'scoring' });
-  await press(page, 'Score');
-  await press(page, 'Save result');
+  await pressButton(page, 'Score');
+  await pressButton(page, 'Save result');
   await page.getByText('Result saved').waitFor();
 });

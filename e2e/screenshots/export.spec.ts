@@ -1,27 +1,27 @@
-import { choose, openPreview, press, setControls } from '../support/preview';
+import { selectOption, openPreview, pressButton, setControls } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 const CLOUD_LABEL = /^Save to cloud files/;
 
 async function openGameSheet(page, controls = {}) {
   await openPreview(page, { library: 'sample', ...controls });
-  await press(page, /^Mina vs Tomas/);
-  await press(page, 'Export');
+  await pressButton(page, /^Mina vs Tomas/);
+  await pressButton(page, 'Export');
   await page.getByText('Copy SGF').waitFor();
 }
 
 async function openLibrarySheet(page, controls = {}) {
   await openPreview(page, { library: 'sample', ...controls });
-  await press(page, 'Select');
-  await press(page, 'Select all');
-  await press(page, 'Export');
+  await pressButton(page, 'Select');
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Export');
   await page.getByText('Copy SGF').waitFor();
 }
 
 async function startSlowUpload(page) {
   await openLibrarySheet(page, { cloud: 'slow' });
-  await choose(page, 'Separate files');
-  await press(page, CLOUD_LABEL);
+  await selectOption(page, 'Separate files');
+  await pressButton(page, CLOUD_LABEL);
   await page.getByText(/^1 of 4 files saved/).waitFor();
 }
 
@@ -29,13 +29,13 @@ captureState('export', openGameSheet, { isMainScreen: true });
 
 captureState('export-saved', async page => {
   await openGameSheet(page);
-  await press(page, CLOUD_LABEL);
+  await pressButton(page, CLOUD_LABEL);
   await page.getByText('Saved to Dropbox').waitFor();
 });
 
 captureState('export-offline', async page => {
   await openGameSheet(page, { network: 'offline' });
-  await press(page, CLOUD_LABEL);
+  await pressButton(page, CLOUD_LABEL);
 });
 
 captureState('export-collection', openLibrarySheet, { isMainScreen: true });
@@ -46,7 +46,7 @@ captureState('export-unreadable-record', page =>
 
 captureState('export-limits', async page => {
   await openLibrarySheet(page, { library: 'large' });
-  await choose(page, 'Separate files');
+  await selectOption(page, 'Separate files');
 });
 
 captureState('export-progress', startSlowUpload);

@@ -1,23 +1,23 @@
 import type { Page } from '@playwright/test';
 import { playMoves, startRecording, waitForText } from '../support/live';
-import { getCenter, getPoint, openPreview, press } from '../support/preview';
+import { getCenter, getPoint, openPreview, pressButton } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 async function openSampleMove(page: Page) {
   await openPreview(page, { library: 'sample' });
-  await press(page, /^Mina vs Tomas/);
-  await press(page, 'Fix this move');
+  await pressButton(page, /^Mina vs Tomas/);
+  await pressButton(page, 'Fix this move');
   await waitForText(page, 'Fix a move');
-  await press(page, 'Previous move');
-  await press(page, 'Previous move');
+  await pressButton(page, 'Previous move');
+  await pressButton(page, 'Previous move');
 }
 
 captureState('fix-move', async page => {
   await startRecording(page, { liveGame: 'inProgress' });
   await playMoves(page, 4);
-  await press(page, 'Add 4 moves');
-  await press(page, 'Finish');
-  await press(page, 'Fix this move');
+  await pressButton(page, 'Add 4 moves');
+  await pressButton(page, 'Finish');
+  await pressButton(page, 'Fix this move');
   await waitForText(page, 'Fix a move');
 }, { isMainScreen: true });
 
@@ -30,21 +30,21 @@ captureState('fix-move-conflict', async page => {
 
 captureState('fix-move-insert-choice', async page => {
   await openSampleMove(page);
-  await press(page, 'Insert');
+  await pressButton(page, 'Insert');
 });
 
 captureState('fix-move-insert', async page => {
   await openSampleMove(page);
-  await press(page, 'Insert');
-  await press(page, /^After move/);
+  await pressButton(page, 'Insert');
+  await pressButton(page, /^After move/);
 });
 
 captureState('fix-move-swap', async page => {
   await openSampleMove(page);
-  await press(page, 'Swap');
+  await pressButton(page, 'Swap');
 });
 
 captureState('fix-move-repeated-turn', async page => {
   await openSampleMove(page);
-  await press(page, 'Delete');
+  await pressButton(page, 'Delete');
 });

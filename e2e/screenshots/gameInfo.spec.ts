@@ -1,10 +1,10 @@
-import { openPreview, press } from '../support/preview';
+import { openPreview, pressButton } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 async function openEditor(page, title = /^Mina vs Tomas/) {
   await openPreview(page, { library: 'sample' });
-  await press(page, title);
-  await press(page, 'Edit Info');
+  await pressButton(page, title);
+  await pressButton(page, 'Edit Info');
   await getField(page, 'Black name').waitFor();
 }
 
@@ -27,12 +27,12 @@ captureState(
     await getField(page, 'White rank').fill('two kyu or so');
     await getField(page, 'Komi').fill('6.5.');
     await getField(page, 'Result').fill('I won');
-    await press(page, 'Save');
+    await pressButton(page, 'Save');
   },
 );
 
 captureState('game-info-discard', async page => {
   await openEditor(page);
   await getField(page, 'Result').fill('b+r');
-  await press(page, 'Back');
+  await pressButton(page, 'Back');
 });

@@ -1,10 +1,10 @@
 import { test, type Page } from '@playwright/test';
-import { openPreview, press } from '../support/preview';
+import { openPreview, pressButton } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 async function openRecord(page: Page, title: RegExp) {
   await openPreview(page, { library: 'sample', unlock: 'recording' });
-  await press(page, title);
+  await pressButton(page, title);
 }
 
 for (const language of ['ja', 'ko', 'zh']) {
@@ -22,24 +22,24 @@ for (const language of ['ja', 'ko', 'zh']) {
 
     captureState(`${language}-game-info`, async page => {
       await openRecord(page, /^Mina/);
-      await press(page, detail.editInfo);
+      await pressButton(page, detail.editInfo);
     });
 
     captureState(`${language}-scoring`, async page => {
       await openRecord(page, /^Ada/);
-      await press(page, detail.score);
-      await press(page, new RegExp(`${scoring.how}$`));
+      await pressButton(page, detail.score);
+      await pressButton(page, new RegExp(`${scoring.how}$`));
     });
   });
 }
 
 captureState('detail-long-names', async page => {
   await openRecord(page, /^Mina/);
-  await press(page, 'Edit Info');
+  await pressButton(page, 'Edit Info');
   await page.getByLabel('Black name').fill('Maximiliana Wolfeschlegelsteinhausen');
   await page.getByLabel('White name').fill('本因坊秀策'.repeat(4));
   await page.getByLabel('White rank').fill('七段');
-  await press(page, 'Save');
+  await pressButton(page, 'Save');
   await page.getByText('Game info saved').waitFor();
   await page.getByRole('alert').waitFor({ state: 'detached' });
 }, { isMainScreen: true });

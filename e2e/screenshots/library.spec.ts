@@ -1,4 +1,4 @@
-import { dragBy, openPreview, press, startDrag } from '../support/preview';
+import { dragBy, openPreview, pressButton, startDrag } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 captureState('library', page => openPreview(page, { library: 'sample' }), { isMainScreen: true });
@@ -9,19 +9,19 @@ captureState('library-unreadable-record', page => openPreview(page, { library: '
 
 captureState('library-search', async page => {
   await openPreview(page, { library: 'sample', unlock: 'recording' });
-  await press(page, 'Search');
+  await pressButton(page, 'Search');
   await page.getByRole('textbox').fill('mina');
 });
 
 captureState('library-no-results', async page => {
   await openPreview(page, { library: 'sample' });
-  await press(page, 'Search');
+  await pressButton(page, 'Search');
   await page.getByRole('textbox').fill('Shusaku');
 });
 
 captureState('library-selection', async page => {
   await openPreview(page, { library: 'sample' });
-  await press(page, 'Select');
+  await pressButton(page, 'Select');
   await page.getByRole('checkbox', { name: /^Ada vs Jun/ }).click();
 });
 

@@ -1,11 +1,11 @@
 import type { Page } from '@playwright/test';
 import type { ControlValues } from '../../dev/preview/controls';
 import { openLiveSetup, playMoves, pressStart, recordMove, startRecording, waitForText } from '../support/live';
-import { choose, press, setControls } from '../support/preview';
+import { selectOption, pressButton, setControls } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 async function enterPlayers(page: Page) {
-  await press(page, /^Players/);
+  await pressButton(page, /^Players/);
   await page.getByLabel('Black name').fill('Mina');
   await page.getByLabel('Black rank').fill('3k');
   await page.getByLabel('White name').fill('Tomas');
@@ -41,7 +41,7 @@ function captureRecording(name: string, controls: Partial<ControlValues>, text: 
 captureState('live-setup', async page => {
   await openLiveSetup(page);
   await enterPlayers(page);
-  await press(page, 'Save');
+  await pressButton(page, 'Save');
   await waitForText(page, 'Board found');
 }, { isMainScreen: true });
 
@@ -59,21 +59,21 @@ captureSetup('camera-error', { camera: 'cameraError' }, /^The camera is not/);
 captureState('live-setup-other-size', async page => {
   await openLiveSetup(page, { liveGame: 'even9' });
   await waitForText(page, 'Board found');
-  await choose(page, '19×19');
+  await selectOption(page, '19×19');
 });
 
 captureState('live-setup-corners', async page => {
   await openLiveSetup(page, { liveView: 'noBoard' });
   await waitForText(page, 'No board in view');
   await setControls(page, { liveView: 'game' });
-  await press(page, 'Place corners');
+  await pressButton(page, 'Place corners');
   await waitForText(page, 'Starting position');
 });
 
 captureState('live-watching', async page => {
   await openLiveSetup(page, { liveGame: 'inProgress' });
   await enterPlayers(page);
-  await press(page, 'Save');
+  await pressButton(page, 'Save');
   await waitForText(page, 'Board found');
   await pressStart(page);
   await recordMove(page, 1);
@@ -102,36 +102,36 @@ captureState('live-takeback', async page => {
 captureState('live-paused', async page => {
   await startMiddleGame(page);
   await recordMove(page, 1);
-  await press(page, 'Pause');
+  await pressButton(page, 'Pause');
 });
 
 captureState('live-correct', async page => {
   await reachTwoStones(page);
-  await press(page, 'Correct');
+  await pressButton(page, 'Correct');
   await waitForText(page, 'Correct the board');
 });
 
 captureState('live-finish', async page => {
   await reachTwoStones(page);
-  await press(page, 'Finish');
+  await pressButton(page, 'Finish');
 });
 
 captureState('live-leave', async page => {
   await startMiddleGame(page);
-  await press(page, 'Back');
+  await pressButton(page, 'Back');
 });
 
 captureState('live-resume-failed', async page => {
   await startMiddleGame(page);
-  await press(page, 'Back');
-  await press(page, 'Leave');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Leave');
   await setControls(page, { reads: 'failAll' });
-  await press(page, /Resume$/);
+  await pressButton(page, /Resume$/);
   await page.getByRole('button', { name: 'Try again' }).waitFor();
 });
 
 captureState('library-resume', async page => {
   await startMiddleGame(page);
-  await press(page, 'Back');
-  await press(page, 'Leave');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Leave');
 });

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { getHandle, openCamera, photographScene } from '../support/capture';
-import { dragBy, getCenter, getPoint, openPreview, press, setControls, startDrag } from '../support/preview';
+import { dragBy, getCenter, getPoint, openPreview, pressButton, setControls, startDrag } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 const reviewBoard = (page: Page) => photographScene(page, { scene: 'board19' }, '19×19');
@@ -23,14 +23,14 @@ async function tapPoints(page: Page, coordinates: string[]) {
 
 async function enterCapturedStone(page: Page) {
   await openCamera(page);
-  await press(page, 'Enter a position by hand');
+  await pressButton(page, 'Enter a position by hand');
   await tapPoints(page, ['A19', 'A19', 'B19', 'A18']);
 }
 
 async function openSolution(page: Page) {
   await openPreview(page, { library: 'sample' });
-  await press(page, /Problem · /);
-  await press(page, 'Solution');
+  await pressButton(page, /Problem · /);
+  await pressButton(page, 'Solution');
 }
 
 captureState('review', reviewBoard, { isMainScreen: true });
@@ -41,7 +41,7 @@ captureState('review-flagged', flagPoints, { isMainScreen: true });
 
 captureState('review-point-sheet', async page => {
   await flagPoints(page);
-  await press(page, /a look, Check$/);
+  await pressButton(page, /a look, Check$/);
 }, { isMainScreen: true });
 
 captureState('review-magnifier', async page => {
@@ -51,13 +51,13 @@ captureState('review-magnifier', async page => {
 
 captureState('review-enlarged-photo', async page => {
   await reviewBoard(page);
-  await press(page, 'Enlarge the photo');
+  await pressButton(page, 'Enlarge the photo');
 }, { isMainScreen: true });
 
 captureState('review-region-sheet', async page => {
   await reviewProblem(page);
-  await press(page, 'Rotate');
-  await press(page, /Change$/);
+  await pressButton(page, 'Rotate');
+  await pressButton(page, /Change$/);
 });
 
 captureState('review-size-suggestion', page => photographScene(page, { scene: 'board13' }, '19×19'));
@@ -66,27 +66,27 @@ captureState('review-no-board', reviewEmptyTable);
 
 captureState('review-manual-corners', async page => {
   await reviewEmptyTable(page);
-  await press(page, 'Place the corners by hand');
+  await pressButton(page, 'Place the corners by hand');
 });
 
 captureState('review-by-hand', enterCapturedStone);
 
 captureState('review-no-liberties', async page => {
   await enterCapturedStone(page);
-  await press(page, 'Save');
+  await pressButton(page, 'Save');
 });
 
 captureState('review-save-failed', async page => {
   await reviewProblem(page);
   await setControls(page, { disk: 'full' });
-  await press(page, 'Save');
+  await pressButton(page, 'Save');
   await page.getByRole('alert').waitFor();
 });
 
 captureState('review-edit-position', async page => {
   await openPreview(page, { library: 'sample' });
-  await press(page, /^Ada vs Jun/);
-  await press(page, 'Edit position');
+  await pressButton(page, /^Ada vs Jun/);
+  await pressButton(page, 'Edit position');
   await getHandle(page, 'Top-left').waitFor();
 });
 

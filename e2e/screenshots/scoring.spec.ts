@@ -1,10 +1,10 @@
-import { choose, openPreview, press } from '../support/preview';
+import { selectOption, openPreview, pressButton } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 async function openScoring(page, title = /^Ada vs Jun/) {
   await openPreview(page, { library: 'sample', unlock: 'scoring' });
-  await press(page, title);
-  await press(page, 'Score');
+  await pressButton(page, title);
+  await pressButton(page, 'Score');
   await page.getByText('How?').waitFor();
 }
 
@@ -12,7 +12,7 @@ captureState('scoring', page => openScoring(page), { isMainScreen: true });
 
 captureState('scoring-territory', async page => {
   await openScoring(page);
-  await choose(page, 'Territory');
+  await selectOption(page, 'Territory');
   await page.getByText(/^A photo shows no prisoners/).waitFor();
 });
 
@@ -22,13 +22,13 @@ captureState(
   'scoring-explanation',
   async page => {
     await openScoring(page);
-    await press(page, /How\?$/);
+    await pressButton(page, /How\?$/);
   },
   { isMainScreen: true },
 );
 
 captureState('scoring-discard', async page => {
   await openScoring(page);
-  await choose(page, 'Territory');
-  await press(page, 'Back');
+  await selectOption(page, 'Territory');
+  await pressButton(page, 'Back');
 });

@@ -1,14 +1,14 @@
-import { choose, openPreview, press } from '../support/preview';
+import { selectOption, openPreview, pressButton } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 async function openSettings(page, controls = {}) {
   await openPreview(page, controls);
-  await press(page, 'Settings');
+  await pressButton(page, 'Settings');
 }
 
 async function openAbout(page) {
   await openSettings(page);
-  await press(page, /^About/);
+  await pressButton(page, /^About/);
 }
 
 captureState('settings', page => openSettings(page, { unlock: 'scoring' }), {
@@ -17,19 +17,19 @@ captureState('settings', page => openSettings(page, { unlock: 'scoring' }), {
 
 captureState('settings-unlink', async page => {
   await openSettings(page);
-  await press(page, 'Link');
-  await press(page, 'Unlink');
+  await pressButton(page, 'Link');
+  await pressButton(page, 'Unlink');
 });
 
 captureState('settings-language', async page => {
   await openSettings(page);
-  await press(page, /^Language/);
+  await pressButton(page, /^Language/);
 });
 
 captureState('settings-korean', async page => {
   await openSettings(page, { unlock: 'recording' });
-  await press(page, /^Language/);
-  await choose(page, '한국어');
+  await pressButton(page, /^Language/);
+  await selectOption(page, '한국어');
   await page.getByRole('dialog').waitFor({ state: 'detached' });
 });
 

@@ -1,17 +1,17 @@
-import { openPreview, press, setControls } from '../support/preview';
+import { openPreview, pressButton, setControls } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 async function openStore(page, controls = {}) {
   await openPreview(page, controls);
-  await press(page, 'Settings');
-  await press(page, /^Store/);
+  await pressButton(page, 'Settings');
+  await pressButton(page, /^Store/);
 }
 
 async function buyInMode(page, billing) {
   await openStore(page);
   await page.getByText('$2.99').waitFor();
   await setControls(page, { billing });
-  await press(page, 'Buy');
+  await pressButton(page, 'Buy');
 }
 
 captureState('store', page => openStore(page, { unlock: 'scoring' }), { isMainScreen: true });
@@ -28,5 +28,5 @@ captureState('store-expired', page => openStore(page, { unlock: 'scoring', clock
 
 captureState('store-nothing-to-restore', async page => {
   await openStore(page);
-  await press(page, 'Restore purchases');
+  await pressButton(page, 'Restore purchases');
 });

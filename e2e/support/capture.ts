@@ -1,13 +1,13 @@
 import type { Locator, Page } from '@playwright/test';
 import type { ControlValues } from '../../dev/preview/controls';
-import { choose, openPreview, press } from './preview';
+import { selectOption, openPreview, pressButton } from './preview';
 
 export async function openCamera(
   page: Page,
   controls: Partial<ControlValues> = {},
 ) {
   await openPreview(page, controls);
-  await press(page, 'New Capture');
+  await pressButton(page, 'New Capture');
 }
 
 /** Photographs the scene of `controls`, after choosing the size or mode `option`. */
@@ -17,8 +17,8 @@ export async function photographScene(
   option: string,
 ) {
   await openCamera(page, controls);
-  await choose(page, option);
-  await press(page, 'Take photo');
+  await selectOption(page, option);
+  await pressButton(page, 'Take photo');
   await page.getByRole('heading', { name: /^Check the/ }).waitFor();
 }
 
@@ -28,7 +28,7 @@ export function getHandle(page: Page, corner: string): Locator {
 
 export async function importFile(page: Page, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
-  await press(page, 'Import');
+  await pressButton(page, 'Import');
   await (
     await fileChooser
   ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });

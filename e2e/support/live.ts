@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { ControlValues } from '../../dev/preview/controls';
-import { openPreview, press } from './preview';
+import { openPreview, pressButton } from './preview';
 
 type Controls = Partial<ControlValues>;
 
@@ -11,7 +11,7 @@ export async function openLiveSetup(page: Page, controls: Controls = {}) {
     livePace: 'manual',
     ...controls,
   });
-  await press(page, 'Live Record');
+  await pressButton(page, 'Live Record');
 }
 
 export async function waitForText(page: Page, text: string | RegExp) {
@@ -24,9 +24,9 @@ export async function waitForText(page: Page, text: string | RegExp) {
 
 /** Starts at the shortest photo interval. */
 export async function pressStart(page: Page) {
-  await press(page, 'Decrease Photo every');
-  await press(page, 'Decrease Photo every');
-  await press(page, 'Start');
+  await pressButton(page, 'Decrease Photo every');
+  await pressButton(page, 'Decrease Photo every');
+  await pressButton(page, 'Start');
   await waitForText(page, 'Live Recording');
 }
 

@@ -14,11 +14,11 @@ export async function setControls(page: Page, changes: Partial<ControlValues>) {
 }
 
 /** Clicks a button, inside the dialog or sheet when one is open. */
-export async function press(page: Page, name: string | RegExp) {
+export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
-export async function choose(page: Page, name: string | RegExp) {
+export async function selectOption(page: Page, name: string | RegExp) {
   await page.getByRole('radio', { name, exact: true }).click();
 }
 

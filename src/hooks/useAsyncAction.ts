@@ -3,7 +3,7 @@ import { useToastStore } from '../store';
 import { useToastActions } from './useToastActions';
 
 interface AsyncAction<Args extends unknown[]> {
-  run(...args: Args): Promise<void>;
+  runAction(...args: Args): Promise<void>;
   isRunning: boolean;
 }
 
@@ -18,7 +18,7 @@ export function useAsyncAction<Args extends unknown[]>(
   const isRunningRef = useRef(false);
   const hasFailedRef = useRef(false);
 
-  async function run(...args: Args): Promise<void> {
+  async function runAction(...args: Args): Promise<void> {
     if (isRunningRef.current) {
       return;
     }
@@ -40,5 +40,5 @@ export function useAsyncAction<Args extends unknown[]>(
     }
   }
 
-  return { run, isRunning };
+  return { runAction, isRunning };
 }

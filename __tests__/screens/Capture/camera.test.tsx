@@ -5,7 +5,7 @@ import {
   openCapture,
   takePhoto,
 } from '../../support/capture';
-import { press, restartApp } from '../../support/renderApp';
+import { pressButton, restartApp } from '../../support/renderApp';
 import { startScope } from '../../support/storage';
 
 const TIP_TITLE = 'For the best reading';
@@ -39,7 +39,7 @@ test('starts with the default size from Settings', async () => {
 test('hides the size picker in Corner mode', async () => {
   await openCapture();
 
-  await press('Corner');
+  await pressButton('Corner');
 
   expect(screen.queryByLabelText('19×19')).toBeNull();
 });
@@ -53,7 +53,7 @@ test('triggers the shutter haptic', async () => {
 test('passes the torch state to the camera', async () => {
   const { camera } = await openCapture();
 
-  await press('Light');
+  await pressButton('Light');
 
   expect(screen.UNSAFE_getByType(camera.View).props.isTorchOn).toBe(true);
 });
@@ -62,9 +62,9 @@ test('shows the framing tip until it is dismissed', async () => {
   const services = await openCapture();
   expect(screen.getByText(TIP_TITLE)).toBeVisible();
 
-  await press('Got it');
+  await pressButton('Got it');
   await restartApp(services);
-  await press('New Capture');
+  await pressButton('New Capture');
 
   expect(screen.queryByText(TIP_TITLE)).toBeNull();
 });
@@ -115,7 +115,7 @@ test('restarts the camera on Try again', async () => {
   const { camera } = await openWithCamera({ failure: 'cameraError' });
 
   camera.store.setState({ failure: null });
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(screen.getByLabelText('Take photo')).toBeEnabled();
 });
@@ -123,8 +123,8 @@ test('restarts the camera on Try again', async () => {
 test('uses the chosen size for manual entry without a camera', async () => {
   await openWithCamera({ permission: 'denied' });
 
-  await press('13×13');
-  await press('Enter a position by hand');
+  await pressButton('13×13');
+  await pressButton('Enter a position by hand');
 
   expect(screen.getByLabelText(/^Go board, 13×13, 0 black/)).toBeVisible();
 });

@@ -7,7 +7,7 @@ import {
   NINE_STONES,
   openCapture,
 } from '../../support/capture';
-import { press } from '../../support/renderApp';
+import { pressButton } from '../../support/renderApp';
 
 const PICKED_URI = 'picked.heic';
 const DECODED_URI = 'decoded.jpg';
@@ -16,7 +16,7 @@ async function importImage(image, services = createScriptedServices()) {
   services.photoPicker.setPickedUri(PICKED_URI);
   services.imageCodec.decodePhoto = async () => ({ uri: DECODED_URI, image });
   await openCapture(services);
-  await press('Import');
+  await pressButton('Import');
   return services;
 }
 
@@ -30,7 +30,7 @@ test('opens an imported photo in Review and removes the picked copy', async () =
 test('stays on the camera when the picker is canceled', async () => {
   await openCapture();
 
-  await press('Import');
+  await pressButton('Import');
 
   expect(screen.getByLabelText('Take photo')).toBeEnabled();
 });
@@ -39,7 +39,7 @@ test('explains an unreadable photo', async () => {
   const { photoPicker } = await openCapture();
   photoPicker.setPickedUri('truncated.jpg');
 
-  await press('Import');
+  await pressButton('Import');
 
   expect(await screen.findByText(/can’t be opened/)).toBeVisible();
 });
@@ -56,7 +56,7 @@ test('explains denied photo access', async () => {
   photoPicker.pickPhoto = () =>
     Promise.reject(new ServiceError('photoAccessDenied', 'access denied'));
 
-  await press('Import');
+  await pressButton('Import');
 
   expect(await screen.findByText(/Allow photo access/)).toBeVisible();
 });
@@ -69,7 +69,7 @@ test('discards a recognition that finishes after the user has left', async () =>
   await importImage(createBlankImage(), services);
   await screen.findByText('Reading the board…');
 
-  await press('Back');
+  await pressButton('Back');
   await act(async () => finishRecognition(createRecognition(NINE_STONES)));
 
   expect(screen.queryByText('Check the board')).toBeNull();

@@ -11,7 +11,7 @@ import {
 } from '../../support/capture';
 import {
   loadStoredRecords,
-  press,
+  pressButton,
   pressInDialog,
   renderApp,
   tapPoint,
@@ -36,8 +36,8 @@ async function openEditor(record) {
     services: createScriptedServices(),
     records: [record],
   });
-  await press(/^Untitled/);
-  await press('Edit position');
+  await pressButton(/^Untitled/);
+  await pressButton('Edit position');
   await screen.findByLabelText('Rotate');
   return services;
 }
@@ -55,7 +55,7 @@ test('updates the stones and keeps the game information', async () => {
   );
 
   await tapPoint('A9');
-  await press('Save');
+  await pressButton('Save');
 
   expect(await loadSavedRecord(services)).toMatchObject({
     setupBlack: [{ x: 0, y: 0 }],
@@ -65,12 +65,12 @@ test('updates the stones and keeps the game information', async () => {
 
 test('reads the stored photo again under a moved handle', async () => {
   const services = await takePhoto();
-  await press('Save');
-  await press('Edit position');
+  await pressButton('Save');
+  await pressButton('Edit position');
 
   await moveHandle();
-  await services.readRequests[0].finish(createEmptyBoard(9));
-  await press('Save');
+  await services.readRequests[0].resolveReading(createEmptyBoard(9));
+  await pressButton('Save');
 
   const record = await loadSavedRecord(services);
   expect(record.setupBlack).toEqual([]);
@@ -87,10 +87,10 @@ test('edits a record whose photo file is missing', async () => {
   );
   expect(screen.getByText(/The photo can’t be opened/)).toBeVisible();
 
-  await press(/Change$/);
-  await press('13×13');
-  await press('Done');
-  await press('Save');
+  await pressButton(/Change$/);
+  await pressButton('13×13');
+  await pressButton('Done');
+  await pressButton('Save');
 
   expect((await loadSavedRecord(services)).boardSize).toBe(13);
 });
@@ -99,7 +99,7 @@ test('leaving after an edit asks first', async () => {
   const services = await openEditor(buildRecord({ boardSize: 9 }));
   await tapPoint('A9');
 
-  await press('Back');
+  await pressButton('Back');
   await pressInDialog('Discard');
 
   expect((await loadSavedRecord(services)).setupBlack).toEqual([]);
@@ -108,8 +108,8 @@ test('leaving after an edit asks first', async () => {
 test('rotates the solution with the problem', async () => {
   const services = await openEditor(SOLVED_PROBLEM);
 
-  await press('Rotate');
-  await press('Save');
+  await pressButton('Rotate');
+  await pressButton('Save');
 
   expect((await loadSavedRecord(services)).moves).toMatchObject([
     { color: 'B', point: { x: 18, y: 1 } },
@@ -120,7 +120,7 @@ test('asks before removing a solution that no longer fits', async () => {
   const services = await openEditor(SOLVED_PROBLEM);
   await tapPoint('B19');
 
-  await press('Save');
+  await pressButton('Save');
   expect(screen.getByText(/solution no longer fits/)).toBeVisible();
   await pressInDialog('Save anyway');
 
@@ -130,12 +130,12 @@ test('asks before removing a solution that no longer fits', async () => {
 test('asks before removing a saved score', async () => {
   await openScoring();
   await screen.findByText('W+5.5');
-  await press('Save result');
-  await press('Edit position');
+  await pressButton('Save result');
+  await pressButton('Edit position');
   await screen.findByLabelText('Rotate');
   await tapPoint('A9');
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(screen.getByText(/saved score belongs to the old/)).toBeVisible();
 });

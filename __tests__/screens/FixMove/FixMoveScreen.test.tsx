@@ -4,7 +4,7 @@ import { buildRecord } from '../../../dev/samples/records';
 import { formatMoves } from '../../support/live';
 import {
   loadStoredRecords,
-  press,
+  pressButton,
   pressInDialog,
   renderApp,
   tapPoint,
@@ -20,17 +20,17 @@ async function openMove(moveNumber, { moves = MOVES, capturesWhite = 1 } = {}) {
   const services = await renderApp({
     records: [buildRecord({ type: 'game', boardSize: 9, moves, info })],
   });
-  await press(/^Untitled/);
-  await press('Fix this move');
+  await pressButton(/^Untitled/);
+  await pressButton('Fix this move');
   await screen.findByText('Fix a move');
   for (let number = moves.length; number > moveNumber; number--) {
-    await press('Previous move');
+    await pressButton('Previous move');
   }
   return services;
 }
 
 async function saveRecord(services) {
-  await press('Save');
+  await pressButton('Save');
   await screen.findByText('Moves saved');
   return (await loadStoredRecords(services))[0];
 }
@@ -45,7 +45,7 @@ test('relocates a move and keeps the later ones', async () => {
 
 test('turns a move into a pass', async () => {
   const services = await openMove(3);
-  await press('Pass');
+  await pressButton('Pass');
   expect(formatMoves(await saveRecord(services))).toBe(
     'B A1, W B1, B pass, W A2, B G7',
   );
@@ -53,15 +53,15 @@ test('turns a move into a pass', async () => {
 
 test('inserts a missing pair of moves with alternating colors', async () => {
   const services = await openMove(3);
-  await press('Insert');
-  await press('Before move 3');
+  await pressButton('Insert');
+  await pressButton('Before move 3');
   await tapPoint('C7');
   expect(
     screen.getByText('Black plays twice in a row, at moves 3 and 4.'),
   ).toBeVisible();
-  await press('Insert');
-  await press('After move 3');
-  await press('Pass');
+  await pressButton('Insert');
+  await pressButton('After move 3');
+  await pressButton('Pass');
   expect(formatMoves(await saveRecord(services))).toBe(
     'B A1, W B1, B C7, W pass, B E5, W A2, B G7',
   );
@@ -69,8 +69,8 @@ test('inserts a missing pair of moves with alternating colors', async () => {
 
 test('swaps with the previous move of the same color', async () => {
   const services = await openMove(5);
-  await press('Swap');
-  await press('Move 3, Black E5');
+  await pressButton('Swap');
+  await pressButton('Move 3, Black E5');
   expect(formatMoves(await saveRecord(services))).toBe(
     'B A1, W B1, B G7, W A2, B E5',
   );
@@ -78,7 +78,7 @@ test('swaps with the previous move of the same color', async () => {
 
 test('deleting a capture lowers the count and keeps a manual adjustment', async () => {
   const services = await openMove(4, { capturesWhite: 3 });
-  await press('Delete');
+  await pressButton('Delete');
   expect((await saveRecord(services)).info.capturesWhite).toBe(2);
 });
 
@@ -87,9 +87,9 @@ test('a game whose only move was deleted accepts a new one', async () => {
     moves: MOVES.slice(0, 1),
     capturesWhite: 0,
   });
-  await press('Delete');
-  await press('Insert');
-  await press('White');
+  await pressButton('Delete');
+  await pressButton('Insert');
+  await pressButton('White');
   await tapPoint('D4');
   const record = await saveRecord(services);
   expect([formatMoves(record), record.toMove]).toEqual(['W D4', 'W']);
@@ -101,7 +101,7 @@ test('confirms a guessed order', async () => {
     isOrderGuessed: move.index > 2,
   }));
   const services = await openMove(5, { moves });
-  await press(/It’s right$/);
+  await pressButton(/It’s right$/);
   const record = await saveRecord(services);
   expect(record.moves.filter(move => move.isOrderGuessed)).toEqual([moves[3]]);
 });
@@ -116,7 +116,9 @@ test('refuses an occupied point', async () => {
 test('names a later move that is in the way and offers to swap with it', async () => {
   const services = await openMove(3);
   await tapPoint('G7');
-  await press(/move 5, Black G7, would land on another stone.*Swap them$/);
+  await pressButton(
+    /move 5, Black G7, would land on another stone.*Swap them$/,
+  );
   expect(formatMoves(await saveRecord(services))).toBe(
     'B A1, W B1, B G7, W A2, B E5',
   );
@@ -124,23 +126,23 @@ test('names a later move that is in the way and offers to swap with it', async (
 
 test('a conflict after a deletion names the move by its present number', async () => {
   await openMove(4, { moves: parseMoves(9, 'A1 B1 E5 A2 G7 A1') });
-  await press('Delete');
+  await pressButton('Delete');
   expect(screen.getByText(/move 6, White A1, would land/)).toBeVisible();
 });
 
 test('Undo restores the move', async () => {
   await openMove(3);
-  await press('Delete');
-  await press('Undo');
+  await pressButton('Delete');
+  await pressButton('Undo');
   expect(screen.getByText('Black E5')).toBeVisible();
   expect(screen.getByLabelText('Save')).toBeDisabled();
 });
 
 test('a failed save keeps the edit', async () => {
   const services = await openMove(5);
-  await press('Delete');
+  await pressButton('Delete');
   services.failWrites(() => true);
-  await press('Save');
+  await pressButton('Save');
   await screen.findByText(/^Your phone is full/);
 
   services.failWrites(null);
@@ -149,8 +151,8 @@ test('a failed save keeps the edit', async () => {
 
 test('leaving an edit asks first and stores nothing', async () => {
   const services = await openMove(5);
-  await press('Delete');
-  await press('Back');
+  await pressButton('Delete');
+  await pressButton('Back');
   await pressInDialog('Discard');
   await screen.findByLabelText('Edit Info');
   expect((await loadStoredRecords(services))[0].moves).toEqual(MOVES);

@@ -3,7 +3,7 @@ import { createFakeServices } from '../../../dev/fakeServices';
 import { createSampleRecords } from '../../../dev/samples/records';
 import {
   loadStoredRecords,
-  press,
+  pressButton,
   pressInDialog,
   renderApp,
 } from '../../support/renderApp';
@@ -23,7 +23,7 @@ test('a row names the players, type, size, move count, date and event', async ()
 test('the type filter hides other types', async () => {
   await renderApp({ records });
 
-  await press('Problems');
+  await pressButton('Problems');
 
   expect(screen.getByText('Problem · 7×6 corner')).toBeVisible();
   expect(screen.queryByText('Mina vs Tomas')).toBeNull();
@@ -31,24 +31,24 @@ test('the type filter hides other types', async () => {
 
 test('a search without matches offers all records again', async () => {
   await renderApp({ records });
-  await press('Search');
+  await pressButton('Search');
   fireEvent.changeText(
     screen.getByPlaceholderText('Player, event or comment'),
     'Shusaku',
   );
 
-  await press('Show all records');
+  await pressButton('Show all records');
 
   expect(screen.getByText('Mina vs Tomas')).toBeVisible();
 });
 
 test('deleting all selected records spares those that the filter hides', async () => {
   const services = await renderApp({ records });
-  await press('Select');
-  await press('Select all');
-  await press('Positions');
+  await pressButton('Select');
+  await pressButton('Select all');
+  await pressButton('Positions');
 
-  await press('Delete');
+  await pressButton('Delete');
   await pressInDialog('Delete');
 
   await waitFor(() =>
@@ -63,10 +63,10 @@ test('deleting all selected records spares those that the filter hides', async (
 test('a failed deletion is reported and keeps the record', async () => {
   const services = await renderApp({ records });
   services.failWrites(() => true);
-  await press('Select');
-  await press(/^Ada vs Jun/);
+  await pressButton('Select');
+  await pressButton(/^Ada vs Jun/);
 
-  await press('Delete');
+  await pressButton('Delete');
   await pressInDialog('Delete');
 
   expect(await screen.findByText(/^Your phone is full/)).toBeOnTheScreen();
@@ -91,7 +91,7 @@ test('a failed load can be retried', async () => {
     .mockRejectedValueOnce(new Error('database is locked'));
   await renderApp({ services, records });
 
-  await press('Try again');
+  await pressButton('Try again');
 
   expect(await screen.findByText('Mina vs Tomas')).toBeVisible();
 });

@@ -9,7 +9,7 @@ import {
 } from '../../support/live';
 import {
   loadStoredRecords,
-  press,
+  pressButton,
   pressInDialog,
   tapPoint,
 } from '../../support/renderApp';
@@ -39,7 +39,7 @@ describe('proposals', () => {
   test('two quick moves are added with one tap', async () => {
     const services = await recordGames('E5 C3');
     expect(screen.getByText('Was it Black E5, then White C3?')).toBeVisible();
-    await press('Yes, add both');
+    await pressButton('Yes, add both');
     expect(await getStoredMoves(services)).toBe('B E5, W C3');
     expect(screen.getByText('Watching')).toBeVisible();
   });
@@ -57,13 +57,13 @@ describe('proposals', () => {
       applyChanges(playBoard('E5'), [{ point: { x: 2, y: 2 }, state: 'B' }]),
     );
     expect(screen.getByText('Did White pass before Black C7?')).toBeVisible();
-    await press('Add the pass');
+    await pressButton('Add the pass');
     expect(await getStoredMoves(services)).toBe('B E5, W pass, B C7');
   });
 
   test('a takeback removes the move', async () => {
     const services = await recordGames('E5', 'E5 C3', 'E5');
-    await press('Yes, take back');
+    await pressButton('Yes, take back');
     expect(await getStoredMoves(services)).toBe('B E5');
   });
 });
@@ -71,18 +71,18 @@ describe('proposals', () => {
 describe('controls', () => {
   test('an undone move stays undone while its stone is on the board', async () => {
     const services = await recordGames('E5', 'E5 C3');
-    await press('Undo last move');
+    await pressButton('Undo last move');
     await advanceTime();
     expect(await getStoredMoves(services)).toBe('B E5');
   });
 
   test('a move played during a pause is recorded after it', async () => {
     const services = await recordGames();
-    await press('Pause');
+    await pressButton('Pause');
     await showFrame(services, playBoard('E5'));
     expect(screen.getByText('Move 0')).toBeVisible();
 
-    await press('Resume');
+    await pressButton('Resume');
     expect(await screen.findByText('Move 1')).toBeVisible();
   });
 
@@ -92,7 +92,7 @@ describe('controls', () => {
     for (const coordinate of ['C3', 'C4', 'C4']) {
       await tapPoint(coordinate);
     }
-    await press('Continue');
+    await pressButton('Continue');
     expect(await getStoredMoves(services)).toBe('B E5, W C4');
   });
 
@@ -100,7 +100,7 @@ describe('controls', () => {
     const services = await recordGames('E5');
     await openCorrection();
     await tapPoint('C3');
-    await press('Back');
+    await pressButton('Back');
     await pressInDialog('Discard');
     await screen.findByText('Watching');
     expect(await getStoredMoves(services)).toBe('B E5');
@@ -111,7 +111,7 @@ describe('controls', () => {
     const encodeJpeg = jest.spyOn(services.imageCodec, 'encodeJpeg');
     const removeFile = jest.spyOn(services.fileSystem, 'removeTemporaryFile');
     await openCorrection();
-    await press('Continue');
+    await pressButton('Continue');
     expect(removeFile).toHaveBeenCalledWith(
       await encodeJpeg.mock.results[0].value,
     );
@@ -122,12 +122,12 @@ describe('finishing', () => {
   test('opens the record above the Library, and releases the camera and the display', async () => {
     const services = await recordGames('E5');
     expect(services.keepAwake.isActive()).toBe(true);
-    await press('Finish');
+    await pressButton('Finish');
     await screen.findByLabelText('Edit Info');
     expect(services.camera.store.getState().activeViewCount).toBe(0);
     expect(services.keepAwake.isActive()).toBe(false);
 
-    await press('Back');
+    await pressButton('Back');
     expect(await screen.findByLabelText('New Capture')).toBeVisible();
     expect(screen.queryByLabelText(/Resume$/)).toBeNull();
   });
@@ -137,8 +137,8 @@ describe('finishing', () => {
     ['Discard and finish at move 1', 'B E5'],
   ])('asks about a proposal: %s', async (answer, expectedMoves) => {
     const services = await recordGames('E5', 'E5 C3 G7');
-    await press('Finish');
-    await press(answer);
+    await pressButton('Finish');
+    await pressButton(answer);
     await screen.findByLabelText('Edit Info');
     expect(await getStoredMoves(services)).toBe(expectedMoves);
   });

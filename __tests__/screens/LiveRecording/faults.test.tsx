@@ -10,7 +10,7 @@ import {
 } from '../../support/live';
 import {
   loadStoredRecords,
-  press,
+  pressButton,
   pressInDialog,
   restartApp,
 } from '../../support/renderApp';
@@ -42,7 +42,7 @@ beforeEach(() => AppState.addEventListener.mockClear());
 test('the Library resumes a game after a crash', async () => {
   const services = await recordFirstMove();
   await restartApp(services);
-  await press(/Resume$/);
+  await pressButton(/Resume$/);
   await expectSecondMoveRecorded(services);
 });
 
@@ -92,9 +92,9 @@ test('a game can be finished after camera access was withdrawn', async () => {
   const services = await recordFirstMove();
   act(() => services.camera.store.setState({ permission: 'denied' }));
   await restartApp(services);
-  await press(/Resume$/);
+  await pressButton(/Resume$/);
   await screen.findByText(/^Camera access is off/);
-  await press('Finish');
+  await pressButton('Finish');
   expect(await screen.findByLabelText('Edit Info')).toBeVisible();
 });
 
@@ -103,9 +103,9 @@ test('a game with an unreadable session can still be finished', async () => {
   const [{ id }] = await loadStoredRecords(services);
   await restartApp(services);
   await services.keyValueStorage.setMany({ [getKey('live', id)]: '{' });
-  await press(/Resume$/);
+  await pressButton(/Resume$/);
   await screen.findByText('This recording can’t be resumed');
-  await press('Finish');
+  await pressButton('Finish');
 
   await screen.findByLabelText('Edit Info');
   expect(formatMoves((await loadStoredRecords(services))[0])).toBe('B E5');
@@ -124,7 +124,7 @@ test('a failed read offers a retry and keeps the session', async () => {
     .mockRejectedValueOnce(new Error('database is locked'));
 
   fireEvent.press(resumeButton);
-  await press('Try again');
+  await pressButton('Try again');
 
   await expectSecondMoveRecorded(services);
 });
@@ -134,7 +134,7 @@ test('an unlock that expires mid-game does not stop the game or its resumption',
   services.clock.setOffsetDays(366);
   await restartApp(services);
   expect(screen.getByLabelText('Live Record, locked')).toBeVisible();
-  await press(/Resume$/);
+  await pressButton(/Resume$/);
   await expectSecondMoveRecorded(services);
 });
 
@@ -145,17 +145,17 @@ test('a failed write is shown, and leaving warns about it', async () => {
   await expectSecondMoveRecorded(services);
   expect(screen.getByText(/latest moves are not saved yet/)).toBeVisible();
 
-  await press('Back');
+  await pressButton('Back');
   expect(await screen.findByText(/they may be lost/)).toBeVisible();
 });
 
 test('leaving asks first, then releases the camera and offers to resume', async () => {
   const services = await recordFirstMove();
-  await press('Back');
+  await pressButton('Back');
   await pressInDialog('Stay');
   expect(services.camera.store.getState().activeViewCount).toBe(1);
 
-  await press('Back');
+  await pressButton('Back');
   await pressInDialog('Leave');
   expect(await screen.findByLabelText(/Resume$/)).toBeVisible();
   expect(services.camera.store.getState().activeViewCount).toBe(0);

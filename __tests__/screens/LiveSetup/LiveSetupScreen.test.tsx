@@ -9,7 +9,11 @@ import {
   playBoard,
   showFrame,
 } from '../../support/live';
-import { loadStoredRecords, press, tapPoint } from '../../support/renderApp';
+import {
+  loadStoredRecords,
+  pressButton,
+  tapPoint,
+} from '../../support/renderApp';
 
 jest.useFakeTimers();
 
@@ -23,7 +27,7 @@ const HANDICAP_BOARD = applyChanges(
 );
 
 async function startAndLoadRecord(services) {
-  await press('Start');
+  await pressButton('Start');
   await screen.findByText('Live Recording');
   return (await loadStoredRecords(services))[0];
 }
@@ -44,10 +48,10 @@ test('keeps looking until the board is in view, and adopts its size', async () =
 test('suggests the detected size when the chosen one differs', async () => {
   await openLiveSetup(createLiveServices());
   await screen.findByText('Board found');
-  await press('19×19');
+  await pressButton('19×19');
   expect(screen.getByLabelText('Start')).toBeDisabled();
 
-  await press(/Use 9×9$/);
+  await pressButton(/Use 9×9$/);
   expect(screen.getByLabelText('Start')).toBeEnabled();
 });
 
@@ -64,8 +68,8 @@ test('reads handicap stones wherever they stand; White plays first with komi 0.5
 test('waits for the chosen handicap stones to be placed', async () => {
   const services = await openLiveSetup(createLiveServices());
   await screen.findByText('Board found');
-  await press('Increase Handicap stones');
-  await press('Increase Handicap stones');
+  await pressButton('Increase Handicap stones');
+  await pressButton('Increase Handicap stones');
   expect(screen.getByText(/^Put 2 black stones/)).toBeVisible();
   expect(screen.getByLabelText('Start')).toBeDisabled();
 
@@ -86,9 +90,9 @@ test('continues a game in progress', async () => {
 test('starts on corners placed by hand when no board is found', async () => {
   const services = await openLiveSetup(createLiveServices('boardLost'));
   await screen.findByText('No board in view');
-  await press('Place corners');
-  await press('Done');
-  await press('Use this');
+  await pressButton('Place corners');
+  await pressButton('Done');
+  await pressButton('Use this');
   await advanceTime();
 
   expect(screen.getByText('Board set by hand')).toBeVisible();
@@ -97,10 +101,10 @@ test('starts on corners placed by hand when no board is found', async () => {
 
 test('a misread stone that the player removed does not become a move', async () => {
   const services = await openLiveSetup(createLiveServices(playBoard('E5')));
-  await press('Adjust');
+  await pressButton('Adjust');
   await tapPoint('E5');
   await tapPoint('E5');
-  await press('Use this');
+  await pressButton('Use this');
   await advanceTime();
   await startAndLoadRecord(services);
   await advanceTime();
@@ -114,10 +118,10 @@ test('a misread stone that the player removed does not become a move', async () 
 
 test('stores the players and the interval', async () => {
   const services = await openLiveSetup(createLiveServices());
-  await press('Increase Photo every');
-  await press(/^Players/);
+  await pressButton('Increase Photo every');
+  await pressButton(/^Players/);
   fireEvent.changeText(await screen.findByLabelText('Black name'), 'Mina');
-  await press('Save');
+  await pressButton('Save');
   await screen.findByText(/^Mina vs White/);
 
   const record = await startAndLoadRecord(services);
@@ -130,12 +134,12 @@ test('stores the players and the interval', async () => {
 
 test('leaving asks before the entered players are lost', async () => {
   await openLiveSetup(createLiveServices());
-  await press(/^Players/);
+  await pressButton(/^Players/);
   fireEvent.changeText(await screen.findByLabelText('Black name'), 'Mina');
-  await press('Save');
+  await pressButton('Save');
   await screen.findByText(/^Mina vs White/);
 
-  await press('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
@@ -144,7 +148,7 @@ test('a failed start is shown and stays on the setup', async () => {
   const services = await openLiveSetup(createLiveServices());
   await screen.findByText('Board found');
   services.failWrites(() => true);
-  await press('Start');
+  await pressButton('Start');
   expect(await screen.findByText(/^Your phone is full/)).toBeVisible();
   expect(screen.getByLabelText('Start')).toBeEnabled();
 });
@@ -153,7 +157,7 @@ test('offers the system settings when camera access is denied', async () => {
   const services = createLiveServices();
   services.camera.store.setState({ permission: 'denied' });
   await openLiveSetup(services);
-  await press('Open settings');
+  await pressButton('Open settings');
   expect(services.camera.store.getState().hasOpenedSystemSettings).toBe(true);
 });
 

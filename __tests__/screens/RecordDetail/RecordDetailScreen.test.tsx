@@ -4,7 +4,7 @@ import { createFakeServices } from '../../../dev/fakeServices';
 import { parseMoves } from '../../../dev/samples/games';
 import { buildRecord } from '../../../dev/samples/records';
 import { storeRecords } from '../../../dev/samples/seedStorage';
-import { press, pressInDialog, renderApp } from '../../support/renderApp';
+import { pressButton, pressInDialog, renderApp } from '../../support/renderApp';
 
 // White's second move captures A9.
 const moves = parseMoves(9, 'A9 B9 E5 A8');
@@ -18,7 +18,7 @@ const game = buildRecord({
 
 async function openRecord(record) {
   await renderApp({ records: [record] });
-  await press(/^Untitled/);
+  await pressButton(/^Untitled/);
 }
 
 test('a game opens at its last move', async () => {
@@ -31,7 +31,7 @@ test('a game opens at its last move', async () => {
 test('stepping back restores a captured stone and the capture count', async () => {
   await openRecord(game);
 
-  await press('Previous move');
+  await pressButton('Previous move');
 
   expect(screen.getByLabelText('A9, black')).toBeVisible();
   expect(screen.getByText('0 captured · komi 7.5')).toBeVisible();
@@ -42,7 +42,7 @@ test('VoiceOver announces a step, but not the move that a game opens at', async 
   announce.mockClear();
   await openRecord(game);
 
-  await press('Previous move');
+  await pressButton('Previous move');
 
   expect(announce.mock.calls).toEqual([['Move 3', { queue: true }]]);
 });
@@ -60,7 +60,7 @@ test('a screen reader can adjust the slider', async () => {
 test('First move shows the empty board', async () => {
   await openRecord(game);
 
-  await press('First move');
+  await pressButton('First move');
 
   expect(
     screen.getByLabelText('Go board, 9×9, 0 black and 0 white stones'),
@@ -73,7 +73,7 @@ test('the notice about guessed moves leads to the first of them', async () => {
     moves: moves.map(move => ({ ...move, isOrderGuessed: move.index === 1 })),
   });
 
-  await press(/is a guess/);
+  await pressButton(/is a guess/);
 
   expect(screen.getByText('Move 2 of 4')).toBeVisible();
 });
@@ -81,7 +81,7 @@ test('the notice about guessed moves leads to the first of them', async () => {
 test('deleting returns to the Library', async () => {
   await openRecord(game);
 
-  await press('Delete');
+  await pressButton('Delete');
   await pressInDialog('Delete');
 
   expect(await screen.findByText('No records yet')).toBeVisible();
@@ -93,7 +93,7 @@ test('a damaged record explains that it stays unchanged', async () => {
   services.keyValueStorage.values.set('record:game', '{');
   await renderApp({ services });
 
-  await press(/^Untitled/);
+  await pressButton(/^Untitled/);
 
   expect(await screen.findByText('This record can’t be opened')).toBeVisible();
 });

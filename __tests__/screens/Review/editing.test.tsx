@@ -8,7 +8,7 @@ import {
   NINE_STONES,
   takePhoto,
 } from '../../support/capture';
-import { press, tapPoint } from '../../support/renderApp';
+import { pressButton, tapPoint } from '../../support/renderApp';
 
 const EMPTY_BOARD = createEmptyBoard(9);
 
@@ -37,7 +37,7 @@ describe('points', () => {
     await tapPoint('A1');
     await tapPoint('A1');
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(screen.getByLabelText('A1, black')).toBeVisible();
   });
@@ -45,7 +45,7 @@ describe('points', () => {
   test('Rotate turns the board clockwise', async () => {
     await takePhoto();
 
-    await press('Rotate');
+    await pressButton('Rotate');
 
     expect(screen.getByLabelText('G7, black')).toBeVisible();
     expect(screen.getByLabelText('C3, white')).toBeVisible();
@@ -61,11 +61,11 @@ describe('points', () => {
   test('the sheet steps through the flagged points', async () => {
     await takeUncertainPhoto();
 
-    await press(/Check$/);
+    await pressButton(/Check$/);
     expect(screen.getByText('What is on A9?')).toBeVisible();
-    await press('Empty');
+    await pressButton('Empty');
     expect(screen.getByText('What is on C7?')).toBeVisible();
-    await press('Empty');
+    await pressButton('Empty');
 
     expect(screen.getByLabelText('C7, empty')).toBeVisible();
     expect(screen.queryByText(/a look|What is on/)).toBeNull();
@@ -78,7 +78,7 @@ describe('handles', () => {
 
     await moveHandle();
     expect(screen.getByLabelText('Save')).toBeDisabled();
-    await readRequests[0].finish(EMPTY_BOARD);
+    await readRequests[0].resolveReading(EMPTY_BOARD);
 
     expect(screen.getByLabelText('C7, empty')).toBeVisible();
     expect(screen.getByLabelText('Save')).toBeEnabled();
@@ -90,7 +90,7 @@ describe('handles', () => {
     await moveHandle();
     await moveHandle();
 
-    await readRequests[0].finish(EMPTY_BOARD);
+    await readRequests[0].resolveReading(EMPTY_BOARD);
 
     expect(screen.getByLabelText('C7, black')).toBeVisible();
     expect(readRequests).toHaveLength(2);
@@ -100,8 +100,8 @@ describe('handles', () => {
     const { readRequests } = await takePhoto();
     await moveHandle();
 
-    await press('Undo');
-    await readRequests[0].finish(EMPTY_BOARD);
+    await pressButton('Undo');
+    await readRequests[0].resolveReading(EMPTY_BOARD);
 
     expect(screen.getByLabelText('C7, black')).toBeVisible();
   });
@@ -110,7 +110,9 @@ describe('handles', () => {
     const { readRequests } = await takePhoto();
     await moveHandle();
 
-    await readRequests[0].fail(new ServiceError('timeout', 'injected failure'));
+    await readRequests[0].rejectReading(
+      new ServiceError('timeout', 'injected failure'),
+    );
 
     expect(screen.getByLabelText('C7, black')).toBeVisible();
     expect(screen.getByLabelText('Save')).toBeEnabled();
@@ -122,7 +124,7 @@ describe('a detected size that differs from the chosen one', () => {
     await takePhoto(createScriptedServices(), '19×19');
 
     expect(screen.getByText('This looks like a 9×9 board')).toBeVisible();
-    await press('Use 9×9');
+    await pressButton('Use 9×9');
 
     expect(screen.getByLabelText(/^Go board, 9×9, 5 black/)).toBeVisible();
   });
@@ -130,7 +132,7 @@ describe('a detected size that differs from the chosen one', () => {
   test('can be declined, which reads the chosen size', async () => {
     const { readRequests } = await takePhoto(createScriptedServices(), '13×13');
 
-    await press('Keep 13×13');
+    await pressButton('Keep 13×13');
 
     expect(readRequests).toMatchObject([
       { name: 'readBoard', grid: { columnCount: 13, rowCount: 13 } },
@@ -146,7 +148,7 @@ describe('a photo without a board', () => {
     const { removedUris } = await takeEmptyPhoto();
     expect(screen.getByText('No board found')).toBeVisible();
 
-    await press('Retake');
+    await pressButton('Retake');
 
     expect(screen.getByLabelText('Take photo')).toBeEnabled();
     expect(removedUris).toHaveLength(1);
@@ -155,10 +157,10 @@ describe('a photo without a board', () => {
   test('the corners can be positioned by hand', async () => {
     const { readRequests } = await takeEmptyPhoto();
 
-    await press('Place the corners by hand');
+    await pressButton('Place the corners by hand');
     await moveHandle();
-    await readRequests[0].finish(NINE_STONES);
-    await press('Done');
+    await readRequests[0].resolveReading(NINE_STONES);
+    await pressButton('Done');
 
     expect(screen.getByLabelText(/^Go board, 9×9, 5 black/)).toBeVisible();
   });

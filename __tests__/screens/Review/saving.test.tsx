@@ -11,13 +11,13 @@ import {
 } from '../../support/capture';
 import {
   loadStoredRecords,
-  press,
+  pressButton,
   pressInDialog,
   tapPoint,
 } from '../../support/renderApp';
 
 async function saveRecord(services) {
-  await press('Save');
+  await pressButton('Save');
   await screen.findByLabelText('Export');
   return loadStoredRecords(services);
 }
@@ -25,7 +25,7 @@ async function saveRecord(services) {
 describe('a full board', () => {
   test('stores the stones, the side to move, the grid and the photo', async () => {
     const services = await takePhoto();
-    await press('White');
+    await pressButton('White');
 
     const [record] = await saveRecord(services);
 
@@ -52,7 +52,7 @@ describe('a full board', () => {
   test('Back from the saved record leads to the Library', async () => {
     await saveRecord(await takePhoto());
 
-    await press('Back');
+    await pressButton('Back');
 
     expect(screen.getByRole('heading', { name: 'Kifulight' })).toBeVisible();
   });
@@ -77,7 +77,7 @@ describe('a full board', () => {
       await tapPoint('A1');
       services.failWrites(operation => operation === failingOperation);
 
-      await press('Save');
+      await pressButton('Save');
       await screen.findByText(/Your phone is full/);
       services.failWrites(null);
       const records = await saveRecord(services);
@@ -90,7 +90,7 @@ describe('a full board', () => {
   test('a successful retry hides the error of the failed save', async () => {
     const services = await takePhoto();
     services.failWrites(operation => operation === 'setMany');
-    await press('Save');
+    await pressButton('Save');
     await screen.findByText(/Your phone is full/);
     services.failWrites(null);
 
@@ -106,7 +106,7 @@ describe('a full board', () => {
     }
     expect(screen.getByText('A group has no liberties')).toBeVisible();
 
-    await press('Save');
+    await pressButton('Save');
     await pressInDialog('Save anyway');
 
     await screen.findByLabelText('Export');
@@ -117,7 +117,7 @@ describe('a full board', () => {
   test('leaving an unsaved photo asks first', async () => {
     const services = await takePhoto();
 
-    await press('Back');
+    await pressButton('Back');
     expect(services.removedUris).toEqual([]);
     await pressInDialog('Discard');
 
@@ -127,8 +127,8 @@ describe('a full board', () => {
 
   test('a position entered by hand has no photo', async () => {
     const services = await openCapture();
-    await press('9×9');
-    await press('Enter a position by hand');
+    await pressButton('9×9');
+    await pressButton('Enter a position by hand');
     await tapPoint('E5');
 
     expect(await saveRecord(services)).toMatchObject([
@@ -161,9 +161,9 @@ describe('a problem', () => {
   test('stores a changed corner', async () => {
     const services = await takeProblemPhoto();
 
-    await press(/Change$/);
-    await press('Top left');
-    await press('Done');
+    await pressButton(/Change$/);
+    await pressButton('Top left');
+    await pressButton('Done');
 
     expect(await saveRecord(services)).toMatchObject([
       { region: { corner: 'tl' }, setupBlack: [{ x: 1, y: 1 }] },
@@ -173,8 +173,8 @@ describe('a problem', () => {
   test('reads an added column from the photo', async () => {
     const { readRequests } = await takeProblemPhoto();
 
-    await press(/Change$/);
-    await press('Increase Columns');
+    await pressButton(/Change$/);
+    await pressButton('Increase Columns');
 
     expect(readRequests).toMatchObject([
       { name: 'readDiagram', grid: { columnCount: 4, rowCount: 2 } },
@@ -183,10 +183,10 @@ describe('a problem', () => {
 
   test('Save and next remembers the mode and the side to move', async () => {
     const services = await takeProblemPhoto();
-    await press('White to play');
+    await pressButton('White to play');
 
-    await press('Save and next');
-    await press('Take photo');
+    await pressButton('Save and next');
+    await pressButton('Take photo');
     await screen.findByText('Check the problem');
 
     expect(await saveRecord(services)).toMatchObject([

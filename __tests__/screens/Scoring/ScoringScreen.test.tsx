@@ -4,7 +4,11 @@ import {
   createEmptyBoard,
   parseBoard,
 } from '../../../src/go/board';
-import { loadStoredRecords, press, tapPoint } from '../../support/renderApp';
+import {
+  loadStoredRecords,
+  pressButton,
+  tapPoint,
+} from '../../support/renderApp';
 import {
   buildFinishedRecord,
   FINISHED_BOARD,
@@ -37,7 +41,7 @@ test('the marks can be cleared', async () => {
   await openScoring(recordWithDeadStone);
   await screen.findByText('W+5.5');
 
-  await press('Clear dead stones');
+  await pressButton('Clear dead stones');
 
   expect(screen.queryByLabelText(/, dead/)).toBeNull();
 });
@@ -46,9 +50,9 @@ test('prisoners entered under Territory rules are counted and saved', async () =
   const services = await openScoring();
   await screen.findByText('W+5.5');
 
-  await press('Territory');
-  await press('Increase Captured by Black');
-  await press('Save result');
+  await pressButton('Territory');
+  await pressButton('Increase Captured by Black');
+  await pressButton('Save result');
 
   await screen.findByText('Result saved');
   const [{ info }] = await loadStoredRecords(services);
@@ -63,8 +67,8 @@ test('handicap compensation is a line of the explanation', async () => {
   await openScoring(buildFinishedRecord(FINISHED_BOARD, { handicap: 3 }));
   await screen.findByText('W+5.5');
 
-  await press('Handicap compensation');
-  await press(/^W\+8\.5/);
+  await pressButton('Handicap compensation');
+  await pressButton(/^W\+8\.5/);
 
   expect(
     await screen.findByLabelText('Handicap compensation: Black 0, White 3'),
@@ -86,7 +90,7 @@ test('a failed save keeps the screen open', async () => {
   await screen.findByText('W+5.5');
   services.failWrites(() => true);
 
-  await press('Save result');
+  await pressButton('Save result');
 
   expect(await screen.findByText(/^Your phone is full/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Save result')).toBeEnabled();
@@ -95,9 +99,9 @@ test('a failed save keeps the screen open', async () => {
 test('leaving with changes asks first', async () => {
   await openScoring();
   await screen.findByText('W+5.5');
-  await press('Territory');
+  await pressButton('Territory');
 
-  await press('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeVisible();
 });
@@ -122,8 +126,8 @@ test('leaving during a save stays on the record', async () => {
   jest
     .spyOn(keyValueStorage, 'setMany')
     .mockReturnValueOnce(new Promise(resolve => (finishWrite = resolve)));
-  await press('Save result');
-  await press('Back');
+  await pressButton('Save result');
+  await pressButton('Back');
 
   await act(async () => finishWrite());
 

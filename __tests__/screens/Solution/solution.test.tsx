@@ -3,7 +3,7 @@ import { buildRecord, getPositionFields } from '../../../dev/samples/records';
 import { parseBoard } from '../../../src/go/board';
 import {
   loadStoredRecords,
-  press,
+  pressButton,
   renderApp,
   tapPoint,
 } from '../../support/renderApp';
@@ -25,8 +25,8 @@ const KO_PROBLEM = buildRecord({
 
 async function enterLine(coordinates) {
   const services = await renderApp({ records: [KO_PROBLEM] });
-  await press(/^Untitled/);
-  await press('Solution');
+  await pressButton(/^Untitled/);
+  await pressButton('Solution');
   await screen.findByLabelText('Clear');
   for (const coordinate of coordinates) {
     await tapPoint(coordinate);
@@ -35,7 +35,7 @@ async function enterLine(coordinates) {
 }
 
 async function saveMoves(services) {
-  await press('Save');
+  await pressButton('Save');
   await screen.findByLabelText('Export');
   const [record] = await loadStoredRecords(services);
   return record.moves;
@@ -66,7 +66,7 @@ test.each([
 test('Undo restores a captured stone', async () => {
   await enterLine(['C19']);
 
-  await press('Undo');
+  await pressButton('Undo');
 
   expect(screen.getByLabelText('B19, black')).toBeVisible();
 });
@@ -74,9 +74,9 @@ test('Undo restores a captured stone', async () => {
 test('Clear removes a saved solution', async () => {
   const services = await enterLine(['C19', 'E17']);
   await saveMoves(services);
-  await press('Solution');
+  await pressButton('Solution');
 
-  await press('Clear');
+  await pressButton('Clear');
 
   expect(await saveMoves(services)).toEqual([]);
 });
@@ -85,7 +85,7 @@ test('a failed save keeps the line', async () => {
   const services = await enterLine(['C19']);
   services.failWrites(() => true);
 
-  await press('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText(/Your phone is full/)).toBeVisible();
   expect(screen.getByLabelText('Move 1, White C19')).toBeVisible();
@@ -94,7 +94,7 @@ test('a failed save keeps the line', async () => {
 test('leaving an unsaved line asks first', async () => {
   await enterLine(['C19']);
 
-  await press('Back');
+  await pressButton('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeVisible();
 });

@@ -2,15 +2,15 @@ import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { createFakeServices } from '../../../dev/fakeServices';
 import { unavailableBilling } from '../../../src/services/native/billing';
-import { press, renderApp } from '../../support/renderApp';
+import { pressButton, renderApp } from '../../support/renderApp';
 import { buildFinishedRecord } from '../../support/scoring';
 
 const getCard = product => within(screen.getByTestId(`product-${product}`));
 
 async function openStore(options) {
   const services = await renderApp(options);
-  await press('Settings');
-  await press(/^Store/);
+  await pressButton('Settings');
+  await pressButton(/^Store/);
   return services;
 }
 
@@ -39,8 +39,8 @@ test('buying again adds a year', async () => {
 
 test('after buying, the player continues to what they tapped', async () => {
   await renderApp({ records: [buildFinishedRecord()] });
-  await press(/^Untitled/);
-  await press('Score, locked');
+  await pressButton(/^Untitled/);
+  await pressButton('Score, locked');
 
   await pressBuy('scoring');
 
@@ -82,7 +82,7 @@ test('restoring on a fresh install gives the original expiry', async () => {
   services.clock.setOffsetDays(200);
   await openStore({ services });
 
-  await press('Restore purchases');
+  await pressButton('Restore purchases');
 
   expect(
     await getCard('recording').findByText('Active until 10 Jan 2028'),
@@ -95,7 +95,7 @@ test('a restored purchase that has expired stays locked', async () => {
   services.clock.setOffsetDays(366);
   await openStore({ services });
 
-  await press('Restore purchases');
+  await pressButton('Restore purchases');
 
   expect(
     await screen.findByText('Your earlier unlocks have ended'),
@@ -105,7 +105,7 @@ test('a restored purchase that has expired stays locked', async () => {
 test('says when there is nothing to restore', async () => {
   await openStore();
 
-  await press('Restore purchases');
+  await pressButton('Restore purchases');
 
   expect(await screen.findByText('No purchases to restore')).toBeVisible();
 });

@@ -30,7 +30,7 @@ describe('photos', () => {
     await showGame('E5');
     await showGame('E5 C3');
     getState().undoLastMove();
-    await getState().finish({ isProposalAccepted: false });
+    await getState().finishGame({ isProposalAccepted: false });
 
     const { record } = await loadStored(services);
     expect([...services.fileSystem.files.keys()]).toEqual([
@@ -118,7 +118,7 @@ describe('when the disk has no space for the record', () => {
   test('Finish succeeds without the photos', async () => {
     const { services, getState } = await recordTwoMoves();
     limitFileCount(services, 0);
-    await getState().finish({ isProposalAccepted: false });
+    await getState().finishGame({ isProposalAccepted: false });
     expect(await loadStored(services)).toMatchObject({
       record: { moves: [{ photoUri: null }, { photoUri: null }] },
       session: undefined,
@@ -129,7 +129,7 @@ describe('when the disk has no space for the record', () => {
     const { services, getState } = await recordTwoMoves();
     limitFileCount(services, 0);
     getState().setPaused(true);
-    await getState().finish({ isProposalAccepted: false });
+    await getState().finishGame({ isProposalAccepted: false });
     await jest.advanceTimersByTimeAsync(INTERVAL_MS);
     expect((await loadStored(services)).session).toBeUndefined();
   });

@@ -24,8 +24,8 @@ describe('storage', () => {
     const { services, getState, showGame } = await startGame();
     await showGame('E5');
     services.failWrites(() => true);
-    const finishing = getState().finish({ isProposalAccepted: false });
-    getState().close();
+    const finishing = getState().finishGame({ isProposalAccepted: false });
+    getState().stopWrites();
     await expect(finishing).rejects.toThrow();
 
     services.failWrites(null);
@@ -41,7 +41,7 @@ describe('storage', () => {
     jest.clearAllTimers();
 
     const resumed = await openRecording(services);
-    await resumed.getState().finish({ isProposalAccepted: true });
+    await resumed.getState().finishGame({ isProposalAccepted: true });
     expect(await resumed.getStoredMoves()).toBe('B E5, W C3, B G7');
   });
 
@@ -73,7 +73,7 @@ describe('storage', () => {
       await showGame('E5');
       services.failWrites(operation => operation === failingOperation);
       await expect(
-        getState().finish({ isProposalAccepted: false }),
+        getState().finishGame({ isProposalAccepted: false }),
       ).rejects.toThrow();
 
       services.failWrites(null);
@@ -84,7 +84,7 @@ describe('storage', () => {
 
   test('no later frame reopens a finished session', async () => {
     const { services, getState, showGame } = await startGame();
-    await getState().finish({ isProposalAccepted: false });
+    await getState().finishGame({ isProposalAccepted: false });
     await showGame('E5');
     expect(await loadStored(services)).toMatchObject({
       record: { moves: [] },
@@ -96,7 +96,7 @@ describe('storage', () => {
     const { services, getState, showGame, getStoredMoves } = await startGame();
     services.failWrites(() => true);
     await showGame('E5');
-    getState().close();
+    getState().stopWrites();
     services.failWrites(null);
     await jest.advanceTimersByTimeAsync(2 * INTERVAL_MS);
     expect(await getStoredMoves()).toBe('');

@@ -35,7 +35,7 @@ export function CameraProblemView({
         <Button
           icon={Settings}
           label={t('capture.openSettings')}
-          onPress={openSettings.run}
+          onPress={openSettings.runAction}
         />
       )}
       {problem === 'cameraError' && (

@@ -54,7 +54,7 @@ export function DeleteRecordsDialog({
       }
       confirmLabel={t('common.delete')}
       isLoading={deletion.isRunning}
-      onConfirm={() => deletion.run(recordIds)}
+      onConfirm={() => deletion.runAction(recordIds)}
       onCancel={onClose}
     />
   );

@@ -64,7 +64,7 @@ export function useExportActions(
     cloud: saveFiles,
     share: shareFiles,
   };
-  const { run, isRunning } = useAsyncAction((target: ExportTarget) => {
+  const { runAction, isRunning } = useAsyncAction((target: ExportTarget) => {
     setLastTarget(target);
     return exporters[target]();
   });
@@ -72,6 +72,6 @@ export function useExportActions(
   return {
     runningTarget: isRunning ? lastTarget : null,
     savedCount,
-    runExport: run,
+    runExport: runAction,
   };
 }

@@ -59,7 +59,11 @@ export function GameInfoForm({
 
   return (
     <FormProvider {...form}>
-      <FormLayout title={title} isSaving={saving.isRunning} onSave={saving.run}>
+      <FormLayout
+        title={title}
+        isSaving={saving.isRunning}
+        onSave={saving.runAction}
+      >
         <FormFields fields={fields} />
       </FormLayout>
       <DiscardDialog guard={guard} />

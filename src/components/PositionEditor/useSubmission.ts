@@ -32,12 +32,14 @@ export function useSubmission(draft: PositionDraft): Submission {
   // The buttons still receive taps while the screen slides away.
   const hasSucceeded = useRef(false);
 
-  const { run, isRunning } = useAsyncAction(async (chosen: EditorAction) => {
-    if (!hasSucceeded.current) {
-      await chosen.submit(draft);
-      hasSucceeded.current = true;
-    }
-  });
+  const { runAction, isRunning } = useAsyncAction(
+    async (chosen: EditorAction) => {
+      if (!hasSucceeded.current) {
+        await chosen.submit(draft);
+        hasSucceeded.current = true;
+      }
+    },
+  );
 
   return {
     action,
@@ -56,13 +58,13 @@ export function useSubmission(draft: PositionDraft): Submission {
       if (messages.length > 0) {
         setIsConfirming(true);
       } else {
-        run(chosen);
+        runAction(chosen);
       }
     },
     confirm() {
       setIsConfirming(false);
       if (action !== null) {
-        run(action);
+        runAction(action);
       }
     },
     cancel: () => setIsConfirming(false),

@@ -57,7 +57,7 @@ export function Viewfinder({
       return <ReadingProgress photoUri={actions.pendingPhotoUri} />;
     }
     return !hasSeenTip && mode === 'fullBoard' ? (
-      <FramingTip onDismiss={dismissTip.run} />
+      <FramingTip onDismiss={dismissTip.runAction} />
     ) : (
       <FramingGuide mode={mode} />
     );

@@ -43,7 +43,7 @@ export function useCaptureActions(
           .finally(() => discardTemporaryFile(pickedUri));
   }
 
-  const { run, isRunning } = useAsyncAction(
+  const { runAction, isRunning } = useAsyncAction(
     async (acquirePhoto: () => Promise<DecodedPhoto | null>) => {
       const photo = await acquirePhoto();
       if (photo === null) {
@@ -71,11 +71,11 @@ export function useCaptureActions(
     isBusy: isRunning,
     pendingPhotoUri,
     takePhoto: camera =>
-      run(() => {
+      runAction(() => {
         haptics.trigger('shutter');
         return camera.takePhoto();
       }),
-    importPhoto: () => run(pickPhoto),
+    importPhoto: () => runAction(pickPhoto),
     enterByHand: () => openReview(createManualCapture(options)),
   };
 }

@@ -72,7 +72,7 @@ export function MoveEditorView({
         <EditActions
           editor={editor}
           isSaving={save.isRunning}
-          onSave={save.run}
+          onSave={save.runAction}
         />
       }
     >

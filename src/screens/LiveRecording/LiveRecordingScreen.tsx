@@ -67,7 +67,7 @@ export function LiveRecordingScreen({
           <Button
             label={t('live.finish.action')}
             isLoading={finishUnreadable.isRunning}
-            onPress={finishUnreadable.run}
+            onPress={finishUnreadable.runAction}
           />
         </MessageView>
       )}

@@ -35,7 +35,10 @@ export function RecordingNotices({
           text={t(`live.notice.${pictureProblem}`)}
           action={
             pictureProblem === 'denied'
-              ? { label: t('capture.openSettings'), onPress: openSettings.run }
+              ? {
+                  label: t('capture.openSettings'),
+                  onPress: openSettings.runAction,
+                }
               : undefined
           }
         />

@@ -52,14 +52,14 @@ export function RecordingView({
 
   const finish = useAsyncAction(async (options: FinishOptions) => {
     setIsFinishSheetOpen(false);
-    await recording.finish(options);
+    await recording.finishGame(options);
     guard.allowLeave();
     onFinished();
   });
 
   function requestFinish(): void {
     if (live.proposal === null) {
-      finish.run({ isProposalAccepted: false });
+      finish.runAction({ isProposalAccepted: false });
     } else {
       setIsFinishSheetOpen(true);
     }
@@ -81,7 +81,7 @@ export function RecordingView({
           recording={recording}
           isOpeningReview={correct.isRunning}
           isFinishing={finish.isRunning}
-          onCorrect={correct.run}
+          onCorrect={correct.runAction}
           onFinish={requestFinish}
         />
       }
@@ -91,12 +91,12 @@ export function RecordingView({
         camera={camera}
         info={info}
         isWatching={!isPaused && !isAwaitingPlayer}
-        onCorrect={correct.run}
+        onCorrect={correct.runAction}
       />
       <FinishSheet
         isVisible={isFinishSheetOpen}
         live={live}
-        onFinish={finish.run}
+        onFinish={finish.runAction}
         onClose={() => setIsFinishSheetOpen(false)}
       />
       <LeaveDialog

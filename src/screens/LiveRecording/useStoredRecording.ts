@@ -48,7 +48,7 @@ export function useStoredRecording(
     return () => {
       loading.then(loaded => {
         if (loaded.status === 'loaded') {
-          loaded.store.getState().close();
+          loaded.store.getState().stopWrites();
         }
       });
     };

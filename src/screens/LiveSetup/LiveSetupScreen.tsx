@@ -100,7 +100,7 @@ export function LiveSetupScreen({
       finder={finder}
       plan={plan}
       isOpeningReview={review.isRunning}
-      onReview={review.run}
+      onReview={review.runAction}
     />
   );
   const fields = (
@@ -119,7 +119,7 @@ export function LiveSetupScreen({
         label={t('live.setup.start')}
         isDisabled={plan.blocker !== null || camera.problem !== null}
         isLoading={start.isRunning}
-        onPress={start.run}
+        onPress={start.runAction}
       />
     </>
   );

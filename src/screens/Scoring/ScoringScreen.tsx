@@ -119,7 +119,7 @@ function ScoringEditor({ record }: { record: GameRecord }): ReactElement {
           label={t('scoring.saveResult')}
           isDisabled={count === null}
           isLoading={saving.isRunning}
-          onPress={() => count && saving.run(count.score)}
+          onPress={() => count && saving.runAction(count.score)}
         />
       }
     >

@@ -39,7 +39,7 @@ export function CloudRow(): ReactElement {
             variant="outline"
             label={t(`settings.cloud.${isLinked ? 'unlink' : 'link'}`)}
             isLoading={linking.isRunning}
-            onPress={isLinked ? () => setIsConfirming(true) : linking.run}
+            onPress={isLinked ? () => setIsConfirming(true) : linking.runAction}
             style={styles.button}
           />
         }
@@ -51,7 +51,7 @@ export function CloudRow(): ReactElement {
         message={t('settings.cloud.unlinkMessage')}
         confirmLabel={t('settings.cloud.unlink')}
         isLoading={unlinking.isRunning}
-        onConfirm={unlinking.run}
+        onConfirm={unlinking.runAction}
         onCancel={() => setIsConfirming(false)}
       />
     </>

@@ -67,7 +67,7 @@ export function SolutionEditor({
             label={t('common.save')}
             isLoading={saveSolution.isRunning}
             isDisabled={!isEdited}
-            onPress={saveSolution.run}
+            onPress={saveSolution.runAction}
           />
         </ActionBar>
       }

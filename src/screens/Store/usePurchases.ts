@@ -81,6 +81,6 @@ export function usePurchases(): Purchases {
   return {
     activeRequest: action.isRunning ? lastRequest : null,
     notice,
-    sendRequest: action.run,
+    sendRequest: action.runAction,
   };
 }

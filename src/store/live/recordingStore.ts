@@ -45,9 +45,9 @@ export interface RecordingState {
   undoLastMove(): void;
   correctBoard(correction: Correction): void;
   /** Stores the final record and ends the session. After a rejection, recording continues. */
-  finish(options: FinishOptions): Promise<void>;
+  finishGame(options: FinishOptions): Promise<void>;
   /** Stops all writes, so that a later store of the same record is the only writer. */
-  close(): void;
+  stopWrites(): void;
 }
 
 export type RecordingStore = StoreApi<RecordingState>;
@@ -170,7 +170,7 @@ export function createRecordingStore(
       correctBoard: correction =>
         applyEdit(live => correctBoard(live, correction)),
 
-      async finish(options) {
+      async finishGame(options) {
         isFinishing = true;
         writer.setSuspended(true);
         try {
@@ -184,7 +184,7 @@ export function createRecordingStore(
         }
       },
 
-      close: writer.close,
+      stopWrites: writer.stopWrites,
     };
   });
 }

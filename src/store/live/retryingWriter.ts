@@ -13,7 +13,7 @@ export interface RetryingWriter {
   /** While suspended, requests are ignored and no retry runs. */
   setSuspended(isSuspended: boolean): void;
   /** Suspends the writer permanently. */
-  close(): void;
+  stopWrites(): void;
 }
 
 export function createRetryingWriter({
@@ -49,6 +49,6 @@ export function createRetryingWriter({
     requestWrite,
     setSuspended: isSuspended =>
       setStatus(isSuspended ? 'suspended' : 'active'),
-    close: () => setStatus('closed'),
+    stopWrites: () => setStatus('closed'),
   };
 }
