@@ -1,4 +1,9 @@
-import type { HapticEvent, Haptics, KeepAwake } from '../src/services/device';
+import type {
+  HapticEvent,
+  Haptics,
+  KeepAwake,
+  ScreenReader,
+} from '../src/services/device';
 
 export interface FakeHaptics extends Haptics {
   events: HapticEvent[];
@@ -7,6 +12,10 @@ export interface FakeHaptics extends Haptics {
 export function createFakeHaptics(): FakeHaptics {
   const events: HapticEvent[] = [];
   return { events, trigger: event => events.push(event) };
+}
+
+export function createFakeScreenReader(isEnabled: boolean): ScreenReader {
+  return { isEnabled: () => isEnabled, subscribe: () => () => {} };
 }
 
 export interface FakeKeepAwake extends KeepAwake {

@@ -8,6 +8,7 @@ import { FakeDatePicker } from './datePicker.fake';
 import {
   createFakeHaptics,
   createFakeKeepAwake,
+  createFakeScreenReader,
   type FakeHaptics,
   type FakeKeepAwake,
 } from './device.fake';
@@ -69,6 +70,8 @@ export function createFakeServices(): FakeServices {
     localization: { getLanguageTags: () => ['en-US'] },
     network: createFakeNetwork(),
     photoPicker: createFakePhotoPicker(),
+    // With a screen reader on, each board point is an element that tests can find.
+    screenReader: createFakeScreenReader(true),
     sharing: createFakeSharing(),
   });
 }

@@ -24,6 +24,11 @@ export const CONTROLS = {
   disk: { label: 'Disk', options: ['available', 'fullForPhotos', 'full'] },
   reads: { label: 'Storage reads', options: READ_MODES, restartsApp: true },
   clockOffset: { label: 'Days from now', options: ['0', '200', '366'] },
+  screenReader: {
+    label: 'Screen reader',
+    options: ['on', 'off'],
+    restartsApp: true,
+  },
   unlock: {
     label: 'Already bought',
     options: ['none', 'scoring', 'recording'],

@@ -10,10 +10,15 @@ import { browserSharing } from '../browser/sharing';
 import { createFakeCamera } from '../camera.fake';
 import { createFakeClock } from '../clock.fake';
 import { createFakeCloudFiles } from '../cloudFiles.fake';
-import { createFakeHaptics, createFakeKeepAwake } from '../device.fake';
+import {
+  createFakeHaptics,
+  createFakeKeepAwake,
+  createFakeScreenReader,
+} from '../device.fake';
 import type { FakeServices } from '../fakeServices';
 import { createFakeNetwork } from '../network.fake';
 import { addWriteFaults } from '../writeFaults';
+import type { ControlValues } from './controls';
 
 export type PreviewServices = AppServices &
   Pick<
@@ -22,7 +27,9 @@ export type PreviewServices = AppServices &
   >;
 
 /** Browser equivalents where they exist, and fakes for the rest. */
-export async function createPreviewServices(): Promise<PreviewServices> {
+export async function createPreviewServices(
+  controls: ControlValues,
+): Promise<PreviewServices> {
   const clock = createFakeClock();
   return addWriteFaults({
     analyzer: createWorkerAnalyzer(),
@@ -43,6 +50,8 @@ export async function createPreviewServices(): Promise<PreviewServices> {
     localization: { getLanguageTags: () => [...navigator.languages] },
     network: createFakeNetwork(),
     photoPicker: browserPhotoPicker,
+    // A browser does not tell whether a screen reader is running.
+    screenReader: createFakeScreenReader(controls.screenReader === 'on'),
     sharing: browserSharing,
   });
 }

@@ -27,7 +27,7 @@ export async function startApp(
   container: HTMLElement,
   initialControls: ControlValues,
 ): Promise<void> {
-  const services = await createPreviewServices();
+  const services = await createPreviewServices(initialControls);
   await seedStorage(services, initialControls);
 
   let controls = initialControls;

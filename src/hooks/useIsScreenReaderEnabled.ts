@@ -1,17 +1,7 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { useServices } from '../store';
 
 export function useIsScreenReaderEnabled(): boolean {
-  const [isEnabled, setIsEnabled] = useState(false);
-
-  useEffect(() => {
-    AccessibilityInfo.isScreenReaderEnabled().then(setIsEnabled);
-    const subscription = AccessibilityInfo.addEventListener(
-      'screenReaderChanged',
-      setIsEnabled,
-    );
-    return () => subscription?.remove();
-  }, []);
-
-  return isEnabled;
+  const { screenReader } = useServices();
+  return useSyncExternalStore(screenReader.subscribe, screenReader.isEnabled);
 }

@@ -19,6 +19,12 @@ export interface Network {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
+export interface ScreenReader {
+  isEnabled(): boolean;
+  /** Returns a function that removes `listener`. */
+  subscribe(listener: () => void): () => void;
+}
+
 export interface Localization {
   /** BCP 47 tags, most preferred first. */
   getLanguageTags(): string[];

@@ -11,6 +11,7 @@ import type {
   KeepAwake,
   Localization,
   Network,
+  ScreenReader,
 } from './device';
 import type { ImageCodec, PhotoPicker } from './images';
 import type { FileSystem, KeyValueStorage } from './persistence';
@@ -34,5 +35,6 @@ export interface AppServices {
   localization: Localization;
   network: Network;
   photoPicker: PhotoPicker;
+  screenReader: ScreenReader;
   sharing: Sharing;
 }

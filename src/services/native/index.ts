@@ -20,6 +20,7 @@ import { createKeyValueStorage } from './keyValueStorage';
 import { localization } from './localization';
 import { createNetwork } from './network';
 import { photoPicker } from './photoPicker';
+import { createScreenReader } from './screenReader';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
 import { removeStaleTemporaryFiles } from './temporaryFiles';
@@ -51,6 +52,7 @@ export function createNativeServices(): AppServices {
     localization,
     network: createNetwork(),
     photoPicker,
+    screenReader: createScreenReader(),
     sharing,
   };
 }
