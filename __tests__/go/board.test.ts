@@ -1,15 +1,11 @@
 import fc from 'fast-check';
-import { createRandomPosition } from '../../dev/synthetic';
 import {
   applyChanges,
   diffBoards,
   formatBoard,
   parseBoard,
 } from '../../src/go/board';
-
-const boardArbitrary = fc
-  .nat()
-  .map(seed => createRandomPosition({ seed, columnCount: 9, density: 0.5 }));
+import { boardArbitrary } from './boardArbitrary';
 
 test('parseBoard rejects an unknown symbol', () => {
   expect(() => parseBoard('X ? O')).toThrow('received ?');

@@ -1,6 +1,8 @@
 import GoBoard, { type Sign, type Vertex } from '@sabaki/go-board';
 import type { Board, Color, Point, PointState } from '../types/board';
-import { applyChanges, listPoints } from './board';
+import { applyChanges } from './board';
+import { createCellGrid, getCellIndex, listCellPoints } from './cellGrid';
+import { findChains, listStones, selectChainsAt } from './chains';
 
 export type MoveResult =
   | { status: 'played'; board: Board; captured: Point[] }
@@ -17,21 +19,18 @@ function toGoBoard(board: Board): GoBoard {
   return new GoBoard(board.map(row => row.map(toSign)));
 }
 
-function toPoint([x, y]: Vertex): Point {
-  return { x, y };
+/** Lists the stones of the chain at `point`; none if `point` is empty. */
+export function listChainStones(board: Board, point: Point): Point[] {
+  const grid = createCellGrid(board);
+  const chains = selectChainsAt(findChains(grid), [getCellIndex(grid, point)]);
+  return listCellPoints(grid, listStones(chains));
 }
 
-/** Lists the connected points that share the state of `point`. */
-export function getGroup(board: Board, { x, y }: Point): Point[] {
-  return toGoBoard(board).getChain([x, y]).map(toPoint);
-}
-
-/** Lists the stones of every group that has no liberty. */
+/** Lists the stones of every chain that has no liberty. */
 export function findStonesWithoutLiberties(board: Board): Point[] {
-  const goBoard = toGoBoard(board);
-  return [...listPoints(board, 'B'), ...listPoints(board, 'W')].filter(
-    ({ x, y }) => !goBoard.hasLiberties([x, y]),
-  );
+  const grid = createCellGrid(board);
+  const chains = findChains(grid).filter(chain => !chain.hasLiberty);
+  return listCellPoints(grid, listStones(chains));
 }
 
 /** Plays a stone and removes its captures. Ko needs history and is not checked. */
@@ -54,7 +53,7 @@ export function playMove(board: Board, color: Color, point: Point): MoveResult {
   if (!goBoard.hasLiberties(vertex)) {
     return { status: 'illegal', reason: 'suicide' };
   }
-  const captured = capturedVertices.map(toPoint);
+  const captured = capturedVertices.map(([x, y]) => ({ x, y }));
   return {
     status: 'played',
     board: applyChanges(board, [

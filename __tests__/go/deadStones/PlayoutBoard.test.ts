@@ -6,11 +6,11 @@ import {
 } from '../../../src/go/deadStones/playout/PlayoutBoard';
 import { playMove } from '../../../src/go/rules';
 import {
-  BLACK,
-  WHITE,
+  BLACK_CELL,
+  WHITE_CELL,
   createCellGrid,
-  toIndex,
-} from '../../../src/go/scoring/cellGrid';
+  getCellIndex,
+} from '../../../src/go/cellGrid';
 
 const KO = createCellGrid(
   parseBoard(`
@@ -19,8 +19,8 @@ const KO = createCellGrid(
     . X O .
   `),
 );
-const koStone = toIndex(KO, { x: 1, y: 1 });
-const koLiberty = toIndex(KO, { x: 2, y: 1 });
+const koStone = getCellIndex(KO, { x: 1, y: 1 });
+const koLiberty = getCellIndex(KO, { x: 2, y: 1 });
 
 test('agrees with the rules of play on any move sequence', () => {
   const coordinate = fc.nat(3);
@@ -39,8 +39,8 @@ test('agrees with the rules of play on any move sequence', () => {
         if (result.status === 'played') {
           board = result.board;
           playoutBoard.play(
-            toIndex(grid, point),
-            color === 'B' ? BLACK : WHITE,
+            getCellIndex(grid, point),
+            color === 'B' ? BLACK_CELL : WHITE_CELL,
           );
         }
       }
@@ -66,7 +66,7 @@ test('a safe chain is never in atari', () => {
 test('a ko capture marks the point that cannot be retaken', () => {
   const board = new PlayoutBoard(KO, []);
 
-  board.play(koLiberty, BLACK);
+  board.play(koLiberty, BLACK_CELL);
 
   expect(board.koPoint).toBe(koStone);
 });
@@ -74,7 +74,7 @@ test('a ko capture marks the point that cannot be retaken', () => {
 test('reset restores the initial position', () => {
   const board = new PlayoutBoard(KO, []);
 
-  board.play(koLiberty, BLACK);
+  board.play(koLiberty, BLACK_CELL);
   board.reset();
 
   expect(board.cells).toEqual(KO.cells);

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { createEmptyBoard } from '../../../src/go/board';
 import { estimateDeadStones } from '../../../src/go/deadStones';
-import { getGroup } from '../../../src/go/rules';
-import { arbitraryBoard, parseMarkedBoard } from '../scoring/support';
+import { listChainStones } from '../../../src/go/rules';
+import { boardArbitrary } from '../boardArbitrary';
+import { parseMarkedBoard } from '../parseMarkedBoard';
 
 /** Expects exactly the lower-case stones to be found dead. */
 function expectMarkedStonesDead(text) {
@@ -144,7 +145,7 @@ test('marks a captured group left on the board, but not its captor', () => {
 
 test('gives the same answer every time', () => {
   fc.assert(
-    fc.property(arbitraryBoard, board => {
+    fc.property(boardArbitrary, board => {
       expect(estimateDeadStones(board)).toEqual(estimateDeadStones(board));
     }),
     { seed: 1, numRuns: 15 },
@@ -153,13 +154,13 @@ test('gives the same answer every time', () => {
 
 test('marks only whole chains in any position', () => {
   fc.assert(
-    fc.property(arbitraryBoard, board => {
+    fc.property(boardArbitrary, board => {
       const deadStones = estimateDeadStones(board);
 
       for (const stone of deadStones) {
         expect(board[stone.y][stone.x]).not.toBeNull();
         expect(deadStones).toEqual(
-          expect.arrayContaining(getGroup(board, stone)),
+          expect.arrayContaining(listChainStones(board, stone)),
         );
       }
     }),

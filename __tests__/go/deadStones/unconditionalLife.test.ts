@@ -1,9 +1,10 @@
 import { parseBoard } from '../../../src/go/board';
-import { findPassAliveIndexes } from '../../../src/go/deadStones/unconditionalLife';
-import { BLACK, createCellGrid } from '../../../src/go/scoring/cellGrid';
+import { findPassAliveIndices } from '../../../src/go/deadStones/unconditionalLife';
+import { BLACK_CELL, createCellGrid } from '../../../src/go/cellGrid';
 
 function countOwnedByBlack(text) {
-  return findPassAliveIndexes(createCellGrid(parseBoard(text)), BLACK).length;
+  return findPassAliveIndices(createCellGrid(parseBoard(text)), BLACK_CELL)
+    .length;
 }
 
 test('a chain with two eyes owns its stones and eyes', () => {

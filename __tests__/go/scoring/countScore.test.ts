@@ -6,7 +6,8 @@ import {
 } from '../../../src/go/board';
 import { countScore, formatScoreResult } from '../../../src/go/scoring';
 import { scoreResultSchema } from '../../../src/types/score';
-import { arbitraryBoard, parseMarkedBoard } from './support';
+import { boardArbitrary } from '../boardArbitrary';
+import { parseMarkedBoard } from '../parseMarkedBoard';
 
 const DEFAULTS = { rules: 'area', komi: 0, captures: { B: 0, W: 0 } };
 
@@ -189,7 +190,7 @@ describe('unusual input', () => {
 
   test('any position gives a score that can be saved', () => {
     fc.assert(
-      fc.property(arbitraryBoard, board => {
+      fc.property(boardArbitrary, board => {
         const deadStones = listPoints(board, 'B').slice(0, 10);
         const { score } = countScore({ ...DEFAULTS, board, deadStones });
 

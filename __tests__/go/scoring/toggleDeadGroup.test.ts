@@ -1,5 +1,5 @@
 import { toggleDeadGroup } from '../../../src/go/scoring';
-import { parseMarkedBoard } from './support';
+import { parseMarkedBoard } from '../parseMarkedBoard';
 
 const { board, deadStones } = parseMarkedBoard(`
   X X . o

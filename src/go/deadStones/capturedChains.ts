@@ -1,5 +1,5 @@
-import { EMPTY, type CellGrid } from '../scoring/cellGrid';
-import { findChains, removeChains, type Chain } from './chains';
+import { EMPTY_CELL, type CellGrid } from '../cellGrid';
+import { findChains, removeChains, type Chain } from '../chains';
 
 /**
  * Lists the chains that were captured but left on the board. The largest goes
@@ -8,9 +8,9 @@ import { findChains, removeChains, type Chain } from './chains';
 export function findCapturedChains(grid: CellGrid): Chain[] {
   const [largestChain] = findChains(grid)
     .filter(chain => !chain.hasLiberty)
-    .sort((first, second) => second.indexes.length - first.indexes.length);
+    .sort((first, second) => second.indices.length - first.indices.length);
   // A full board gives no hint of which side captured.
-  if (largestChain === undefined || !grid.cells.includes(EMPTY)) {
+  if (largestChain === undefined || !grid.cells.includes(EMPTY_CELL)) {
     return [];
   }
   const remainingGrid = removeChains(grid, [largestChain]);

@@ -1,23 +1,19 @@
 // A finished game has closed borders. These passes settle the chains that
 // playouts leave in doubt in favor of the reading that closes them.
 import {
-  STONE,
-  listAdjacentIndexes,
-  BLACK,
-  WHITE,
+  STONE_MASK,
+  listAdjacentIndices,
+  BLACK_CELL,
+  WHITE_CELL,
   type CellGrid,
-} from '../scoring/cellGrid';
+} from '../cellGrid';
 import {
   NEUTRAL,
   findEmptyRegions,
   type EmptyRegion,
 } from '../scoring/territory';
-import {
-  listStones,
-  removeChains,
-  selectChainsAt,
-  type RatedChain,
-} from './chains';
+import { listStones, removeChains, selectChainsAt } from '../chains';
+import type { RatedChain } from './survival';
 
 const EVEN_SURVIVAL_RATE = 0.5;
 const CERTAIN_LIFE_RATE = 0.9;
@@ -40,8 +36,8 @@ export function selectLikelyDeadChains(
   return chains.filter(chain => chain.survivalRate < EVEN_SURVIVAL_RATE);
 }
 
-function isOpenRegion({ owner, indexes }: EmptyRegion): boolean {
-  return owner === NEUTRAL && indexes.length >= MIN_OPEN_REGION_SIZE;
+function isOpenRegion({ owner, indices }: EmptyRegion): boolean {
+  return owner === NEUTRAL && indices.length >= MIN_OPEN_REGION_SIZE;
 }
 
 function getMaxSurvivalRate(chains: readonly RatedChain[]): number {
@@ -53,16 +49,16 @@ function selectWeakerChains(
   { grid, chains }: RatedPosition,
   region: readonly number[],
 ): RatedChain[] {
-  const [weakSide, strongSide] = [BLACK, WHITE]
+  const [weakSide, strongSide] = [BLACK_CELL, WHITE_CELL]
     .map(color =>
-      selectChainsAt(chains, listAdjacentIndexes(grid, region, color)),
+      selectChainsAt(chains, listAdjacentIndices(grid, region, color)),
     )
     .sort(
       (first, second) => getMaxSurvivalRate(first) - getMaxSurvivalRate(second),
     );
   const isLocal =
-    region.length < MAX_LOCAL_REGION_FRACTION * grid.indexes.length;
-  const boardSize = Math.sqrt(grid.indexes.length);
+    region.length < MAX_LOCAL_REGION_FRACTION * grid.indices.length;
+  const boardSize = Math.sqrt(grid.indices.length);
   const wallLength = listStones(strongSide).length;
   const isEnclosed =
     getMaxSurvivalRate(strongSide) >= CERTAIN_LIFE_RATE &&
@@ -84,7 +80,7 @@ export function addBorderBreakingChains(
   const grid = removeChains(position.grid, deadChains);
   const weakerChains = findEmptyRegions(grid)
     .filter(isOpenRegion)
-    .map(region => selectWeakerChains({ ...position, grid }, region.indexes))
+    .map(region => selectWeakerChains({ ...position, grid }, region.indices))
     .find(chains => chains.length > 0);
   return weakerChains === undefined
     ? deadChains
@@ -103,8 +99,8 @@ export function excludeUnenclosedChains(
   const remainingChains = deadChains.filter(chain =>
     regions.some(
       region =>
-        region.indexes.includes(chain.indexes[0]) &&
-        (region.owner === (chain.color ^ STONE) ||
+        region.indices.includes(chain.indices[0]) &&
+        (region.owner === (chain.color ^ STONE_MASK) ||
           (isOpenRegion(region) && chain.survivalRate < CERTAIN_DEATH_RATE)),
     ),
   );

@@ -1,7 +1,7 @@
 import type { Board, Point } from '../../types/board';
-import { createCellGrid, toPoint } from '../scoring/cellGrid';
+import { createCellGrid, listCellPoints } from '../cellGrid';
 import { findCapturedChains } from './capturedChains';
-import { listStones, removeChains } from './chains';
+import { listStones, removeChains } from '../chains';
 import {
   addBorderBreakingChains,
   excludeUnenclosedChains,
@@ -22,7 +22,9 @@ export function estimateDeadStones(board: Board): Point[] {
   );
   const deadChains = excludeUnenclosedChains(grid, candidates);
 
-  return listStones([...capturedChains, ...deadChains])
-    .sort((first, second) => first - second)
-    .map(index => toPoint(grid, index));
+  const deadIndices = listStones([...capturedChains, ...deadChains]);
+  return listCellPoints(
+    grid,
+    deadIndices.sort((first, second) => first - second),
+  );
 }

@@ -1,8 +1,13 @@
-import { BLACK, WHITE, withCells, type CellGrid } from '../scoring/cellGrid';
+import {
+  BLACK_CELL,
+  WHITE_CELL,
+  replaceCells,
+  type CellGrid,
+} from '../cellGrid';
 import { MAX_NAKADE_SIZE } from '../scoring/eyes';
 import { findEmptyRegions } from '../scoring/territory';
 import { PlayoutBoard } from './playout/PlayoutBoard';
-import { findPassAliveIndexes } from './unconditionalLife';
+import { findPassAliveIndices } from './unconditionalLife';
 
 /**
  * Creates a playout board on which secure areas are solid stones that cannot
@@ -12,16 +17,20 @@ import { findPassAliveIndexes } from './unconditionalLife';
  */
 export function createSecuredBoard(grid: CellGrid): PlayoutBoard {
   const largeRegions = findEmptyRegions(grid).filter(
-    region => region.indexes.length > MAX_NAKADE_SIZE,
+    region => region.indices.length > MAX_NAKADE_SIZE,
   );
-  const [blackIndexes, whiteIndexes] = [BLACK, WHITE].map(color => [
-    ...findPassAliveIndexes(grid, color),
+  const [blackIndices, whiteIndices] = [BLACK_CELL, WHITE_CELL].map(color => [
+    ...findPassAliveIndices(grid, color),
     ...largeRegions
       .filter(region => region.owner === color)
-      .flatMap(region => region.indexes),
+      .flatMap(region => region.indices),
   ]);
   return new PlayoutBoard(
-    withCells(withCells(grid, blackIndexes, BLACK), whiteIndexes, WHITE),
-    [...blackIndexes, ...whiteIndexes],
+    replaceCells(
+      replaceCells(grid, blackIndices, BLACK_CELL),
+      whiteIndices,
+      WHITE_CELL,
+    ),
+    [...blackIndices, ...whiteIndices],
   );
 }

@@ -1,21 +1,20 @@
 import {
-  BLACK,
-  EDGE,
-  EMPTY,
-  STONE,
-  WHITE,
+  BLACK_CELL,
+  EDGE_CELL,
+  EMPTY_CELL,
+  STONE_MASK,
+  WHITE_CELL,
   findComponents,
-  withCells,
+  replaceCells,
   type CellGrid,
-} from '../scoring/cellGrid';
+} from '../cellGrid';
 import {
   findChains,
   listStones,
   removeChains,
   selectChainsAt,
   type Chain,
-  type RatedChain,
-} from './chains';
+} from '../chains';
 import { getOwner } from './playout/liberties';
 import { createRandomInteger } from './playout/random';
 import { runPlayout } from './playout/runPlayout';
@@ -31,6 +30,11 @@ const MAX_PLAYED_POINT_COUNT = 12_000;
 /** A chain is decided when its wins and losses differ by this many standard deviations. */
 const DECISION_Z_SCORE = 2.6;
 
+export interface RatedChain extends Chain {
+  /** The fraction of playouts, from 0 to 1, in which the opponent did not take its points. */
+  survivalRate: number;
+}
+
 interface ChainTally extends Chain {
   playoutCount: number;
   /** Survivals minus losses; a partly lost chain counts in proportion. */
@@ -42,15 +46,15 @@ function isDecided({ balance, playoutCount }: ChainTally): boolean {
 }
 
 function recordPlayout({ board }: PlayoutContext, tally: ChainTally): void {
-  const { indexes } = tally;
-  const opponent = tally.color ^ STONE;
+  const { indices } = tally;
+  const opponent = tally.color ^ STONE_MASK;
   let lostCount = 0;
-  for (let listIndex = 0; listIndex < indexes.length; listIndex++) {
-    if (getOwner(board, indexes[listIndex]) === opponent) {
+  for (let listIndex = 0; listIndex < indices.length; listIndex++) {
+    if (getOwner(board, indices[listIndex]) === opponent) {
       lostCount++;
     }
   }
-  tally.balance += 1 - (2 * lostCount) / indexes.length;
+  tally.balance += 1 - (2 * lostCount) / indices.length;
   tally.playoutCount++;
 }
 
@@ -67,13 +71,13 @@ function selectContestedChains(
   }
   const living = tallies.filter(tally => isDecided(tally) && tally.balance > 0);
   const areas = findComponents(
-    withCells(grid, listStones(living), EDGE),
-    EMPTY | STONE,
+    replaceCells(grid, listStones(living), EDGE_CELL),
+    EMPTY_CELL | STONE_MASK,
   );
-  const contestedIndexes = areas
-    .filter(area => area.indexes.some(index => undecidedStones.has(index)))
-    .flatMap(area => area.indexes);
-  return selectChainsAt(tallies, contestedIndexes);
+  const contestedIndices = areas
+    .filter(area => area.indices.some(index => undecidedStones.has(index)))
+    .flatMap(area => area.indices);
+  return selectChainsAt(tallies, contestedIndices);
 }
 
 /**
@@ -102,7 +106,7 @@ export function rateChains(grid: CellGrid): RatedChain[] {
     }
     const context = { board, getRandomInteger, sacrifices };
     for (let playoutIndex = 0; playoutIndex < playoutCount; playoutIndex++) {
-      runPlayout(context, playoutIndex % 2 === 0 ? BLACK : WHITE);
+      runPlayout(context, playoutIndex % 2 === 0 ? BLACK_CELL : WHITE_CELL);
       contested.forEach(tally => recordPlayout(context, tally));
     }
     contested = selectContestedChains(grid, tallies);

@@ -1,14 +1,14 @@
 import {
-  EMPTY,
-  STONE,
+  EMPTY_CELL,
+  STONE_MASK,
   findComponents,
-  listAdjacentIndexes,
+  listAdjacentIndices,
   type CellGrid,
-} from '../scoring/cellGrid';
+} from '../cellGrid';
 
 /** An area enclosed by chains of one color, which may hold opponent stones. */
 interface EnclosedRegion {
-  indexes: number[];
+  indices: number[];
   borderChains: number[];
   /** The border chains for which every empty point of the region is a liberty. */
   vitalChains: number[];
@@ -18,28 +18,28 @@ interface EnclosedRegion {
  * Benson's algorithm: lists the stones and eye points that `color` keeps even
  * if it never moves again.
  */
-export function findPassAliveIndexes(grid: CellGrid, color: number): number[] {
+export function findPassAliveIndices(grid: CellGrid, color: number): number[] {
   const { cells, offsets } = grid;
   const chains = findComponents(grid, color);
   const chainIds = new Int16Array(cells.length).fill(-1);
-  chains.forEach(({ indexes }, chainId) =>
-    indexes.forEach(index => {
+  chains.forEach(({ indices }, chainId) =>
+    indices.forEach(index => {
       chainIds[index] = chainId;
     }),
   );
   const isLiberty = (index: number, chainId: number): boolean =>
     offsets.some(offset => chainIds[index + offset] === chainId);
 
-  let regions = findComponents(grid, EMPTY | (color ^ STONE)).map(
-    ({ indexes }): EnclosedRegion => {
-      const border = listAdjacentIndexes(grid, indexes, color);
+  let regions = findComponents(grid, EMPTY_CELL | (color ^ STONE_MASK)).map(
+    ({ indices }): EnclosedRegion => {
+      const border = listAdjacentIndices(grid, indices, color);
       const borderChains = [...new Set(border.map(index => chainIds[index]))];
       const vitalChains = borderChains.filter(chainId =>
-        indexes.every(
-          index => cells[index] !== EMPTY || isLiberty(index, chainId),
+        indices.every(
+          index => cells[index] !== EMPTY_CELL || isLiberty(index, chainId),
         ),
       );
-      return { indexes, borderChains, vitalChains };
+      return { indices, borderChains, vitalChains };
     },
   );
 
@@ -57,5 +57,5 @@ export function findPassAliveIndexes(grid: CellGrid, color: number): number[] {
     );
   }
   const livingChains = chains.filter((_, chainId) => isAlive(chainId));
-  return [...livingChains, ...regions].flatMap(area => area.indexes);
+  return [...livingChains, ...regions].flatMap(area => area.indices);
 }

@@ -1,15 +1,16 @@
 import type { Board, ByColor, Color, Point, Rules } from '../../types/board';
 import type { ScoreResult } from '../../types/score';
 import {
-  BLACK,
-  EMPTY,
-  WHITE,
+  BLACK_CELL,
+  EMPTY_CELL,
+  WHITE_CELL,
   createCellGrid,
-  toIndex,
-  toPoint,
-  withCells,
+  getCellIndex,
+  getCellPoint,
+  listCellPoints,
+  replaceCells,
   type CellGrid,
-} from './cellGrid';
+} from '../cellGrid';
 import { findOpenBorders } from './openBorders';
 import { findSekiEyes } from './sekiEyes';
 import { NEUTRAL, findEmptyRegions, type EmptyRegion } from './territory';
@@ -41,10 +42,10 @@ export interface ScoreCount {
 
 function countCells(
   { cells }: CellGrid,
-  indexes: readonly number[],
+  indices: readonly number[],
   value: number,
 ): number {
-  return indexes.filter(index => cells[index] === value).length;
+  return indices.filter(index => cells[index] === value).length;
 }
 
 function countOwnedPoints(
@@ -53,7 +54,7 @@ function countOwnedPoints(
 ): number {
   return regions
     .filter(region => region.owner === color)
-    .reduce((sum, region) => sum + region.indexes.length, 0);
+    .reduce((sum, region) => sum + region.indices.length, 0);
 }
 
 function createOwnership(
@@ -62,10 +63,10 @@ function createOwnership(
   territories: readonly EmptyRegion[],
 ): Board {
   const ownership = board.map(row => row.map((): Color | null => null));
-  for (const { indexes, owner } of territories) {
-    indexes.forEach(index => {
-      const { x, y } = toPoint(grid, index);
-      ownership[y][x] = owner === BLACK ? 'B' : 'W';
+  for (const { indices, owner } of territories) {
+    indices.forEach(index => {
+      const { x, y } = getCellPoint(grid, index);
+      ownership[y][x] = owner === BLACK_CELL ? 'B' : 'W';
     });
   }
   return ownership;
@@ -75,17 +76,15 @@ function createOwnership(
 export function countScore(input: ScoreInput): ScoreCount {
   const { board, rules, komi, captures } = input;
   const originalGrid = createCellGrid(board);
-  const markedIndexes = new Set(
+  const markedIndices = new Set(
     input.deadStones
       .filter(({ x, y }) => board[y]?.[x])
-      .map(point => toIndex(originalGrid, point)),
+      .map(point => getCellIndex(originalGrid, point)),
   );
-  const deadIndexes = originalGrid.indexes.filter(index =>
-    markedIndexes.has(index),
+  const deadIndices = originalGrid.indices.filter(index =>
+    markedIndices.has(index),
   );
-  const grid = withCells(originalGrid, deadIndexes, EMPTY);
-  const toPoints = (indexes: readonly number[]): Point[] =>
-    indexes.map(index => toPoint(grid, index));
+  const grid = replaceCells(originalGrid, deadIndices, EMPTY_CELL);
 
   const regions = findEmptyRegions(grid);
   const sekiEyes = findSekiEyes({ grid, originalGrid, regions });
@@ -98,24 +97,27 @@ export function countScore(input: ScoreInput): ScoreCount {
   const terms: ScoreTerms = {
     rules,
     komi,
-    deadStones: toPoints(deadIndexes),
-    blackTerritory: countOwnedPoints(regions, BLACK),
-    whiteTerritory: countOwnedPoints(regions, WHITE),
-    blackStones: countCells(grid, grid.indexes, BLACK),
-    whiteStones: countCells(grid, grid.indexes, WHITE),
+    deadStones: listCellPoints(grid, deadIndices),
+    blackTerritory: countOwnedPoints(regions, BLACK_CELL),
+    whiteTerritory: countOwnedPoints(regions, WHITE_CELL),
+    blackStones: countCells(grid, grid.indices, BLACK_CELL),
+    whiteStones: countCells(grid, grid.indices, WHITE_CELL),
     blackPrisoners: captures.B,
     whitePrisoners: captures.W,
-    blackDeadStones: countCells(originalGrid, deadIndexes, BLACK),
-    whiteDeadStones: countCells(originalGrid, deadIndexes, WHITE),
-    blackSekiEyePoints: countOwnedPoints(excludedRegions, BLACK),
-    whiteSekiEyePoints: countOwnedPoints(excludedRegions, WHITE),
+    blackDeadStones: countCells(originalGrid, deadIndices, BLACK_CELL),
+    whiteDeadStones: countCells(originalGrid, deadIndices, WHITE_CELL),
+    blackSekiEyePoints: countOwnedPoints(excludedRegions, BLACK_CELL),
+    whiteSekiEyePoints: countOwnedPoints(excludedRegions, WHITE_CELL),
     handicapCompensation:
       rules === 'area' ? input.handicapCompensation ?? 0 : 0,
   };
   return {
     score: { ...terms, ...computeTotals(terms) },
     ownership: createOwnership(board, grid, territories),
-    sekiEyePoints: toPoints(sekiEyes.flatMap(region => region.indexes)),
-    openBorderPoints: toPoints(findOpenBorders(grid, regions)),
+    sekiEyePoints: listCellPoints(
+      grid,
+      sekiEyes.flatMap(region => region.indices),
+    ),
+    openBorderPoints: listCellPoints(grid, findOpenBorders(grid, regions)),
   };
 }

@@ -1,4 +1,4 @@
-import { EDGE, EMPTY, STONE, type CellGrid } from './cellGrid';
+import { EDGE_CELL, EMPTY_CELL, STONE_MASK, type CellGrid } from '../cellGrid';
 
 /** An enclosed space of more points than this always has room for two eyes. */
 export const MAX_NAKADE_SIZE = 6;
@@ -14,9 +14,9 @@ export function isFalseEyePoint(
   let edgeCount = 0;
   for (let direction = 0; direction < 4; direction++) {
     const cell = cells[index + diagonalOffsets[direction]];
-    if (cell === (color ^ STONE)) {
+    if (cell === (color ^ STONE_MASK)) {
       opponentCount++;
-    } else if (cell === EDGE) {
+    } else if (cell === EDGE_CELL) {
       edgeCount = 1;
     }
   }
@@ -33,7 +33,7 @@ export function countNeighborsWithin(
 
 /** An empty territory, and the same grid before dead stones were removed. */
 interface EyeSpace {
-  indexes: readonly number[];
+  indices: readonly number[];
   owner: number;
   originalGrid: CellGrid;
 }
@@ -41,23 +41,24 @@ interface EyeSpace {
 /** Estimates how many eyes, up to two, the owner can make in a territory. */
 export function countEyes(
   grid: CellGrid,
-  { indexes, owner, originalGrid }: EyeSpace,
+  { indices, owner, originalGrid }: EyeSpace,
 ): number {
-  if (indexes.length > MAX_NAKADE_SIZE) {
+  if (indices.length > MAX_NAKADE_SIZE) {
     return 2;
   }
-  if (indexes.length <= MAX_FALSE_EYE_SIZE) {
-    return indexes.every(index => isFalseEyePoint(grid, index, owner)) ? 0 : 1;
+  if (indices.length <= MAX_FALSE_EYE_SIZE) {
+    return indices.every(index => isFalseEyePoint(grid, index, owner)) ? 0 : 1;
   }
-  const degrees = indexes.map(index =>
-    countNeighborsWithin(grid, index, indexes),
+  const degrees = indices.map(index =>
+    countNeighborsWithin(grid, index, indices),
   );
   const maxDegree = Math.max(...degrees);
-  const isSquareFour = indexes.length === 4 && Math.min(...degrees) === 2;
-  const hasFreeVitalPoint = indexes.some(
+  const isSquareFour = indices.length === 4 && Math.min(...degrees) === 2;
+  const hasFreeVitalPoint = indices.some(
     (index, listIndex) =>
-      degrees[listIndex] === maxDegree && originalGrid.cells[index] === EMPTY,
+      degrees[listIndex] === maxDegree &&
+      originalGrid.cells[index] === EMPTY_CELL,
   );
-  const isLine = indexes.length >= 4 && maxDegree === 2;
+  const isLine = indices.length >= 4 && maxDegree === 2;
   return !isSquareFour && (hasFreeVitalPoint || isLine) ? 2 : 1;
 }

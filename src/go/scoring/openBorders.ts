@@ -1,14 +1,14 @@
 import {
-  BLACK,
-  EDGE,
-  EMPTY,
-  STONE,
-  WHITE,
+  BLACK_CELL,
+  EDGE_CELL,
+  EMPTY_CELL,
+  STONE_MASK,
+  WHITE_CELL,
   findComponents,
-  listAdjacentIndexes,
-  withCells,
+  listAdjacentIndices,
+  replaceCells,
   type CellGrid,
-} from './cellGrid';
+} from '../cellGrid';
 import { NEUTRAL, type EmptyRegion } from './territory';
 
 /** An open border is reported when closing it gains at least this many points. */
@@ -22,27 +22,30 @@ const MAX_GAP_POINT_COUNT = 6;
  */
 function findGaps(
   grid: CellGrid,
-  neutralIndexes: readonly number[],
+  neutralIndices: readonly number[],
   color: number,
 ): number[] {
   const { cells, offsets } = grid;
-  const isNeutral = new Set(neutralIndexes);
-  const contactIndexes = neutralIndexes.filter(index =>
-    offsets.some(offset => cells[index + offset] === (color ^ STONE)),
+  const isNeutral = new Set(neutralIndices);
+  const contactIndices = neutralIndices.filter(index =>
+    offsets.some(offset => cells[index + offset] === (color ^ STONE_MASK)),
   );
-  const isContact = new Set(contactIndexes);
-  return findComponents(withCells(grid, contactIndexes, EDGE), EMPTY)
+  const isContact = new Set(contactIndices);
+  return findComponents(
+    replaceCells(grid, contactIndices, EDGE_CELL),
+    EMPTY_CELL,
+  )
     .filter(
-      ({ indexes, borderMask }) =>
-        isNeutral.has(indexes[0]) && (borderMask & color) !== 0,
+      ({ indices, borderMask }) =>
+        isNeutral.has(indices[0]) && (borderMask & color) !== 0,
     )
-    .flatMap(({ indexes }) => {
-      const gap = listAdjacentIndexes(grid, indexes, EMPTY).filter(index =>
+    .flatMap(({ indices }) => {
+      const gap = listAdjacentIndices(grid, indices, EMPTY_CELL).filter(index =>
         isContact.has(index),
       );
       const isNarrow =
-        gap.length <= MAX_GAP_POINT_COUNT && gap.length < indexes.length;
-      return isNarrow && indexes.length >= MIN_ENCLOSED_POINT_COUNT ? gap : [];
+        gap.length <= MAX_GAP_POINT_COUNT && gap.length < indices.length;
+      return isNarrow && indices.length >= MIN_ENCLOSED_POINT_COUNT ? gap : [];
     });
 }
 
@@ -51,17 +54,17 @@ export function findOpenBorders(
   grid: CellGrid,
   regions: readonly EmptyRegion[],
 ): number[] {
-  const neutralIndexes = regions
+  const neutralIndices = regions
     .filter(
-      ({ owner, indexes }) =>
-        owner === NEUTRAL && indexes.length > MIN_ENCLOSED_POINT_COUNT,
+      ({ owner, indices }) =>
+        owner === NEUTRAL && indices.length > MIN_ENCLOSED_POINT_COUNT,
     )
-    .flatMap(region => region.indexes);
-  if (neutralIndexes.length === 0) {
+    .flatMap(region => region.indices);
+  if (neutralIndices.length === 0) {
     return [];
   }
-  const gaps = [BLACK, WHITE].flatMap(color =>
-    findGaps(grid, neutralIndexes, color),
+  const gaps = [BLACK_CELL, WHITE_CELL].flatMap(color =>
+    findGaps(grid, neutralIndices, color),
   );
   return Array.from(new Set(gaps));
 }

@@ -1,4 +1,10 @@
-import { BLACK, EMPTY, WHITE, findComponents, type CellGrid } from './cellGrid';
+import {
+  BLACK_CELL,
+  EMPTY_CELL,
+  WHITE_CELL,
+  findComponents,
+  type CellGrid,
+} from '../cellGrid';
 import { countEyes } from './eyes';
 import { NEUTRAL, type EmptyRegion } from './territory';
 
@@ -21,11 +27,11 @@ function findGroupsWithoutTwoEyes(
   color: number,
 ): EmptyRegion[][] {
   const regionByStart = new Map(
-    regions.map(region => [region.indexes[0], region]),
+    regions.map(region => [region.indices[0], region]),
   );
-  return findComponents(grid, color | EMPTY)
-    .map(({ indexes }) =>
-      indexes
+  return findComponents(grid, color | EMPTY_CELL)
+    .map(({ indices }) =>
+      indices
         .filter(index => regionByStart.has(index))
         .flatMap(index => regionByStart.get(index) ?? []),
     )
@@ -36,7 +42,7 @@ function findGroupsWithoutTwoEyes(
         if (region.owner === color) {
           eyeCount += countEyes(grid, { ...region, originalGrid });
         } else {
-          neutralCount += region.indexes.length;
+          neutralCount += region.indices.length;
         }
       }
       return eyeCount < 2 && neutralCount <= MAX_SHARED_LIBERTY_COUNT;
@@ -48,8 +54,8 @@ function findGroupsWithoutTwoEyes(
  * lack two eyes and share a liberty.
  */
 export function findSekiEyes(position: CountedPosition): EmptyRegion[] {
-  const blackGroups = findGroupsWithoutTwoEyes(position, BLACK);
-  const whiteGroups = findGroupsWithoutTwoEyes(position, WHITE);
+  const blackGroups = findGroupsWithoutTwoEyes(position, BLACK_CELL);
+  const whiteGroups = findGroupsWithoutTwoEyes(position, WHITE_CELL);
   const blackRegions = new Set(blackGroups.flat());
   const whiteRegions = new Set(whiteGroups.flat());
   const isSharedLiberty = (region: EmptyRegion): boolean =>

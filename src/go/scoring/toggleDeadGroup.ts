@@ -1,6 +1,6 @@
 import type { Board, Point } from '../../types/board';
 import { includesPoint } from '../board';
-import { getGroup } from '../rules';
+import { listChainStones } from '../rules';
 
 /**
  * Marks the chain at `point` dead, or alive when `point` is already dead.
@@ -11,7 +11,7 @@ export function toggleDeadGroup(
   deadStones: readonly Point[],
   point: Point,
 ): Point[] {
-  const group = board[point.y][point.x] === null ? [] : getGroup(board, point);
+  const group = listChainStones(board, point);
   const otherStones = deadStones.filter(stone => !includesPoint(group, stone));
   const wasDead = includesPoint(deadStones, point);
   return wasDead ? otherStones : [...otherStones, ...group];

@@ -1,4 +1,4 @@
-import { EMPTY, STONE, type CellGrid } from '../../scoring/cellGrid';
+import { EMPTY_CELL, STONE_MASK, type CellGrid } from '../../cellGrid';
 
 /** Index 0 lies in the frame. It is falsy, so `||` picks the first move found. */
 export const NO_POINT = 0;
@@ -30,7 +30,7 @@ export class PlayoutBoard {
   /** A point of the largest chain that the last move captured. */
   capturePoint = NO_POINT;
 
-  private readonly emptyListIndexes: Int32Array;
+  private readonly emptyListIndices: Int32Array;
   private readonly libertyCounts: Int32Array;
   private readonly libertySums: Int32Array;
   private readonly libertySquareSums: Int32Array;
@@ -50,7 +50,7 @@ export class PlayoutBoard {
     this.nextStones = getSlice(1);
     this.chainSizes = getSlice(2);
     this.emptyPoints = getSlice(3);
-    this.emptyListIndexes = getSlice(4);
+    this.emptyListIndices = getSlice(4);
     this.libertyCounts = getSlice(5);
     this.libertySums = getSlice(6);
     this.libertySquareSums = getSlice(7);
@@ -58,10 +58,12 @@ export class PlayoutBoard {
     this.diagonalOffsets = grid.diagonalOffsets;
     this.ringOffsets = [...grid.offsets, ...grid.diagonalOffsets];
 
-    this.cells = grid.cells.map(cell => (cell & STONE ? EMPTY : cell));
-    grid.indexes.forEach(index => this.addEmptyPoint(index));
-    grid.indexes
-      .filter(index => grid.cells[index] & STONE)
+    this.cells = grid.cells.map(cell =>
+      cell & STONE_MASK ? EMPTY_CELL : cell,
+    );
+    grid.indices.forEach(index => this.addEmptyPoint(index));
+    grid.indices
+      .filter(index => grid.cells[index] & STONE_MASK)
       .forEach(index => this.placeStone(index, grid.cells[index]));
     new Set(safeStones.map(index => this.roots[index])).forEach(root =>
       this.changeLiberty(root, NO_POINT, SAFE_LIBERTY_COUNT),
@@ -105,7 +107,7 @@ export class PlayoutBoard {
     for (let direction = 0; direction < 4; direction++) {
       const neighbor = point + offsets[direction];
       if (
-        cells[neighbor] === (color ^ STONE) &&
+        cells[neighbor] === (color ^ STONE_MASK) &&
         libertyCounts[roots[neighbor]] === 0
       ) {
         const root = roots[neighbor];
@@ -136,9 +138,9 @@ export class PlayoutBoard {
     for (let direction = 0; direction < 4; direction++) {
       const neighbor = point + offsets[direction];
       const cell = cells[neighbor];
-      if (cell === EMPTY) {
+      if (cell === EMPTY_CELL) {
         this.changeLiberty(roots[point], neighbor, 1);
-      } else if (cell & STONE) {
+      } else if (cell & STONE_MASK) {
         this.changeLiberty(roots[neighbor], point, -1);
         if (cell === color && roots[neighbor] !== roots[point]) {
           this.mergeChains(roots[neighbor], roots[point]);
@@ -168,10 +170,10 @@ export class PlayoutBoard {
 
   private removeChain(root: number): void {
     const { cells, roots, offsets } = this;
-    const capturingColor = cells[root] ^ STONE;
+    const capturingColor = cells[root] ^ STONE_MASK;
     let stone = root;
     do {
-      cells[stone] = EMPTY;
+      cells[stone] = EMPTY_CELL;
       this.addEmptyPoint(stone);
       for (let direction = 0; direction < 4; direction++) {
         const neighbor = stone + offsets[direction];
@@ -190,14 +192,14 @@ export class PlayoutBoard {
   }
 
   private addEmptyPoint(point: number): void {
-    this.emptyListIndexes[point] = this.emptyCount;
+    this.emptyListIndices[point] = this.emptyCount;
     this.emptyPoints[this.emptyCount++] = point;
   }
 
   private removeEmptyPoint(point: number): void {
-    const listIndex = this.emptyListIndexes[point];
+    const listIndex = this.emptyListIndices[point];
     const lastPoint = this.emptyPoints[--this.emptyCount];
     this.emptyPoints[listIndex] = lastPoint;
-    this.emptyListIndexes[lastPoint] = listIndex;
+    this.emptyListIndices[lastPoint] = listIndex;
   }
 }

@@ -1,4 +1,4 @@
-import type { CellGrid } from '../../scoring/cellGrid';
+import type { CellGrid } from '../../cellGrid';
 import { getOwner } from './liberties';
 import type { PlayoutBoard } from './PlayoutBoard';
 

@@ -1,4 +1,10 @@
-import { BLACK, EDGE, EMPTY, STONE, WHITE } from '../../scoring/cellGrid';
+import {
+  BLACK_CELL,
+  EDGE_CELL,
+  EMPTY_CELL,
+  STONE_MASK,
+  WHITE_CELL,
+} from '../../cellGrid';
 import { NO_POINT, type PlayoutBoard } from './PlayoutBoard';
 
 /** The color whose stones surround the empty `point`, or 0. */
@@ -11,14 +17,14 @@ export function getSurroundingColor(
       cells[point + offsets[1]] |
       cells[point + offsets[2]] |
       cells[point + offsets[3]]) &
-    ~EDGE;
-  return mask === BLACK || mask === WHITE ? mask : 0;
+    ~EDGE_CELL;
+  return mask === BLACK_CELL || mask === WHITE_CELL ? mask : 0;
 }
 
 /** The color that holds `point` at the end of a playout, or 0. */
 export function getOwner(board: PlayoutBoard, point: number): number {
   const cell = board.cells[point];
-  return cell === EMPTY ? getSurroundingColor(board, point) : cell;
+  return cell === EMPTY_CELL ? getSurroundingColor(board, point) : cell;
 }
 
 /** Adds the liberties of the chain at `root` until `points` has `limit` entries. */
@@ -39,7 +45,7 @@ function collectLiberties(
   do {
     for (let direction = 0; direction < 4; direction++) {
       const neighbor = stone + offsets[direction];
-      if (cells[neighbor] === EMPTY && !points.includes(neighbor)) {
+      if (cells[neighbor] === EMPTY_CELL && !points.includes(neighbor)) {
         points.push(neighbor);
       }
     }
@@ -79,7 +85,7 @@ export function listLibertiesAfterMove(
     const neighbor = point + offsets[direction];
     if (cells[neighbor] === color) {
       collectLiberties(board, roots[neighbor], points, limit + 1);
-    } else if (cells[neighbor] === EMPTY && !points.includes(neighbor)) {
+    } else if (cells[neighbor] === EMPTY_CELL && !points.includes(neighbor)) {
       points.push(neighbor);
     }
   }
@@ -94,10 +100,10 @@ export function keepsTwoLiberties(
 ): boolean {
   const { cells, offsets } = board;
   const emptyCount =
-    (cells[point + offsets[0]] & EMPTY) +
-    (cells[point + offsets[1]] & EMPTY) +
-    (cells[point + offsets[2]] & EMPTY) +
-    (cells[point + offsets[3]] & EMPTY);
+    (cells[point + offsets[0]] & EMPTY_CELL) +
+    (cells[point + offsets[1]] & EMPTY_CELL) +
+    (cells[point + offsets[2]] & EMPTY_CELL) +
+    (cells[point + offsets[3]] & EMPTY_CELL);
   return (
     emptyCount >= 2 ||
     listLibertiesAfterMove(board, point, color, 2).length >= 2
@@ -129,7 +135,7 @@ export function listAdjacentChains(
   root: number,
 ): number[] {
   const { cells, offsets, roots, nextStones } = board;
-  const opponent = cells[root] ^ STONE;
+  const opponent = cells[root] ^ STONE_MASK;
   const adjacentRoots: number[] = [];
   let stone = root;
   do {

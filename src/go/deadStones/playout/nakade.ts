@@ -1,4 +1,4 @@
-import { EDGE, EMPTY, STONE } from '../../scoring/cellGrid';
+import { EDGE_CELL, EMPTY_CELL, STONE_MASK } from '../../cellGrid';
 import { MAX_NAKADE_SIZE, countNeighborsWithin } from '../../scoring/eyes';
 import { NO_POINT, type PlayoutBoard } from './PlayoutBoard';
 
@@ -6,7 +6,9 @@ const MIN_NAKADE_SIZE = 3;
 const BENT_FOUR_SIZE = 4;
 
 function isCorner({ cells, offsets }: PlayoutBoard, point: number): boolean {
-  return offsets.filter(offset => cells[point + offset] === EDGE).length === 2;
+  return (
+    offsets.filter(offset => cells[point + offset] === EDGE_CELL).length === 2
+  );
 }
 
 /** Whether capturing `stones` leaves the captor a space for only one eye. */
@@ -70,7 +72,7 @@ export function canDestroyEye(
   const { cells, offsets } = board;
   const outerCells = offsets
     .map(offset => liberty + offset)
-    .filter(point => cells[point] !== EDGE && !stones.includes(point))
+    .filter(point => cells[point] !== EDGE_CELL && !stones.includes(point))
     .map(point => cells[point]);
   const isOwnEye = outerCells.length === 0;
   const isConnection = outerCells.includes(color);
@@ -88,13 +90,16 @@ export function findVitalPoint(board: PlayoutBoard, start: number): number {
   for (let head = 0; head < space.length; head++) {
     for (let direction = 0; direction < 4; direction++) {
       const neighbor = space[head] + offsets[direction];
-      if (cells[neighbor] !== EMPTY) {
+      if (cells[neighbor] !== EMPTY_CELL) {
         borderMask |= cells[neighbor];
       } else if (!space.includes(neighbor)) {
         space.push(neighbor);
       }
     }
-    if (space.length > MAX_NAKADE_SIZE || (borderMask & STONE) === STONE) {
+    if (
+      space.length > MAX_NAKADE_SIZE ||
+      (borderMask & STONE_MASK) === STONE_MASK
+    ) {
       return NO_POINT;
     }
   }

@@ -1,4 +1,4 @@
-import { STONE } from '../../scoring/cellGrid';
+import { STONE_MASK } from '../../cellGrid';
 import { isFalseEyePoint } from '../../scoring/eyes';
 import {
   getSurroundingColor,
@@ -42,7 +42,7 @@ function isReasonableMove(
   if (keepsTwoLiberties(board, point, color)) {
     return true;
   }
-  if (isLastLiberty(board, point, color ^ STONE)) {
+  if (isLastLiberty(board, point, color ^ STONE_MASK)) {
     return point !== board.koPoint;
   }
   const [liberty] = listLibertiesAfterMove(board, point, color, 1);

@@ -1,4 +1,4 @@
-import { STONE } from '../../scoring/cellGrid';
+import { STONE_MASK } from '../../cellGrid';
 import { findAtariEscape, findCapture, findRaceReply } from './captureReplies';
 import { NO_POINT } from './PlayoutBoard';
 import { findRandomMove } from './randomMove';
@@ -49,7 +49,7 @@ export function runPlayout(context: PlayoutContext, firstColor: number): void {
       board.play(move, color);
       passCount = 0;
     }
-    color ^= STONE;
+    color ^= STONE_MASK;
   }
   context.sacrifices.recordOutcome(board);
 }

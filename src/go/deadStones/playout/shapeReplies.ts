@@ -1,4 +1,4 @@
-import { EDGE, EMPTY } from '../../scoring/cellGrid';
+import { EDGE_CELL, EMPTY_CELL } from '../../cellGrid';
 import { isFalseEyePoint } from '../../scoring/eyes';
 import { getSurroundingColor, keepsTwoLiberties } from './liberties';
 import { findVitalPoint } from './nakade';
@@ -12,7 +12,7 @@ export function findNakadeReply(board: PlayoutBoard, lastMove: number): number {
     capturePoint === NO_POINT ? NO_POINT : findVitalPoint(board, capturePoint);
   for (let direction = 0; direction < 4 && move === NO_POINT; direction++) {
     const neighbor = lastMove + offsets[direction];
-    if (cells[neighbor] === EMPTY) {
+    if (cells[neighbor] === EMPTY_CELL) {
       move = findVitalPoint(board, neighbor);
     }
   }
@@ -35,15 +35,15 @@ function isEyePoint(board: PlayoutBoard, point: number): boolean {
   const { cells, offsets } = board;
   let completesEye = false;
   // As an edge, the point counts for whichever color surrounds the rest.
-  cells[point] = EDGE;
+  cells[point] = EDGE_CELL;
   for (let direction = 0; direction < 4 && !completesEye; direction++) {
     const neighbor = point + offsets[direction];
-    if (cells[neighbor] === EMPTY) {
+    if (cells[neighbor] === EMPTY_CELL) {
       const color = getSurroundingColor(board, neighbor);
       completesEye = color !== 0 && !isFalseEyePoint(board, neighbor, color);
     }
   }
-  cells[point] = EMPTY;
+  cells[point] = EMPTY_CELL;
   return completesEye;
 }
 
@@ -58,7 +58,7 @@ export function findEyeReply(
   for (let step = 0; step < 8; step++) {
     const point = lastMove + ringOffsets[(start + step) % 8];
     if (
-      cells[point] === EMPTY &&
+      cells[point] === EMPTY_CELL &&
       isEyePoint(board, point) &&
       isSafeMove(board, point, color)
     ) {
@@ -92,7 +92,7 @@ export function findBlockingReply(
   for (let step = 0; step < 4; step++) {
     const point = lastMove + offsets[(start + step) % 4];
     if (
-      cells[point] === EMPTY &&
+      cells[point] === EMPTY_CELL &&
       isNearColor(board, point, color) &&
       isSafeMove(board, point, color)
     ) {

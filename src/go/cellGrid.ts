@@ -1,20 +1,20 @@
-import type { Board, Point } from '../../types/board';
+import type { Board, Point } from '../types/board';
 
 // Cell values are bit flags, so a set of them is a mask.
-export const EMPTY = 1;
-export const BLACK = 2;
-export const WHITE = 4;
-export const EDGE = 8;
-/** Both colors. `color ^ STONE` is the opponent of `color`. */
-export const STONE = BLACK | WHITE;
+export const EMPTY_CELL = 1;
+export const BLACK_CELL = 2;
+export const WHITE_CELL = 4;
+export const EDGE_CELL = 8;
+/** Both colors. `color ^ STONE_MASK` is the opponent of `color`. */
+export const STONE_MASK = BLACK_CELL | WHITE_CELL;
 
-/** A board as a flat array inside a frame of `EDGE` cells, for fast traversal. */
+/** A board as a flat array inside a frame of `EDGE_CELL` cells, for fast traversal. */
 export interface CellGrid {
   cells: Uint8Array;
   /** The index distance between vertically adjacent cells. */
   stride: number;
-  /** The indexes of all intersections, in row-major order. */
-  indexes: number[];
+  /** The indices of all intersections, in row-major order. */
+  indices: number[];
   /** Index offsets of the four adjacent cells. */
   offsets: number[];
   /** Index offsets of the four diagonal cells. */
@@ -23,41 +23,48 @@ export interface CellGrid {
 
 export function createCellGrid(board: Board): CellGrid {
   const stride = (board[0]?.length ?? 0) + 2;
-  const cells = new Uint8Array(stride * (board.length + 2)).fill(EDGE);
-  const indexes: number[] = [];
+  const cells = new Uint8Array(stride * (board.length + 2)).fill(EDGE_CELL);
+  const indices: number[] = [];
   board.forEach((row, y) => {
     row.forEach((state, x) => {
       const index = (y + 1) * stride + x + 1;
-      const stone = state === 'B' ? BLACK : WHITE;
-      cells[index] = state === null ? EMPTY : stone;
-      indexes.push(index);
+      const stone = state === 'B' ? BLACK_CELL : WHITE_CELL;
+      cells[index] = state === null ? EMPTY_CELL : stone;
+      indices.push(index);
     });
   });
   return {
     cells,
     stride,
-    indexes,
+    indices,
     offsets: [-stride, -1, 1, stride],
     diagonalOffsets: [-stride - 1, -stride + 1, stride - 1, stride + 1],
   };
 }
 
-export function toIndex({ stride }: CellGrid, { x, y }: Point): number {
+export function getCellIndex({ stride }: CellGrid, { x, y }: Point): number {
   return (y + 1) * stride + x + 1;
 }
 
-export function toPoint({ stride }: CellGrid, index: number): Point {
+export function getCellPoint({ stride }: CellGrid, index: number): Point {
   return { x: (index % stride) - 1, y: Math.floor(index / stride) - 1 };
 }
 
-/** Returns a copy of `grid` in which the cells at `indexes` hold `value`. */
-export function withCells(
+export function listCellPoints(
   grid: CellGrid,
-  indexes: readonly number[],
+  indices: readonly number[],
+): Point[] {
+  return indices.map(index => getCellPoint(grid, index));
+}
+
+/** Returns a copy of `grid` in which the cells at `indices` hold `value`. */
+export function replaceCells(
+  grid: CellGrid,
+  indices: readonly number[],
   value: number,
 ): CellGrid {
   const cells = grid.cells.slice();
-  indexes.forEach(index => {
+  indices.forEach(index => {
     cells[index] = value;
   });
   return { ...grid, cells };
@@ -65,7 +72,7 @@ export function withCells(
 
 /** A maximal connected set of cells. */
 export interface Component {
-  indexes: number[];
+  indices: number[];
   /** The union of the values of the cells adjacent to the component. */
   borderMask: number;
 }
@@ -79,35 +86,35 @@ export function findComponents(grid: CellGrid, mask: number): Component[] {
     if ((cells[start] & mask) === 0 || isVisited[start]) {
       continue;
     }
-    const indexes = [start];
+    const indices = [start];
     let borderMask = 0;
     isVisited[start] = 1;
-    for (let head = 0; head < indexes.length; head++) {
+    for (let head = 0; head < indices.length; head++) {
       for (let direction = 0; direction < 4; direction++) {
-        const neighbor = indexes[head] + offsets[direction];
+        const neighbor = indices[head] + offsets[direction];
         if ((cells[neighbor] & mask) === 0) {
           borderMask |= cells[neighbor];
         } else if (!isVisited[neighbor]) {
           isVisited[neighbor] = 1;
-          indexes.push(neighbor);
+          indices.push(neighbor);
         }
       }
     }
-    components.push({ indexes, borderMask });
+    components.push({ indices, borderMask });
   }
   return components;
 }
 
-/** Lists the indexes of the cells in `mask` that are adjacent to `indexes`. */
-export function listAdjacentIndexes(
+/** Lists the indices of the cells in `mask` that are adjacent to `indices`. */
+export function listAdjacentIndices(
   { cells, offsets }: CellGrid,
-  indexes: readonly number[],
+  indices: readonly number[],
   mask: number,
 ): number[] {
   const adjacent = new Set<number>();
-  for (let listIndex = 0; listIndex < indexes.length; listIndex++) {
+  for (let listIndex = 0; listIndex < indices.length; listIndex++) {
     for (let direction = 0; direction < 4; direction++) {
-      const neighbor = indexes[listIndex] + offsets[direction];
+      const neighbor = indices[listIndex] + offsets[direction];
       if (cells[neighbor] & mask) {
         adjacent.add(neighbor);
       }
