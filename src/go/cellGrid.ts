@@ -25,14 +25,15 @@ export function createCellGrid(board: Board): CellGrid {
   const stride = (board[0]?.length ?? 0) + 2;
   const cells = new Uint8Array(stride * (board.length + 2)).fill(EDGE_CELL);
   const indices: number[] = [];
-  board.forEach((row, y) => {
-    row.forEach((state, x) => {
+  for (let y = 0; y < board.length; y++) {
+    const row = board[y];
+    for (let x = 0; x < row.length; x++) {
       const index = (y + 1) * stride + x + 1;
-      const stone = state === 'B' ? BLACK_CELL : WHITE_CELL;
-      cells[index] = state === null ? EMPTY_CELL : stone;
+      const stone = row[x] === 'B' ? BLACK_CELL : WHITE_CELL;
+      cells[index] = row[x] === null ? EMPTY_CELL : stone;
       indices.push(index);
-    });
-  });
+    }
+  }
   return {
     cells,
     stride,
@@ -77,30 +78,39 @@ export interface Component {
   borderMask: number;
 }
 
+/** Flood-fills from `start` through the cells in `mask` and sets them in `isVisited`. */
+export function traceComponent(
+  { cells, offsets }: CellGrid,
+  start: number,
+  mask: number,
+  isVisited: Uint8Array = new Uint8Array(cells.length),
+): Component {
+  const indices = [start];
+  let borderMask = 0;
+  isVisited[start] = 1;
+  for (let head = 0; head < indices.length; head++) {
+    for (let direction = 0; direction < 4; direction++) {
+      const neighbor = indices[head] + offsets[direction];
+      if ((cells[neighbor] & mask) === 0) {
+        borderMask |= cells[neighbor];
+      } else if (!isVisited[neighbor]) {
+        isVisited[neighbor] = 1;
+        indices.push(neighbor);
+      }
+    }
+  }
+  return { indices, borderMask };
+}
+
 /** Lists the connected components of the cells whose value is in `mask`. */
 export function findComponents(grid: CellGrid, mask: number): Component[] {
-  const { cells, offsets } = grid;
+  const { cells } = grid;
   const isVisited = new Uint8Array(cells.length);
   const components: Component[] = [];
   for (let start = 0; start < cells.length; start++) {
-    if ((cells[start] & mask) === 0 || isVisited[start]) {
-      continue;
+    if ((cells[start] & mask) !== 0 && !isVisited[start]) {
+      components.push(traceComponent(grid, start, mask, isVisited));
     }
-    const indices = [start];
-    let borderMask = 0;
-    isVisited[start] = 1;
-    for (let head = 0; head < indices.length; head++) {
-      for (let direction = 0; direction < 4; direction++) {
-        const neighbor = indices[head] + offsets[direction];
-        if ((cells[neighbor] & mask) === 0) {
-          borderMask |= cells[neighbor];
-        } else if (!isVisited[neighbor]) {
-          isVisited[neighbor] = 1;
-          indices.push(neighbor);
-        }
-      }
-    }
-    components.push({ indices, borderMask });
   }
   return components;
 }

@@ -1,8 +1,13 @@
 import GoBoard, { type Sign, type Vertex } from '@sabaki/go-board';
 import type { Board, Color, Point, PointState } from '../types/board';
 import { applyChanges } from './board';
-import { createCellGrid, getCellIndex, listCellPoints } from './cellGrid';
-import { findChains, listStones, selectChainsAt } from './chains';
+import {
+  createCellGrid,
+  getCellIndex,
+  listCellPoints,
+  traceComponent,
+} from './cellGrid';
+import { findChains, listStones } from './chains';
 
 export type MoveResult =
   | { status: 'played'; board: Board; captured: Point[] }
@@ -21,9 +26,13 @@ function toGoBoard(board: Board): GoBoard {
 
 /** Lists the stones of the chain at `point`; none if `point` is empty. */
 export function listChainStones(board: Board, point: Point): Point[] {
+  if (board[point.y][point.x] === null) {
+    return [];
+  }
   const grid = createCellGrid(board);
-  const chains = selectChainsAt(findChains(grid), [getCellIndex(grid, point)]);
-  return listCellPoints(grid, listStones(chains));
+  const start = getCellIndex(grid, point);
+  const { indices } = traceComponent(grid, start, grid.cells[start]);
+  return listCellPoints(grid, indices);
 }
 
 /** Lists the stones of every chain that has no liberty. */

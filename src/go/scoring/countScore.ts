@@ -1,4 +1,10 @@
-import type { Board, ByColor, Color, Point, Rules } from '../../types/board';
+import type {
+  Board,
+  ByColor,
+  Point,
+  PointState,
+  Rules,
+} from '../../types/board';
 import type { ScoreResult } from '../../types/score';
 import {
   BLACK_CELL,
@@ -62,7 +68,9 @@ function createOwnership(
   grid: CellGrid,
   territories: readonly EmptyRegion[],
 ): Board {
-  const ownership = board.map(row => row.map((): Color | null => null));
+  const ownership = board.map(row =>
+    new Array<PointState>(row.length).fill(null),
+  );
   for (const { indices, owner } of territories) {
     indices.forEach(index => {
       const { x, y } = getCellPoint(grid, index);
@@ -81,8 +89,8 @@ export function countScore(input: ScoreInput): ScoreCount {
       .filter(({ x, y }) => board[y]?.[x])
       .map(point => getCellIndex(originalGrid, point)),
   );
-  const deadIndices = originalGrid.indices.filter(index =>
-    markedIndices.has(index),
+  const deadIndices = [...markedIndices].sort(
+    (first, second) => first - second,
   );
   const grid = replaceCells(originalGrid, deadIndices, EMPTY_CELL);
 

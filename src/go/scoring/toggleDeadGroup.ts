@@ -11,8 +11,8 @@ export function toggleDeadGroup(
   deadStones: readonly Point[],
   point: Point,
 ): Point[] {
-  const group = listChainStones(board, point);
-  const otherStones = deadStones.filter(stone => !includesPoint(group, stone));
+  const chain = listChainStones(board, point);
+  const otherStones = deadStones.filter(stone => !includesPoint(chain, stone));
   const wasDead = includesPoint(deadStones, point);
-  return wasDead ? otherStones : [...otherStones, ...group];
+  return wasDead ? otherStones : [...otherStones, ...chain];
 }
