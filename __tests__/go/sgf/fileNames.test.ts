@@ -11,6 +11,7 @@ test.each([
   [{ blackName: 'Mina', whiteName: 'Tomas' }, 'Mina vs Tomas'],
   [{ blackName: '本因坊秀策', whiteName: '이세돌' }, '本因坊秀策 vs 이세돌'],
   [{ blackName: 'Søren O’Neil', whiteName: 'अमित' }, "Søren O'Neil vs अमित"],
+  [{ blackName: 'Mül\u00adler', whiteName: 'Jose\u0301' }, 'Müller vs José'],
   [{ whiteName: 'Tomas' }, 'Black vs Tomas'],
   [{ blackName: '../a/b:c?', whiteName: 'x ❤️😀.' }, 'a b c vs x'],
   [{ blackName: '😀', event: 'Club night #3' }, 'Club night 3'],

@@ -1,5 +1,5 @@
-/** The distance from a full-width form to its ASCII character. */
-const FULL_WIDTH_OFFSET = 0xfee0;
+import { normalizeInput } from './normalizeInput';
+
 const FRACTIONS: Record<string, string> = {
   '¼': '.25',
   '½': '.5',
@@ -10,22 +10,14 @@ const FRACTIONS: Record<string, string> = {
 };
 const FRACTION_PATTERN = /\s*([¼½¾]|\b(?:1\/[24]|3\/4))$/;
 /** Players say "6目半" or "6집반" for 6.5, and "半目" or "반집" for 0.5. */
-const HALF_POINT_PATTERN = /^[半반][目집]$|\s*[目집]\s*[半반]$/;
-const POINT_UNIT_PATTERN = /\s*(points?|pts?|moku|目|집)$/;
+const HALF_POINT_PATTERN = /^[半반][目집]$|\s*[目집]\s*[半반]$|\b\s*[半반]$/;
+const POINT_UNIT_PATTERN = /\s*(points?|pts?|moku|目|点|집)$/;
+/** Includes the Arabic separator, and what CJK keyboards type for a period or comma. */
+const DECIMAL_SEPARATOR_PATTERN = /\s*[.,。、·・\u066b]\s*/;
 /** Two decimals at most, so that `1,000` is not read as 1. */
 const DECIMAL_PATTERN = /^(\d{1,4}(\.\d{0,2})?|\.\d{1,2})$/;
 /** Includes the long-vowel mark, which Japanese keyboards type for the minus key. */
 const SIGN_PATTERN = /^(\+|[-‐‑–—−ー])\s*/;
-
-/** Trims, lowercases and narrows full-width forms. NFKC would turn `6½` into `61⁄2`. */
-export function normalizeInput(text: string): string {
-  return text
-    .replace(/[！-～]/g, character =>
-      String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),
-    )
-    .trim()
-    .toLowerCase();
-}
 
 /** Parses an unsigned number of points, such as `6.5`, `6,5` or `6½`; null if invalid. */
 export function parsePoints(text: string): number | null {
@@ -33,7 +25,7 @@ export function parsePoints(text: string): number | null {
     .replace(HALF_POINT_PATTERN, '.5')
     .replace(POINT_UNIT_PATTERN, '')
     .replace(FRACTION_PATTERN, (_, fraction: string) => FRACTIONS[fraction])
-    .replace(/[,。、]/, '.');
+    .replace(DECIMAL_SEPARATOR_PATTERN, '.');
   return DECIMAL_PATTERN.test(decimal) ? Number(decimal) : null;
 }
 

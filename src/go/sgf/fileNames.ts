@@ -14,6 +14,8 @@ const TYPE_NAMES: Record<RecordType, string> = {
 
 /** Surrogates and variation selectors form emoji, which Dropbox rejects. */
 const EMOJI_PART_PATTERN = /[\ud800-\udfff]|[\ufe00-\ufe0f]/g;
+/** Joiners and soft hyphens stand inside a word, so they must not become a space. */
+const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu;
 /** Includes parentheses, so that no text can imitate a duplicate's number. */
 const UNSAFE_RUN_PATTERN = /[^\p{L}\p{Mn}\p{Mc}\p{N}'_-]+/gu;
 
@@ -21,6 +23,7 @@ function sanitizeText(text: string, maxLength: number): string {
   return text
     .normalize('NFKC')
     .replace(EMOJI_PART_PATTERN, '')
+    .replace(FORMAT_CHARACTER_PATTERN, '')
     .replace(/’/g, "'")
     .replace(UNSAFE_RUN_PATTERN, ' ')
     .trim()
@@ -29,11 +32,11 @@ function sanitizeText(text: string, maxLength: number): string {
 }
 
 function createBaseName({ type, info }: NamedRecord): string {
-  const black = sanitizeText(info.blackName, MAX_PLAYER_LENGTH);
-  const white = sanitizeText(info.whiteName, MAX_PLAYER_LENGTH);
+  const blackName = sanitizeText(info.blackName, MAX_PLAYER_LENGTH);
+  const whiteName = sanitizeText(info.whiteName, MAX_PLAYER_LENGTH);
   const title =
-    black || white
-      ? `${black || 'Black'} vs ${white || 'White'}`
+    blackName || whiteName
+      ? `${blackName || 'Black'} vs ${whiteName || 'White'}`
       : sanitizeText(info.event, MAX_EVENT_LENGTH) || TYPE_NAMES[type];
   return `${info.date} ${title}`;
 }
