@@ -12,15 +12,15 @@ import {
   getCellIndex,
 } from '../../../src/go/cellGrid';
 
-const KO = createCellGrid(
+const KO_GRID = createCellGrid(
   parseBoard(`
     . X O .
     X O . O
     . X O .
   `),
 );
-const koStone = getCellIndex(KO, { x: 1, y: 1 });
-const koLiberty = getCellIndex(KO, { x: 2, y: 1 });
+const koStone = getCellIndex(KO_GRID, { x: 1, y: 1 });
+const koLiberty = getCellIndex(KO_GRID, { x: 2, y: 1 });
 
 test('agrees with the rules of play on any move sequence', () => {
   const coordinate = fc.nat(3);
@@ -38,7 +38,7 @@ test('agrees with the rules of play on any move sequence', () => {
         const result = playMove(board, color, point);
         if (result.status === 'played') {
           board = result.board;
-          playoutBoard.play(
+          playoutBoard.playStone(
             getCellIndex(grid, point),
             color === 'B' ? BLACK_CELL : WHITE_CELL,
           );
@@ -52,30 +52,30 @@ test('agrees with the rules of play on any move sequence', () => {
 });
 
 test('finds the last liberty of a chain in atari', () => {
-  const board = new PlayoutBoard(KO, []);
+  const board = new PlayoutBoard(KO_GRID, []);
 
   expect(board.getAtariPoint(board.roots[koStone])).toBe(koLiberty);
 });
 
 test('a safe chain is never in atari', () => {
-  const board = new PlayoutBoard(KO, [koStone]);
+  const board = new PlayoutBoard(KO_GRID, [koStone]);
 
   expect(board.getAtariPoint(board.roots[koStone])).toBe(NO_POINT);
 });
 
 test('a ko capture marks the point that cannot be retaken', () => {
-  const board = new PlayoutBoard(KO, []);
+  const board = new PlayoutBoard(KO_GRID, []);
 
-  board.play(koLiberty, BLACK_CELL);
+  board.playStone(koLiberty, BLACK_CELL);
 
   expect(board.koPoint).toBe(koStone);
 });
 
-test('reset restores the initial position', () => {
-  const board = new PlayoutBoard(KO, []);
+test('resetPosition restores the initial position', () => {
+  const board = new PlayoutBoard(KO_GRID, []);
 
-  board.play(koLiberty, BLACK_CELL);
-  board.reset();
+  board.playStone(koLiberty, BLACK_CELL);
+  board.resetPosition();
 
-  expect(board.cells).toEqual(KO.cells);
+  expect(board.cells).toEqual(KO_GRID.cells);
 });

@@ -6,7 +6,7 @@ import { BLACK_CELL, createCellGrid } from '../../../src/go/cellGrid';
 const grid = createCellGrid(parseBoard('X . O'));
 const stones = grid.indices.slice(0, 2);
 
-function sacrificeTwice(finalPosition) {
+function recordTwoSacrifices(finalPosition) {
   const history = new SacrificeHistory(grid);
   const finalGrid = createCellGrid(parseBoard(finalPosition));
   for (let count = 0; count < 2; count++) {
@@ -17,13 +17,13 @@ function sacrificeTwice(finalPosition) {
 }
 
 test('refuses a sacrifice that failed twice', () => {
-  expect(sacrificeTwice('. O O').requestSacrifice(stones, BLACK_CELL)).toBe(
-    false,
-  );
+  expect(
+    recordTwoSacrifices('. O O').requestSacrifice(stones, BLACK_CELL),
+  ).toBe(false);
 });
 
 test('keeps allowing a sacrifice that won its points back', () => {
-  expect(sacrificeTwice('. X X').requestSacrifice(stones, BLACK_CELL)).toBe(
-    true,
-  );
+  expect(
+    recordTwoSacrifices('. X X').requestSacrifice(stones, BLACK_CELL),
+  ).toBe(true);
 });

@@ -1,5 +1,5 @@
-// A finished game has closed borders. These passes settle the chains that
-// playouts leave in doubt in favor of the reading that closes them.
+// A finished game has closed borders. These passes give each chain that
+// playouts leave uncertain the status that closes them.
 import {
   STONE_MASK,
   listAdjacentIndices,
@@ -44,12 +44,12 @@ function getMaxSurvivalRate(chains: readonly RatedChain[]): number {
   return Math.max(...chains.map(chain => chain.survivalRate));
 }
 
-/** Selects the weaker color's chains around a neutral region, if all are in doubt. */
+/** Selects the weaker color's chains around a neutral region, if all are uncertain. */
 function selectWeakerChains(
   { grid, chains }: RatedPosition,
   region: readonly number[],
 ): RatedChain[] {
-  const [weakSide, strongSide] = [BLACK_CELL, WHITE_CELL]
+  const [weakerChains, strongerChains] = [BLACK_CELL, WHITE_CELL]
     .map(color =>
       selectChainsAt(chains, listAdjacentIndices(grid, region, color)),
     )
@@ -59,16 +59,16 @@ function selectWeakerChains(
   const isLocal =
     region.length < MAX_LOCAL_REGION_FRACTION * grid.indices.length;
   const boardSize = Math.sqrt(grid.indices.length);
-  const wallLength = listStones(strongSide).length;
+  const wallLength = listStones(strongerChains).length;
   const isEnclosed =
-    getMaxSurvivalRate(strongSide) >= CERTAIN_LIFE_RATE &&
+    getMaxSurvivalRate(strongerChains) >= CERTAIN_LIFE_RATE &&
     wallLength >= boardSize &&
-    wallLength >= MIN_WALL_STONE_RATIO * listStones(weakSide).length;
+    wallLength >= MIN_WALL_STONE_RATIO * listStones(weakerChains).length;
   const isDominant =
     isEnclosed ||
-    (isLocal && getMaxSurvivalRate(strongSide) >= EVEN_SURVIVAL_RATE);
-  return isDominant && getMaxSurvivalRate(weakSide) < CERTAIN_LIFE_RATE
-    ? weakSide
+    (isLocal && getMaxSurvivalRate(strongerChains) >= EVEN_SURVIVAL_RATE);
+  return isDominant && getMaxSurvivalRate(weakerChains) < CERTAIN_LIFE_RATE
+    ? weakerChains
     : [];
 }
 

@@ -19,7 +19,7 @@ import { getOwner } from './playout/liberties';
 import { createRandomInteger } from './playout/random';
 import { runPlayout } from './playout/runPlayout';
 import { SacrificeHistory } from './playout/SacrificeHistory';
-import type { PlayoutContext } from './playout/types';
+import type { PlayoutContext } from './playout/PlayoutContext';
 import { createSecuredBoard } from './secureAreas';
 
 const SEED = 1;
@@ -69,9 +69,11 @@ function selectContestedChains(
   if (undecidedStones.size === 0) {
     return [];
   }
-  const living = tallies.filter(tally => isDecided(tally) && tally.balance > 0);
+  const livingChains = tallies.filter(
+    tally => isDecided(tally) && tally.balance > 0,
+  );
   const areas = findComponents(
-    replaceCells(grid, listStones(living), EDGE_CELL),
+    replaceCells(grid, listStones(livingChains), EDGE_CELL),
     EMPTY_CELL | STONE_MASK,
   );
   const contestedIndices = areas
@@ -90,14 +92,14 @@ export function rateChains(grid: CellGrid): RatedChain[] {
   );
   const getRandomInteger = createRandomInteger(SEED);
   const sacrifices = new SacrificeHistory(grid);
-  let contested = tallies;
+  let contestedChains = tallies;
   let playedPointCount = 0;
   for (const playoutCount of PLAYOUT_COUNTS_BY_ROUND) {
-    if (contested.length === 0) {
+    if (contestedChains.length === 0) {
       break;
     }
     const deadChains = tallies.filter(
-      tally => tally.balance < 0 && !contested.includes(tally),
+      tally => tally.balance < 0 && !contestedChains.includes(tally),
     );
     const board = createSecuredBoard(removeChains(grid, deadChains));
     playedPointCount += playoutCount * board.emptyCount;
@@ -107,9 +109,9 @@ export function rateChains(grid: CellGrid): RatedChain[] {
     const context = { board, getRandomInteger, sacrifices };
     for (let playoutIndex = 0; playoutIndex < playoutCount; playoutIndex++) {
       runPlayout(context, playoutIndex % 2 === 0 ? BLACK_CELL : WHITE_CELL);
-      contested.forEach(tally => recordPlayout(context, tally));
+      contestedChains.forEach(tally => recordPlayout(context, tally));
     }
-    contested = selectContestedChains(grid, tallies);
+    contestedChains = selectContestedChains(grid, tallies);
   }
   return tallies.map(({ balance, playoutCount, ...chain }) => ({
     ...chain,

@@ -1,3 +1,3 @@
-export { countScore, type ScoreCount, type ScoreInput } from './countScore';
+export { countScore } from './countScore';
 export { toggleDeadGroup } from './toggleDeadGroup';
 export { formatScoreResult, hasExcludedSekiEyes } from './totals';

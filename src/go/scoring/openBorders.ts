@@ -26,22 +26,22 @@ function findGaps(
   color: number,
 ): number[] {
   const { cells, offsets } = grid;
-  const isNeutral = new Set(neutralIndices);
+  const neutralIndexSet = new Set(neutralIndices);
   const contactIndices = neutralIndices.filter(index =>
     offsets.some(offset => cells[index + offset] === (color ^ STONE_MASK)),
   );
-  const isContact = new Set(contactIndices);
+  const contactIndexSet = new Set(contactIndices);
   return findComponents(
     replaceCells(grid, contactIndices, EDGE_CELL),
     EMPTY_CELL,
   )
     .filter(
       ({ indices, borderMask }) =>
-        isNeutral.has(indices[0]) && (borderMask & color) !== 0,
+        neutralIndexSet.has(indices[0]) && (borderMask & color) !== 0,
     )
     .flatMap(({ indices }) => {
       const gap = listAdjacentIndices(grid, indices, EMPTY_CELL).filter(index =>
-        isContact.has(index),
+        contactIndexSet.has(index),
       );
       const isNarrow =
         gap.length <= MAX_GAP_POINT_COUNT && gap.length < indices.length;

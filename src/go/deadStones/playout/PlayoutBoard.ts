@@ -42,7 +42,7 @@ export class PlayoutBoard {
   /** The chains through `safeStones` can never be captured. */
   constructor(grid: CellGrid, safeStones: readonly number[]) {
     const { length } = grid.cells;
-    // The arrays share one buffer, so that `reset` is a single copy.
+    // The arrays share one buffer, so that `resetPosition` is a single copy.
     this.state = new Int32Array(8 * length);
     const getSlice = (slot: number): Int32Array =>
       this.state.subarray(slot * length, (slot + 1) * length);
@@ -73,14 +73,14 @@ export class PlayoutBoard {
     this.initialEmptyCount = this.emptyCount;
   }
 
-  reset(): void {
+  resetPosition(): void {
     this.cells.set(this.initialCells);
     this.state.set(this.initialState);
     this.emptyCount = this.initialEmptyCount;
-    this.pass();
+    this.playPass();
   }
 
-  pass(): void {
+  playPass(): void {
     this.koPoint = NO_POINT;
     this.capturePoint = NO_POINT;
   }
@@ -99,7 +99,7 @@ export class PlayoutBoard {
   }
 
   /** Plays a legal move and removes its captures. */
-  play(point: number, color: number): void {
+  playStone(point: number, color: number): void {
     const { cells, roots, offsets, libertyCounts } = this;
     this.placeStone(point, color);
     let capturedCount = 0;

@@ -32,7 +32,7 @@ export function findAtariEscape(
   color: number,
 ): number {
   const { cells, offsets, roots, chainSizes } = board;
-  let escape = NO_POINT;
+  let escapeMove = NO_POINT;
   let savedCount = 0;
   for (let direction = 0; direction < 4; direction++) {
     const neighbor = lastMove + offsets[direction];
@@ -48,11 +48,11 @@ export function findAtariEscape(
       findCounterCapture(board, root) ||
       (keepsTwoLiberties(board, liberty, color) ? liberty : NO_POINT);
     if (move !== NO_POINT) {
-      escape = move;
+      escapeMove = move;
       savedCount = chainSizes[root];
     }
   }
-  return escape;
+  return escapeMove;
 }
 
 function isRaceCandidate(board: PlayoutBoard, root: number): boolean {

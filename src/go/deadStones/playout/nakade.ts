@@ -2,6 +2,9 @@ import { EDGE_CELL, EMPTY_CELL, STONE_MASK } from '../../cellGrid';
 import { MAX_NAKADE_SIZE, countNeighborsWithin } from '../../scoring/eyes';
 import { NO_POINT, type PlayoutBoard } from './PlayoutBoard';
 
+// The flood fills here run for most playout moves and stop after a few points.
+// `traceComponent` would allocate a whole board and visit the whole component.
+
 const MIN_NAKADE_SIZE = 3;
 const BENT_FOUR_SIZE = 4;
 

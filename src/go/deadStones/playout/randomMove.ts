@@ -8,7 +8,7 @@ import {
 } from './liberties';
 import { canDestroyEye, findVitalPoint, listSacrificedStones } from './nakade';
 import { NO_POINT, type PlayoutBoard } from './PlayoutBoard';
-import type { PlayoutContext } from './types';
+import type { PlayoutContext } from './PlayoutContext';
 
 /** With fewer liberties left, a false eye may be what holds a seki. */
 const MIN_LIBERTIES_AFTER_CONNECTION = 3;

@@ -7,7 +7,7 @@ import {
   findEyeReply,
   findNakadeReply,
 } from './shapeReplies';
-import type { PlayoutContext } from './types';
+import type { PlayoutContext } from './PlayoutContext';
 
 // Multiple kos can repeat forever, so the length of a playout is limited.
 const MAX_MOVES_PER_EMPTY_POINT = 3;
@@ -33,7 +33,7 @@ function findReply(
 /** Plays the position out to two passes, leaving the result on `context.board`. */
 export function runPlayout(context: PlayoutContext, firstColor: number): void {
   const { board } = context;
-  board.reset();
+  board.resetPosition();
   const maxMoveCount =
     MAX_MOVES_PER_EMPTY_POINT * board.emptyCount + MAX_EXTRA_MOVE_COUNT;
   let color = firstColor;
@@ -43,10 +43,10 @@ export function runPlayout(context: PlayoutContext, firstColor: number): void {
     const reply = move === NO_POINT ? move : findReply(context, move, color);
     move = reply || findRandomMove(context, color);
     if (move === NO_POINT) {
-      board.pass();
+      board.playPass();
       passCount++;
     } else {
-      board.play(move, color);
+      board.playStone(move, color);
       passCount = 0;
     }
     color ^= STONE_MASK;

@@ -3,7 +3,7 @@ import { isFalseEyePoint } from '../../scoring/eyes';
 import { getSurroundingColor, keepsTwoLiberties } from './liberties';
 import { findVitalPoint } from './nakade';
 import { NO_POINT, type PlayoutBoard } from './PlayoutBoard';
-import type { PlayoutContext } from './types';
+import type { PlayoutContext } from './PlayoutContext';
 
 /** Takes the vital point of an eye space that `lastMove` opened or touched. */
 export function findNakadeReply(board: PlayoutBoard, lastMove: number): number {
@@ -19,7 +19,8 @@ export function findNakadeReply(board: PlayoutBoard, lastMove: number): number {
   return move;
 }
 
-function isSafeMove(
+/** Whether a move neither fills an own eye nor is a self-atari. */
+function isPlayableReply(
   board: PlayoutBoard,
   point: number,
   color: number,
@@ -31,7 +32,7 @@ function isSafeMove(
 }
 
 /** Whether a stone of either color at the empty `point` would complete an eye. */
-function isEyePoint(board: PlayoutBoard, point: number): boolean {
+function canCompleteEye(board: PlayoutBoard, point: number): boolean {
   const { cells, offsets } = board;
   let completesEye = false;
   // As an edge, the point counts for whichever color surrounds the rest.
@@ -59,8 +60,8 @@ export function findEyeReply(
     const point = lastMove + ringOffsets[(start + step) % 8];
     if (
       cells[point] === EMPTY_CELL &&
-      isEyePoint(board, point) &&
-      isSafeMove(board, point, color)
+      canCompleteEye(board, point) &&
+      isPlayableReply(board, point, color)
     ) {
       return point;
     }
@@ -68,7 +69,7 @@ export function findEyeReply(
   return NO_POINT;
 }
 
-function isNearColor(
+function hasColorInRing(
   { cells, ringOffsets }: PlayoutBoard,
   point: number,
   color: number,
@@ -93,8 +94,8 @@ export function findBlockingReply(
     const point = lastMove + offsets[(start + step) % 4];
     if (
       cells[point] === EMPTY_CELL &&
-      isNearColor(board, point, color) &&
-      isSafeMove(board, point, color)
+      hasColorInRing(board, point, color) &&
+      isPlayableReply(board, point, color)
     ) {
       return point;
     }
