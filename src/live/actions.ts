@@ -5,13 +5,12 @@ import { decodeState, toPoint } from './cells';
 import { listLikelyMoves } from './proposal';
 import { listDifferences, MIN_WEIGHT } from './reading';
 import { getToleratedState } from './search/position';
-import { createSearchWindow } from './search/window';
-import { commitGame, getNextColor, type CommittedGame } from './state';
+import { commitGame, startSearch, type TrackedGame } from './state';
 import type { LiveState } from './types';
 import { classifyUnclear } from './unclear';
 
 /** Commits a player's edit, which invalidates the frame under analysis. */
-export function commitEdit(state: LiveState, game: CommittedGame): LiveState {
+export function commitEdit(state: LiveState, game: TrackedGame): LiveState {
   return {
     ...commitGame(state, game),
     revision: state.revision + 1,
@@ -79,7 +78,6 @@ export function undoLastMove(state: LiveState): LiveState {
   if (moves.length === state.moves.length && moves.length === keptMoveCount) {
     return commitEdit(state, { moves: state.moves, board, ignoredReadings });
   }
-  const nextColor = getNextColor({ ...state, moves });
   const next: LiveState = {
     ...state,
     revision: state.revision + 1,
@@ -88,7 +86,7 @@ export function undoLastMove(state: LiveState): LiveState {
       ...state.ignoredReadings,
       ...diffBoards(board, proposal.board),
     ],
-    search: createSearchWindow({ board, moves, nextColor, ignoredReadings }),
+    search: startSearch({ board, moves, ignoredReadings }, state.firstColor),
   };
   return { ...next, unclear: classifyUnclear(next) };
 }

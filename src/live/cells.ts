@@ -1,6 +1,10 @@
 import type { Board, Color, Point, PointState } from '../types/board';
 import { BLACK, WHITE } from '../vision/tracking/pointStates';
 
+// Live recording indexes points row by row, without the frame of
+// `go/cellGrid.ts`, so that one index and one state code serve both a position
+// and the tracker's probabilities.
+
 const POINT_STATES: PointState[] = [null, 'B', 'W'];
 
 export function encodeState(state: PointState): number {

@@ -14,9 +14,8 @@ import {
 } from './rewriteMoves';
 import { findBestHypothesis } from './search/beamSearch';
 import { createKeyFrame } from './search/keyFrames';
-import { createStartHypothesis, listMoves } from './search/moveList';
-import { createSearchWindow } from './search/window';
-import { assertGridMatchesBoard, getNextColor } from './state';
+import { listMoves } from './search/moveList';
+import { assertGridMatchesBoard, getNextColor, startSearch } from './state';
 import type { LiveState } from './types';
 
 export interface Correction {
@@ -38,18 +37,13 @@ function appendMoves(
   { firstColor, timestamp }: { firstColor: Color; timestamp: string },
 ): Game {
   const moves = [...game.moves];
-  const window = createSearchWindow({
-    board: getFinalBoard(game),
-    moves,
-    nextColor: getNextColor({ moves, firstColor }),
-    ignoredReadings: [],
-  });
+  const board = getFinalBoard(game);
+  const window = startSearch({ board, moves, ignoredReadings: [] }, firstColor);
   window.frames.push({
     ...createKeyFrame(createCertainReading(target), timestamp),
     repeatCount: TARGET_REPEAT_COUNT,
   });
-  const start = createStartHypothesis(window);
-  const best = findBestHypothesis(start, window.frames, window.size);
+  const best = findBestHypothesis(window);
   moves.splice(window.startIndex, moves.length, ...listMoves(best, window));
   return { ...game, moves };
 }
@@ -72,6 +66,18 @@ function addCorrections(game: Game, target: Board): Game {
   };
 }
 
+function listUncommittedPassIndices(
+  { moves }: Game,
+  committedMoves: readonly Move[],
+): number[] {
+  return moves
+    .filter(
+      ({ point, index }) =>
+        point === null && committedMoves[index]?.point !== null,
+    )
+    .map(({ index }) => index);
+}
+
 /** Continues from a board that the player fixed, rewriting moves where it can. */
 export function correctBoard(
   state: LiveState,
@@ -85,13 +91,11 @@ export function correctBoard(
   let game: Game =
     countDifferences(committed, board) === 0 ? committed : proposed;
   game = rewriteMisplacedMoves(game, board);
-  const guessedPassIndices = game.moves
-    .filter(
-      ({ point, index }) =>
-        point === null && state.moves[index]?.point !== null,
-    )
-    .map(({ index }) => index);
-  game = replacePasses(game, board, guessedPassIndices);
+  game = replacePasses(
+    game,
+    board,
+    listUncommittedPassIndices(game, state.moves),
+  );
   for (let round = 0; round < APPEND_ROUND_COUNT; round++) {
     game = appendMoves(game, board, {
       firstColor: state.firstColor,
@@ -118,7 +122,7 @@ export function correctBoard(
       firstColor,
       grid,
       tracker: createTrackerState(grid),
-      isLastFrameClear: false,
+      isLastFrameUnobstructed: false,
     },
     { moves, board, ignoredReadings },
   );

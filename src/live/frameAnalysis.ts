@@ -6,6 +6,7 @@ import { STATE_MASK } from './search/position';
 import { addFrame } from './search/recovery';
 import type { SearchWindow } from './search/types';
 import type { SearchResult } from './search/window';
+import type { LiveState } from './types';
 
 /** The bounded part of the state that the analysis of a frame needs. */
 interface FrameContext {
@@ -26,6 +27,16 @@ export interface FrameResult {
   content:
     | { status: 'blackFrame' | 'boardLost' }
     | ({ status: 'observed'; reading: Reading } & SearchResult);
+}
+
+/** Creates the input of the `analyzeLiveFrame` task. */
+export function createFrameRequest(
+  state: LiveState,
+  image: RgbaImage,
+  timestamp: string,
+): FrameRequest {
+  const { revision, tracker, search } = state;
+  return { revision, timestamp, tracker, search, image };
 }
 
 export function interpretObservation(

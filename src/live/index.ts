@@ -1,6 +1,7 @@
 export { acceptProposal, finishRecording, undoLastMove } from './actions';
-export { applyFrameResult, createFrameRequest } from './advance';
+export { applyFrameResult } from './applyFrameResult';
 export { correctBoard } from './correction';
+export { createFrameRequest } from './frameAnalysis';
 export { attachPhoto, isPhotoNeeded, listPhotoUris } from './photos';
 export {
   applyRecordingToRecord,
@@ -8,10 +9,4 @@ export {
   resumeRecording,
 } from './session';
 export { getNextColor, interruptRecording, startRecording } from './state';
-export type {
-  LiveState,
-  LiveStatus,
-  Proposal,
-  Unclear,
-  UnclearReason,
-} from './types';
+export type { LiveState, Proposal, UnclearReason } from './types';

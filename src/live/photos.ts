@@ -8,7 +8,7 @@ export function isPhotoNeeded(state: LiveState): boolean {
   return state.newMovePoints.length > 0;
 }
 
-function setPhoto(moves: Move[], points: Point[], photoUri: string): Move[] {
+function assignPhoto(moves: Move[], points: Point[], photoUri: string): Move[] {
   const updatedMoves = [...moves];
   for (const point of points) {
     const move = moves
@@ -26,9 +26,12 @@ export function attachPhoto(state: LiveState, photoUri: string): LiveState {
   const { proposal, newMovePoints } = state;
   const next = { ...state, newMovePoints: [] };
   if (proposal === null) {
-    return { ...next, moves: setPhoto(state.moves, newMovePoints, photoUri) };
+    return {
+      ...next,
+      moves: assignPhoto(state.moves, newMovePoints, photoUri),
+    };
   }
-  const moves = setPhoto(proposal.moves, newMovePoints, photoUri);
+  const moves = assignPhoto(proposal.moves, newMovePoints, photoUri);
   return { ...next, proposal: { ...proposal, moves } };
 }
 

@@ -6,10 +6,21 @@ import type { Continuation } from './search/types';
 import type { LiveState, Proposal } from './types';
 
 /** The committed moves with the proposal applied. */
-export function listLikelyMoves({ moves, proposal }: LiveState): Move[] {
+export function listLikelyMoves({
+  moves,
+  proposal,
+}: {
+  moves: Move[];
+  proposal: Omit<Proposal, 'board'> | null;
+}): Move[] {
   return proposal === null
     ? moves
     : moves.slice(0, proposal.keptMoveCount).concat(proposal.moves);
+}
+
+/** The position after `listLikelyMoves`. */
+export function getLikelyBoard({ board, proposal }: LiveState): Board {
+  return proposal?.board ?? board;
 }
 
 function isSameMove(first: Move, second: Move): boolean {
@@ -50,13 +61,13 @@ export function reviseProposal(
   const likelyMoves = listLikelyMoves(state);
   const oldMoves = likelyMoves.slice(startIndex);
   const commonCount = countCommonMoves(oldMoves, moves);
-  const hasSameMarks = (): boolean =>
+  const hasSameGuessFlags = (): boolean =>
     moves.every(
       (move, offset) => move.isOrderGuessed === oldMoves[offset].isOrderGuessed,
     );
   if (
     commonCount === Math.max(oldMoves.length, moves.length) &&
-    hasSameMarks()
+    hasSameGuessFlags()
   ) {
     return { proposal: state.proposal, newMovePoints: [] };
   }
@@ -86,7 +97,7 @@ export function reviseProposal(
   }
   const commonBoard = withdrawnMoves.reduceRight(
     revertMove,
-    state.proposal?.board ?? state.board,
+    getLikelyBoard(state),
   );
   const proposal: Proposal = {
     keptMoveCount,

@@ -3,15 +3,14 @@ import { getFinalBoard } from '../go/moveEditing';
 import { countCaptures, getSetupBoard } from '../go/replay';
 import type { LiveSession } from '../types/liveSession';
 import type { GameRecord } from '../types/record';
-import { createSearchWindow } from './search/window';
-import { commitGame, getNextColor, startRecording } from './state';
+import { listLikelyMoves } from './proposal';
+import { commitGame, startRecording, startSearch } from './state';
 import type { LiveState } from './types';
 import { classifyUnclear } from './unclear';
 
-export type SessionOptions = Pick<
-  LiveSession,
-  'id' | 'recordId' | 'intervalSec'
-> & { isPaused: boolean };
+type SessionOptions = Pick<LiveSession, 'id' | 'recordId' | 'intervalSec'> & {
+  isPaused: boolean;
+};
 
 /** Writes the setup, the committed moves and their captures into `record`. */
 export function applyRecordingToRecord(
@@ -55,6 +54,10 @@ export function createLiveSession(
   };
 }
 
+function isProposalCurrent(session: LiveSession, state: LiveState): boolean {
+  return diffBoards(session.lastStableBoard, state.board).length === 0;
+}
+
 export function resumeRecording(
   session: LiveSession,
   record: GameRecord,
@@ -76,19 +79,12 @@ export function resumeRecording(
   if (proposal === null || !isProposalCurrent(session, committed)) {
     return committed;
   }
-  const moves = record.moves
-    .slice(0, proposal.keptMoveCount)
-    .concat(proposal.moves);
+  const moves = listLikelyMoves({ moves: record.moves, proposal });
   const board = getFinalBoard({ setup, moves });
-  const nextColor = getNextColor({ ...committed, moves });
   const state: LiveState = {
     ...committed,
     proposal: { ...proposal, board },
-    search: createSearchWindow({ board, moves, nextColor, ignoredReadings }),
+    search: startSearch({ board, moves, ignoredReadings }, record.toMove),
   };
   return { ...state, status: 'unclear', unclear: classifyUnclear(state) };
-}
-
-function isProposalCurrent(session: LiveSession, state: LiveState): boolean {
-  return diffBoards(session.lastStableBoard, state.board).length === 0;
 }

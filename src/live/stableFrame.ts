@@ -30,7 +30,11 @@ function listChanges(
 
 /** True when `reading` and the frame before it show no hand and the same stones. */
 export function isStableReading(state: LiveState, reading: Reading): boolean {
-  if (reading.isObstructed || !state.isLastFrameClear || !state.lastReading) {
+  if (
+    reading.isObstructed ||
+    !state.isLastFrameUnobstructed ||
+    !state.lastReading
+  ) {
     return false;
   }
   const changes = listChanges(state, reading);

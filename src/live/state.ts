@@ -3,6 +3,7 @@ import type { Board, Color, PointChange } from '../types/board';
 import type { Grid } from '../types/image';
 import type { Move } from '../types/record';
 import { createTrackerState } from '../vision/tracking/trackBoard';
+import type { SearchWindow } from './search/types';
 import { createSearchWindow } from './search/window';
 import type { LiveState } from './types';
 
@@ -13,7 +14,8 @@ export interface RecordingStart {
   firstColor: Color;
 }
 
-export interface CommittedGame {
+/** A move list, the position after it and the readings known to differ from that. */
+export interface TrackedGame {
   moves: Move[];
   board: Board;
   ignoredReadings: PointChange[];
@@ -35,6 +37,15 @@ export function assertGridMatchesBoard(grid: Grid, board: Board): void {
   }
 }
 
+/** Creates an empty search window that starts after the last move of `game`. */
+export function startSearch(
+  game: TrackedGame,
+  firstColor: Color,
+): SearchWindow {
+  const nextColor = getNextColor({ moves: game.moves, firstColor });
+  return createSearchWindow({ ...game, nextColor });
+}
+
 export function startRecording(start: RecordingStart): LiveState {
   const { grid, board, firstColor } = start;
   assertGridMatchesBoard(grid, board);
@@ -52,16 +63,15 @@ export function startRecording(start: RecordingStart): LiveState {
     revision: 0,
     newMovePoints: [],
     lastReading: null,
-    isLastFrameClear: false,
+    isLastFrameUnobstructed: false,
     lastTimestamp: new Date(0).toISOString(),
-    search: createSearchWindow({ ...game, nextColor: firstColor }),
+    search: startSearch(game, firstColor),
     tracker: createTrackerState(grid),
   };
 }
 
 /** Makes `game` the record, drops the proposal and watches for the next move. */
-export function commitGame(state: LiveState, game: CommittedGame): LiveState {
-  const nextColor = getNextColor({ ...state, ...game });
+export function commitGame(state: LiveState, game: TrackedGame): LiveState {
   return {
     ...state,
     ...game,
@@ -69,11 +79,11 @@ export function commitGame(state: LiveState, game: CommittedGame): LiveState {
     status: 'watching',
     unclear: null,
     pendingFrames: 0,
-    search: createSearchWindow({ ...game, nextColor }),
+    search: startSearch(game, state.firstColor),
   };
 }
 
 /** Breaks the sequence of consecutive frames, as after a pause. */
 export function interruptRecording(state: LiveState): LiveState {
-  return { ...state, isLastFrameClear: false, isNextFrameUrgent: true };
+  return { ...state, isLastFrameUnobstructed: false, isNextFrameUrgent: true };
 }

@@ -67,7 +67,7 @@ export interface LiveState {
   /** The latest frame that was not black; null if the board was not found in it. */
   lastReading: Reading | null;
   /** True when `lastReading` is the previous frame and shows no hand or motion. */
-  isLastFrameClear: boolean;
+  isLastFrameUnobstructed: boolean;
   /** The time of the latest frame, which also dates the moves of a correction. */
   lastTimestamp: string;
   search: SearchWindow;

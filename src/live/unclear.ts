@@ -1,5 +1,6 @@
 import { diffBoards } from '../go/board';
 import type { Point } from '../types/board';
+import { getLikelyBoard } from './proposal';
 import type { LiveState, Unclear, UnclearReason } from './types';
 
 function getProposalReason({ moves, proposal }: LiveState): UnclearReason {
@@ -23,11 +24,10 @@ export function classifyUnclear(
   state: LiveState,
   changedPoints?: Point[],
 ): Unclear {
-  const proposedBoard = state.proposal?.board ?? state.board;
   return {
     reason: getProposalReason(state),
     points:
       changedPoints ??
-      diffBoards(state.board, proposedBoard).map(({ point }) => point),
+      diffBoards(state.board, getLikelyBoard(state)).map(({ point }) => point),
   };
 }

@@ -1,9 +1,16 @@
 import { HIDDEN } from '../../vision/tracking/pointStates';
+import { encodeState, toIndex } from '../cells';
 import { CONFIDENT_WEIGHT } from '../reading';
 import { getToleratedState, STATE_MASK } from './position';
 import { findDiscrepancies, listSuccessors } from './successors';
 import { getMismatchCost } from './transitions';
-import type { FrameEvidence, Hypothesis, KeyFrame } from './types';
+import {
+  PASS,
+  type FrameEvidence,
+  type Hypothesis,
+  type MoveNode,
+  type SearchWindow,
+} from './types';
 
 const MAX_BEAM_WIDTH = 8;
 /** Hypotheses that cost this much more than the best are dropped. */
@@ -13,10 +20,32 @@ const MAX_SUCCESSOR_COUNT = 80;
 /** The most moves that can be inferred between two key frames. */
 const MAX_STEP_COUNT = 80;
 
-function collectEvidence(
-  frames: readonly KeyFrame[],
-  size: number,
-): FrameEvidence[] {
+/** The hypothesis that nothing has happened since the start of `window`. */
+function createStartHypothesis(window: SearchWindow): Hypothesis {
+  const { cells, turn, recentMoves, size } = window;
+  const lastMove = recentMoves.reduce<MoveNode | null>(
+    (previous, move) => ({
+      color: encodeState(move.color),
+      index: move.point === null ? PASS : toIndex(move.point, size),
+      captured: move.captured.map(point => toIndex(point, size)),
+      frameIndex: -1,
+      settledMove: move,
+      previous,
+    }),
+    null,
+  );
+  return {
+    cells,
+    hash: 0,
+    turn,
+    lastMove,
+    cost: 0,
+    mismatchCost: 0,
+    previous: null,
+  };
+}
+
+function collectEvidence({ frames, size }: SearchWindow): FrameEvidence[] {
   const evidence: FrameEvidence[] = [];
   const moveCosts = new Map<string, number>();
   let laterStates = new Uint8Array(size * size);
@@ -112,13 +141,13 @@ function explainFrame(
   );
   let frontier = previousBeam.map(previous => enterFrame(previous, evidence));
   let beam = pruneBeam([...frontier], MAX_BEAM_WIDTH);
-  const canCompete = ({ cost, mismatchCost }: Hypothesis): boolean =>
+  const isWithinCostGap = ({ cost, mismatchCost }: Hypothesis): boolean =>
     cost - mismatchCost <= beam[0].cost + MAX_COST_GAP;
   for (let step = 0; frontier.length > 0 && step < MAX_STEP_COUNT; step++) {
     const successors = frontier.flatMap(hypothesis =>
       listSuccessors(hypothesis, discrepancies, evidence),
     );
-    frontier = pruneBeam(successors.filter(canCompete), stepWidth);
+    frontier = pruneBeam(successors.filter(isWithinCostGap), stepWidth);
     beam = pruneBeam([...beam, ...frontier], MAX_BEAM_WIDTH);
   }
   return beam
@@ -126,11 +155,8 @@ function explainFrame(
     .map(hypothesis => leaveFrame(hypothesis, evidence));
 }
 
-/** Finds the continuation of `start` that explains `frames` at the lowest cost. */
-export function findBestHypothesis(
-  start: Hypothesis,
-  frames: readonly KeyFrame[],
-  size: number,
-): Hypothesis {
-  return collectEvidence(frames, size).reduce(explainFrame, [start])[0];
+/** Finds the moves that explain the frames of `window` at the lowest cost. */
+export function findBestHypothesis(window: SearchWindow): Hypothesis {
+  const start = createStartHypothesis(window);
+  return collectEvidence(window).reduce(explainFrame, [start])[0];
 }

@@ -32,8 +32,9 @@ function dropRedundantFrame(frames: readonly KeyFrame[]): KeyFrame[] {
   if (frames.length < 2 || first.hasChange || second.hasChange) {
     return [...frames];
   }
-  const isFirstClearer = countHiddenPoints(first) < countHiddenPoints(second);
-  return [...frames.slice(0, -2), isFirstClearer ? first : second];
+  const hasFirstFewerHiddenPoints =
+    countHiddenPoints(first) < countHiddenPoints(second);
+  return [...frames.slice(0, -2), hasFirstFewerHiddenPoints ? first : second];
 }
 
 /** Returns the frames of `window` with `reading` merged into the last or appended. */

@@ -1,5 +1,6 @@
+import { getDistance } from '../../go/board';
 import { ACTIVATION_SCALE, type Tensor } from '../../vision/network/types';
-import { getOpponentCode } from '../cells';
+import { getOpponentCode, toPoint } from '../cells';
 import {
   MAX_TRACED_LIBERTY_COUNT,
   listNeighbors,
@@ -41,6 +42,12 @@ const SIDES = [
 /** A rotation or reflection, as the board steps for one step along each axis. */
 type Symmetry = [xx: number, xy: number, yx: number, yy: number];
 
+interface Neighborhood {
+  origin: number;
+  size: number;
+  symmetry: Symmetry;
+}
+
 /** Writes one-hot groups one after another. */
 class FeatureWriter {
   readonly data = new Int16Array(FEATURE_COUNT);
@@ -64,7 +71,7 @@ function getSymmetry(dx: number, dy: number): Symmetry {
     : [0, signY, signX, 0];
 }
 
-/** Returns -1 outside the board. */
+/** Returns `OFF_BOARD` outside the board. */
 function getOffsetIndex(
   { origin, size, symmetry }: Neighborhood,
   dx: number,
@@ -72,13 +79,7 @@ function getOffsetIndex(
 ): number {
   const x = (origin % size) + dx * symmetry[0] + dy * symmetry[2];
   const y = Math.floor(origin / size) + dx * symmetry[1] + dy * symmetry[3];
-  return x < 0 || y < 0 || x >= size || y >= size ? -1 : y * size + x;
-}
-
-interface Neighborhood {
-  origin: number;
-  size: number;
-  symmetry: Symmetry;
+  return x < 0 || y < 0 || x >= size || y >= size ? OFF_BOARD : y * size + x;
 }
 
 /** Encodes each point as the player's stone, the opponent's or off the board. */
@@ -92,7 +93,7 @@ function addPattern(
   for (let dy = -radius; dy <= radius; dy++) {
     for (let dx = -radius; dx <= radius; dx++) {
       const index = getOffsetIndex(neighborhood, dx, dy);
-      const state = index < 0 ? OFF_BOARD : cells[index] & STATE_MASK;
+      const state = index === OFF_BOARD ? OFF_BOARD : cells[index] & STATE_MASK;
       writer.addGroup(patternStates.indexOf(state), patternStates.length);
     }
   }
@@ -113,10 +114,7 @@ function getDistanceClass(first: number, second: number, size: number): number {
   if (first === PASS || second === PASS) {
     return -1;
   }
-  const distance = Math.hypot(
-    (first % size) - (second % size),
-    Math.floor(first / size) - Math.floor(second / size),
-  );
+  const distance = getDistance(toPoint(first, size), toPoint(second, size));
   return DISTANCE_LIMITS.filter(limit => distance > limit).length;
 }
 
@@ -125,33 +123,39 @@ export function encodeMove(context: MoveContext): Tensor {
   const { size, index, color, placement, lastIndex, ownLastIndex } = context;
   const opponent = getOpponentCode(color);
   const anchor = lastIndex === PASS ? index : lastIndex;
-  const [x, y] = [index % size, Math.floor(index / size)];
-  const [dx, dy] = [(anchor % size) - x, Math.floor(anchor / size) - y];
-  const around = { origin: index, size, symmetry: getSymmetry(dx, dy) };
+  const { x, y } = toPoint(index, size);
+  const anchorPoint = toPoint(anchor, size);
+  const [dx, dy] = [anchorPoint.x - x, anchorPoint.y - y];
+  const neighborhood = { origin: index, size, symmetry: getSymmetry(dx, dy) };
   const writer = new FeatureWriter();
   const addLiberties = (count: number): void =>
     writer.addGroup(count - 1, MAX_TRACED_LIBERTY_COUNT - 1);
 
-  addPattern(writer, context, around, MOVE_RADIUS);
-  addPattern(writer, context, { ...around, origin: anchor }, LAST_MOVE_RADIUS);
+  addPattern(writer, context, neighborhood, MOVE_RADIUS);
+  addPattern(
+    writer,
+    context,
+    { ...neighborhood, origin: anchor },
+    LAST_MOVE_RADIUS,
+  );
   for (const [sideX, sideY] of SIDES) {
-    const neighbor = getOffsetIndex(around, sideX, sideY);
+    const neighbor = getOffsetIndex(neighborhood, sideX, sideY);
     addLiberties(countLiberties(context, neighbor, color));
     addLiberties(countLiberties(context, neighbor, opponent));
   }
   addLiberties(placement.chain.liberties.length);
   addLiberties(countLiberties(context, anchor, opponent));
-  const pressedCounts = listNeighbors(anchor, size).map(neighbor =>
+  const adjacentLibertyCounts = listNeighbors(anchor, size).map(neighbor =>
     countLiberties(context, neighbor, color),
   );
-  addLiberties(Math.min(...pressedCounts));
+  addLiberties(Math.min(...adjacentLibertyCounts));
   writer.addGroup(Math.min(2, placement.captured.length) - 1, 2);
   writer.addGroup(Math.min(x, y, size - 1 - x, size - 1 - y), LINE_COUNT);
 
   const major = Math.max(Math.abs(dx), Math.abs(dy));
   const minor = Math.min(Math.abs(dx), Math.abs(dy));
-  const side = MAX_EXACT_OFFSET + 1;
-  writer.addGroup(major * side + minor, side * side);
+  const offsetCount = MAX_EXACT_OFFSET + 1;
+  writer.addGroup(major * offsetCount + minor, offsetCount ** 2);
   for (const [first, second] of [
     [index, lastIndex],
     [index, ownLastIndex],

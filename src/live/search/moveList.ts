@@ -1,7 +1,7 @@
 import { createMove } from '../../go/moveEditing';
 import type { Move } from '../../types/record';
 import { HIDDEN } from '../../vision/tracking/pointStates';
-import { decodeColor, encodeState, toIndex, toPoint } from '../cells';
+import { decodeColor, toPoint } from '../cells';
 import { CONFIDENT_WEIGHT } from '../reading';
 import {
   PASS,
@@ -10,31 +10,6 @@ import {
   type MoveNode,
   type SearchWindow,
 } from './types';
-
-/** The hypothesis that nothing has happened since the start of `window`. */
-export function createStartHypothesis(window: SearchWindow): Hypothesis {
-  const { cells, turn, recentMoves, size } = window;
-  const lastMove = recentMoves.reduce<MoveNode | null>(
-    (previous, move) => ({
-      color: encodeState(move.color),
-      index: move.point === null ? PASS : toIndex(move.point, size),
-      captured: move.captured.map(point => toIndex(point, size)),
-      frameIndex: -1,
-      settledMove: move,
-      previous,
-    }),
-    null,
-  );
-  return {
-    cells,
-    hash: 0,
-    turn,
-    lastMove,
-    cost: 0,
-    mismatchCost: 0,
-    previous: null,
-  };
-}
 
 export function listMoveNodes({ lastMove }: Hypothesis): MoveNode[] {
   const nodes: MoveNode[] = [];

@@ -4,6 +4,7 @@ import { getOpponentCode } from '../cells';
 // The search plays thousands of moves per frame, so it uses a flat board. The
 // low two bits of a cell hold its state. The next two hold one plus a reading
 // that is tolerated there, such as a captured stone that is not lifted yet.
+// Those bits, and a copy for each hypothesis, rule out the mutable `PlayoutBoard`.
 export const STATE_MASK = 3;
 const TOLERATED_SHIFT = 2;
 
@@ -38,7 +39,7 @@ export function listNeighbors(index: number, size: number): number[] {
   return neighbors;
 }
 
-export interface Chain {
+export interface TracedChain {
   /** Complete only when fewer than `MAX_TRACED_LIBERTY_COUNT` liberties were found. */
   stones: number[];
   liberties: number[];
@@ -51,7 +52,7 @@ export function traceChain(
   cells: Uint8Array,
   index: number,
   size: number,
-): Chain {
+): TracedChain {
   const color = cells[index] & STATE_MASK;
   const stones = [index];
   const liberties: number[] = [];
@@ -78,7 +79,7 @@ export interface Placement {
   cells: Uint8Array;
   captured: number[];
   /** The chain of the new stone. */
-  chain: Chain;
+  chain: TracedChain;
 }
 
 /** Plays on the empty point `index`; returns null for a suicide. */

@@ -2,11 +2,12 @@ import type { PointChange } from '../../types/board';
 import { EMPTY } from '../../vision/tracking/pointStates';
 import { decodeState, toPoint } from '../cells';
 import { CONFIDENT_WEIGHT, type Reading } from '../reading';
+import { findBestHypothesis } from './beamSearch';
 import { appendReading } from './keyFrames';
 import { listMoves } from './moveList';
 import { STATE_MASK } from './position';
 import type { Recovery, SearchWindow } from './types';
-import { extendWindow, searchWindow, type SearchResult } from './window';
+import { extendWindow, type SearchResult } from './window';
 
 /** Prisoners that are filled in for counting do not alternate for this long. */
 const RESUMED_MOVE_COUNT = 16;
@@ -37,7 +38,7 @@ function startRecovery(
     ...previous,
     frames: appendReading(previous, reading, timestamp),
   };
-  const best = searchWindow(extended);
+  const best = findBestHypothesis(extended);
   const moves = listMoves(best, extended);
   const lastMove = moves.pop();
   if (lastMove === undefined) {

@@ -47,6 +47,16 @@ export function findDiscrepancies(
   return { newStones, vanishedIndices };
 }
 
+function isInAtariAfterMove(
+  source: Uint8Array,
+  { index, color }: Candidate,
+  size: number,
+): boolean {
+  const cells = source.slice();
+  cells[index] = color;
+  return traceChain(cells, index, size).liberties.length === 1;
+}
+
 /**
  * Lists the points where the player to move may have played a stone that was
  * captured before any frame showed it.
@@ -84,16 +94,6 @@ function listUnseenMoveIndices(
     )
     .filter(index => isInAtariAfterMove(cells, { index, color: turn }, size));
   return [...recaptures, ...captures, ...selfAtaris, ...throwIns];
-}
-
-function isInAtariAfterMove(
-  source: Uint8Array,
-  { index, color }: Candidate,
-  size: number,
-): boolean {
-  const cells = source.slice();
-  cells[index] = color;
-  return traceChain(cells, index, size).liberties.length === 1;
 }
 
 /** Lists the hypotheses that one more move, takeback or nudge leads to. */

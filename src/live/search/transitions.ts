@@ -201,10 +201,8 @@ export function takeBackMove(
 /** Sets cells that keep their stones and tolerate another reading. */
 function tolerateReadings(
   source: Hypothesis,
-  {
-    changes,
-    cost,
-  }: { changes: { index: number; cell: number }[]; cost: number },
+  changes: readonly { index: number; cell: number }[],
+  cost: number,
   evidence: FrameEvidence,
 ): Hypothesis {
   const cells = source.cells.slice();
@@ -234,11 +232,7 @@ export function readStoneTwice(
     return null;
   }
   const change = { index, cell: createCell(EMPTY, color) };
-  return tolerateReadings(
-    source,
-    { changes: [change], cost: DOUBLE_READING_COST },
-    evidence,
-  );
+  return tolerateReadings(source, [change], DOUBLE_READING_COST, evidence);
 }
 
 /** Explains the stone of `candidate` as the one from `originIndex`, pushed aside. */
@@ -255,5 +249,5 @@ export function nudgeStone(
     { index: originIndex, cell: createCell(color, EMPTY) },
     { index, cell: createCell(EMPTY, color) },
   ];
-  return tolerateReadings(source, { changes, cost: NUDGE_COST }, evidence);
+  return tolerateReadings(source, changes, NUDGE_COST, evidence);
 }

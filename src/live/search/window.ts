@@ -1,11 +1,11 @@
 import type { Board, Color, PointChange } from '../../types/board';
 import type { Move } from '../../types/record';
-import { EMPTY } from '../../vision/tracking/pointStates';
 import { encodeBoard, encodeState, toIndex } from '../cells';
-import { CONFIDENT_WEIGHT, type Reading } from '../reading';
+import type { Reading } from '../reading';
 import { findBestHypothesis } from './beamSearch';
 import { appendReading } from './keyFrames';
-import { createStartHypothesis, listMoveNodes, listMoves } from './moveList';
+import { countMissingStones, listVanishedStones } from './missingStones';
+import { listMoveNodes, listMoves } from './moveList';
 import { createCell, STATE_MASK } from './position';
 import type { Continuation, Hypothesis, SearchWindow } from './types';
 
@@ -15,10 +15,10 @@ const MAX_TAKEBACK_COUNT = 10;
 const MAX_HELD_FRAME_COUNT = 30;
 /** One missing stone is more often misread or knocked away than removed as dead. */
 const MAX_ORDINARY_MISSING_COUNT = 1;
-/** This many stones gone without a capture mean that play has ended. */
+/** From this many stones missing without a capture, the board counts as rearranged. */
 const REARRANGED_STONE_COUNT = 5;
 
-export interface WindowStart {
+interface WindowStart {
   board: Board;
   moves: readonly Move[];
   nextColor: Color;
@@ -56,43 +56,6 @@ export function createSearchWindow(start: WindowStart): SearchWindow {
     finalCells: cells,
     recovery: null,
   };
-}
-
-/** Lists the stones of `cells` that `reading` confidently contradicts. */
-function listVanishedStones(cells: Uint8Array, reading: Reading): number[] {
-  const indices: number[] = [];
-  cells.forEach((cell, index) => {
-    if (
-      cell !== EMPTY &&
-      cell <= STATE_MASK &&
-      reading.weights[index] >= CONFIDENT_WEIGHT &&
-      reading.states[index] !== cell
-    ) {
-      indices.push(index);
-    }
-  });
-  return indices;
-}
-
-/** Counts the stones that left the board in `window` other than by a move. */
-function countMissingStones(
-  best: Hypothesis,
-  window: SearchWindow,
-  reading: Reading,
-): number {
-  const stones = best.cells.map((cell, index) =>
-    cell === window.cells[index] ? cell : cell & STATE_MASK,
-  );
-  const missingCount = listVanishedStones(stones, reading).length;
-  // A board that is cleared early in a game is not one long takeback.
-  const vanishedCount = listVanishedStones(window.finalCells, reading).length;
-  const stoneCount = stones.filter(cell => cell & STATE_MASK).length;
-  return stoneCount === 0 ? vanishedCount : missingCount;
-}
-
-export function searchWindow(window: SearchWindow): Hypothesis {
-  const { frames, size } = window;
-  return findBestHypothesis(createStartHypothesis(window), frames, size);
 }
 
 function countExcessFrames({ frames }: SearchWindow): number {
@@ -154,7 +117,7 @@ function searchBeforeRearrangement(window: SearchWindow): SearchResult {
   const earlier = { ...window, frames: window.frames.slice(0, frameCount) };
   // A last stone that left the board was removed as dead, not taken back.
   let moves: Move[] = [];
-  let hypothesis: Hypothesis | null = searchWindow(earlier);
+  let hypothesis: Hypothesis | null = findBestHypothesis(earlier);
   for (; hypothesis !== null; hypothesis = hypothesis.previous) {
     if (listMoveNodes(hypothesis).length > moves.length) {
       moves = listMoves(hypothesis, earlier);
@@ -172,7 +135,7 @@ export function extendWindow(
 ): SearchResult {
   const frames = appendReading(previous, reading, timestamp);
   const extended = { ...previous, frames, recovery: null };
-  const best = searchWindow(extended);
+  const best = findBestHypothesis(extended);
   const missingCount = countMissingStones(best, previous, reading);
   if (missingCount >= REARRANGED_STONE_COUNT) {
     return searchBeforeRearrangement(previous);

@@ -1,5 +1,4 @@
-import type { RgbaImage } from '../types/image';
-import type { FrameRequest, FrameResult } from './frameAnalysis';
+import type { FrameResult } from './frameAnalysis';
 import { reviseProposal } from './proposal';
 import { isSceneStill } from './search/keyFrames';
 import { applyStableFrame, isStableReading } from './stableFrame';
@@ -9,30 +8,20 @@ import { classifyUnclear } from './unclear';
 /** In fast play no two frames agree; a proposal this long is shown anyway. */
 const UNSTABLE_PROPOSAL_LENGTH = 3;
 
-/** Creates the input of the `analyzeLiveFrame` task. */
-export function createFrameRequest(
-  state: LiveState,
-  image: RgbaImage,
-  timestamp: string,
-): FrameRequest {
-  const { revision, tracker, search } = state;
-  return { revision, timestamp, tracker, search, image };
-}
-
 /** Keeps `unclear` in step with the proposal until two frames agree again. */
 function applyUnstableFrame(state: LiveState): LiveState {
-  const { proposal, unclear, isLastFrameClear } = state;
+  const { proposal, unclear, isLastFrameUnobstructed } = state;
   const isProposalLong =
-    isLastFrameClear &&
+    isLastFrameUnobstructed &&
     (proposal?.moves.length ?? 0) >= UNSTABLE_PROPOSAL_LENGTH;
   if (unclear?.reason === 'stonesChanged' && !isProposalLong) {
     return state;
   }
-  const description =
+  const nextUnclear =
     unclear !== null || isProposalLong ? classifyUnclear(state) : null;
   return {
     ...state,
-    unclear: description?.reason === 'stonesChanged' ? null : description,
+    unclear: nextUnclear?.reason === 'stonesChanged' ? null : nextUnclear,
   };
 }
 
@@ -40,7 +29,11 @@ function applyUnreadableFrame(
   state: LiveState,
   status: 'blackFrame' | 'boardLost',
 ): LiveState {
-  const next = { ...state, isLastFrameClear: false, isNextFrameUrgent: false };
+  const next = {
+    ...state,
+    isLastFrameUnobstructed: false,
+    isNextFrameUrgent: false,
+  };
   if (status === 'blackFrame') {
     return { ...next, status };
   }
@@ -82,7 +75,7 @@ export function applyFrameResult(
     ...reviseProposal(state, continuation),
     search: content.window,
     lastReading: reading,
-    isLastFrameClear: !reading.isObstructed,
+    isLastFrameUnobstructed: !reading.isObstructed,
     isNextFrameUrgent: !isStable && !isSceneStill(content.window),
   };
   if (!isStable) {
