@@ -1,4 +1,9 @@
-import { createEmptyBoard, getOpponent, listPoints } from '../../src/go/board';
+import {
+  createEmptyBoard,
+  getOpponent,
+  includesPoint,
+  listPoints,
+} from '../../src/go/board';
 import { playMove } from '../../src/go/rules';
 import type { Color, Point } from '../../src/types/board';
 import { createRandom } from '../synthetic';
@@ -20,7 +25,7 @@ export function createRandomGame(options: {
   const playRandomMove = (color: Color): Point | null => {
     // Avoiding the points just captured rules out an immediate ko recapture.
     const points = listPoints(board, null).filter(
-      ({ x, y }) => !lastCaptures.some(stone => stone.x === x && stone.y === y),
+      point => !includesPoint(lastCaptures, point),
     );
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
       const point = random.pickItem(points);

@@ -6,7 +6,7 @@ import {
 import type { ScriptedFrame } from './script';
 
 /** What stays the same throughout a game: the room, the board and the camera. */
-export type Room = Pick<
+type SceneSettings = Pick<
   BoardSceneOptions,
   'seed' | 'width' | 'height' | 'difficulty'
 >;
@@ -14,9 +14,12 @@ export type Room = Pick<
 /** Leaves space around the board, so that a bump keeps it in the picture. */
 const BOARD_FILL = 0.88;
 
-export function renderFrame(frame: ScriptedFrame, room: Room): BoardScene {
+export function renderFrame(
+  frame: ScriptedFrame,
+  settings: SceneSettings,
+): BoardScene {
   return renderBoardScene({
-    ...room,
+    ...settings,
     ...frame,
     viewpoint: { fill: BOARD_FILL, offset: { x: 0, y: 0 } },
   });

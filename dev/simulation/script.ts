@@ -158,12 +158,12 @@ export function createFrameScript({
     );
     // Without a new move, the hand is on its way to play the next one.
     const handMove = newMoveCount > 0 ? lastMove : moves[moveCount];
-    const lingeringChanges = unliftedStones.map(point => ({
+    const unliftedChanges = unliftedStones.map(point => ({
       point,
       state: getOpponent(lastMove.color),
     }));
     addFrame(
-      applyChanges(board, lingeringChanges),
+      applyChanges(board, unliftedChanges),
       hasHand ? createHand(handMove, random) : undefined,
     );
   }

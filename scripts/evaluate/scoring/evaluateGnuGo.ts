@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { loadBoard, queryPoints, startGnuGo } from './gnuGo';
 import { getBoard, readManifest } from './manifest';
-import { printReport, type Estimate } from './report';
+import { printScoringReport, type Estimate } from './report';
 
 const USAGE = `usage: tsx scripts/evaluate/scoring/evaluateGnuGo.ts <manifest.json>
   --gnugo <path>  default gnugo`;
@@ -31,8 +31,8 @@ async function main(): Promise<void> {
     const elapsedMs = performance.now() - startTime;
     estimates.push({ entry, deadStones, elapsedMs });
   }
-  engine.stop();
-  printReport(estimates);
+  engine.stopProcess();
+  printScoringReport(estimates);
 }
 
 main().catch((error: Error) => {

@@ -11,7 +11,7 @@ import {
 import { formatPoint } from '../../../src/go/coordinates';
 import { COLORS, type Board, type Color } from '../../../src/types/board';
 import { clearBoard, queryPoints, startGnuGo, type GnuGo } from './gnuGo';
-import { toPairs, type ScoringEntry } from './manifest';
+import { toCoordinatePairs, type ScoringEntry } from './manifest';
 
 const USAGE = `usage: tsx scripts/evaluate/scoring/generateGames.ts <manifest.json>
   --games <size:count,...>  default 9:60,13:20,19:5
@@ -55,7 +55,7 @@ async function playUntilTwoPasses(engine: GnuGo): Promise<void> {
   }
 }
 
-async function readBoard(engine: GnuGo, boardSize: number): Promise<Board> {
+async function queryBoard(engine: GnuGo, boardSize: number): Promise<Board> {
   let board = createEmptyBoard(boardSize);
   for (const state of COLORS) {
     const stones = await queryPoints(engine, `list_stones ${state}`, boardSize);
@@ -79,16 +79,16 @@ async function generateGame(
   await playRandomOpening(engine, options);
   await playUntilTwoPasses(engine);
   await engine.sendCommand(`level ${LABELING_LEVEL}`);
-  const listStones = (status: string): ReturnType<typeof queryPoints> =>
+  const queryStones = (status: string): ReturnType<typeof queryPoints> =>
     queryPoints(engine, `final_status_list ${status}`, boardSize);
   return {
     id: `${boardSize}x${boardSize}-seed-${seed}`,
-    rows: formatBoard(await readBoard(engine, boardSize)).split('\n'),
+    rows: formatBoard(await queryBoard(engine, boardSize)).split('\n'),
     komi: KOMI,
     blackPrisoners: Number(await engine.sendCommand('captures B')),
     whitePrisoners: Number(await engine.sendCommand('captures W')),
-    deadStones: toPairs(await listStones('dead')),
-    tags: (await listStones('seki')).length > 0 ? ['seki'] : [],
+    deadStones: toCoordinatePairs(await queryStones('dead')),
+    tags: (await queryStones('seki')).length > 0 ? ['seki'] : [],
     source: { repo: 'GNU Go self-play' },
   };
 }
@@ -117,7 +117,7 @@ async function main(): Promise<void> {
       await writeFile(manifestPath, JSON.stringify(entries));
     }
   }
-  engine.stop();
+  engine.stopProcess();
 }
 
 main().catch((error: Error) => {

@@ -8,7 +8,7 @@ import { COLORS, type Board, type Point } from '../../../src/types/board';
 export interface GnuGo {
   /** Resolves to the response text; rejects when the engine refuses. */
   sendCommand(command: string): Promise<string>;
-  stop(): void;
+  stopProcess(): void;
 }
 
 export function startGnuGo(executablePath: string): GnuGo {
@@ -30,7 +30,7 @@ export function startGnuGo(executablePath: string): GnuGo {
       }
       return response.slice(1).trim();
     },
-    stop: () => child.stdin.end(),
+    stopProcess: () => child.stdin.end(),
   };
 }
 

@@ -1,15 +1,19 @@
 import { startAnalysisProcess } from '../../support/analysisProcess';
+import { selectEntries } from '../selectEntries';
 import type { Evaluator } from '../types';
-import { getBoard, readManifest, toPairs } from './manifest';
-import { isExact, printCountCheck, printReport, type Estimate } from './report';
+import { getBoard, readManifest, toCoordinatePairs } from './manifest';
+import {
+  isExact,
+  printCountCheck,
+  printScoringReport,
+  type Estimate,
+} from './report';
 
 export const evaluate: Evaluator = async options => {
-  const entries = (await readManifest(options.manifestPath)).filter(entry =>
-    entry.id.includes(options.idFilter),
+  const entries = selectEntries(
+    await readManifest(options.manifestPath),
+    options.idFilter,
   );
-  if (entries.length === 0) {
-    throw new RangeError(`no entry has an id containing "${options.idFilter}"`);
-  }
   const analysisProcess = startAnalysisProcess(options.isJitless);
   const estimates: Estimate[] = [];
   for (const entry of entries) {
@@ -22,11 +26,11 @@ export const evaluate: Evaluator = async options => {
   analysisProcess.stop();
 
   printCountCheck(entries);
-  printReport(estimates);
+  printScoringReport(estimates);
   return {
     results: estimates.map(({ entry, deadStones, elapsedMs }) => ({
       id: entry.id,
-      deadStones: toPairs(deadStones),
+      deadStones: toCoordinatePairs(deadStones),
       elapsedMs,
     })),
     accuracy: estimates.filter(isExact).length / estimates.length,

@@ -37,7 +37,9 @@ export function getLabeledDeadStones(entry: ScoringEntry): Point[] {
   return entry.deadStones.map(([x, y]) => ({ x, y }));
 }
 
-export function toPairs(points: readonly Point[]): [number, number][] {
+export function toCoordinatePairs(
+  points: readonly Point[],
+): [number, number][] {
   return points.map(({ x, y }) => [x, y]);
 }
 

@@ -98,18 +98,18 @@ export function printCountCheck(entries: readonly ScoringEntry[]): void {
   if (checkedEntries.length === 0) {
     return;
   }
-  const wrongEntries = checkedEntries.filter(
+  const miscountedEntries = checkedEntries.filter(
     entry => !isCountedAsExpected(entry),
   );
   const ratio = formatRatio(
-    checkedEntries.length - wrongEntries.length,
+    checkedEntries.length - miscountedEntries.length,
     checkedEntries.length,
   );
   console.log(`Count as expected with the labeled dead stones: ${ratio}`);
-  wrongEntries.forEach(entry => console.log(`${entry.id}: wrong count`));
+  miscountedEntries.forEach(entry => console.log(`${entry.id}: wrong count`));
 }
 
-export function printReport(estimates: readonly Estimate[]): void {
+export function printScoringReport(estimates: readonly Estimate[]): void {
   console.log(formatSummary('Total', estimates));
   printBreakdown('size', estimates, ({ rows }) => [
     `${rows.length}x${rows.length}`,

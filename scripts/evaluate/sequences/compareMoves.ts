@@ -8,7 +8,7 @@ export interface Stone {
 }
 
 /** Leaves out the passes. */
-export function listStones(moves: readonly ScriptedMove[]): Stone[] {
+export function listPlayedStones(moves: readonly ScriptedMove[]): Stone[] {
   return moves.flatMap(({ color, point }) =>
     point ? { color, ...point } : [],
   );

@@ -10,7 +10,7 @@ import type { GridCorners, RgbaImage } from '../../../src/types/image';
 import { boardSizeSchema, colorSchema } from '../../../src/types/primitives';
 import { loadImage } from '../../support/loadImage';
 import { readGame } from '../../support/readGame';
-import { listStones, type Stone } from './compareMoves';
+import { listPlayedStones, type Stone } from './compareMoves';
 
 /** The frames of one game, with what set-up confirms and the true moves. */
 export interface Sequence {
@@ -61,6 +61,7 @@ function createRecordedSequence(
         const fileName = `${String(index).padStart(4, '0')}.jpg`;
         const image = await loadImage(path.join(directory, id, fileName));
         yield image;
+        // A move needs two frames that agree, as a camera would take them.
         if (entry.kind === 'photo-per-move') {
           yield image;
         }
@@ -69,25 +70,25 @@ function createRecordedSequence(
   };
 }
 
-/** Renders a game in each profile; `seed` chooses its room and its timing. */
+/** Renders a game in each profile; `seed` chooses its scene and its timing. */
 function listRenderedSequences(filePath: string, seed: number): Sequence[] {
   const game = readGame(filePath);
   return Object.entries(PROFILES).map(([profileName, profile]) => {
     const frames = createFrameScript({ ...game, profile, seed });
     const { width, height } = profile;
-    const room = { seed, width, height, difficulty: 'varied' as const };
+    const settings = { seed, width, height, difficulty: 'varied' as const };
     return {
       id: `${path.parse(filePath).name}-${profileName}`,
       groups: [`profile ${profileName}`],
-      expectedStones: listStones(game.moves),
+      expectedStones: listPlayedStones(game.moves),
       getStart: () => ({
-        grid: renderFrame(frames[0], room).grid,
+        grid: renderFrame(frames[0], settings).grid,
         board: game.setup,
         firstColor: game.moves[0].color,
       }),
       async *readFrames() {
         for (const frame of frames) {
-          yield renderFrame(frame, room).image;
+          yield renderFrame(frame, settings).image;
         }
       },
     };
