@@ -47,15 +47,15 @@ test('a result that the user typed survives a recount', () => {
 });
 
 test('a handicap without stones removes the handicap compensation', () => {
-  const compensated = {
+  const original = {
     ...record,
     score: { ...score, handicapCompensation: 4 },
     info: { ...record.info, handicap: 4 },
   };
 
-  const edited = reconcileScore(compensated, {
-    ...compensated,
-    info: { ...compensated.info, handicap: 1 },
+  const edited = reconcileScore(original, {
+    ...original,
+    info: { ...original.info, handicap: 1 },
   });
 
   expect(edited.score.handicapCompensation).toBe(0);

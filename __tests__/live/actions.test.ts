@@ -2,21 +2,12 @@ import { createObservation } from '../../dev/simulation/observation';
 import {
   acceptProposal,
   applyFrameResult,
-  attachPhoto,
   finishRecording,
-  isPhotoNeeded,
-  listPhotoUris,
   undoLastMove,
 } from '../../src/live';
 import { interpretObservation } from '../../src/live/frameAnalysis';
-import {
-  formatMoves,
-  playSteps,
-  setPoints,
-  showFrame,
-  showStable,
-  startGame,
-} from './helpers';
+import { formatMoves, setPoints } from '../go/notation';
+import { applyFramePair, playSteps, startGame } from './simulatedRecording';
 
 test('commits by itself again after a proposal is accepted', () => {
   const state = playSteps(
@@ -28,10 +19,10 @@ test('commits by itself again after a proposal is accepted', () => {
 });
 
 test('does not add an undone stone again while it stays on the board', () => {
-  const played = playSteps(startGame(), 'B E5');
-  const state = showStable(
-    showStable(undoLastMove(played), played.board),
-    played.board,
+  const playedState = playSteps(startGame(), 'B E5');
+  const state = applyFramePair(
+    applyFramePair(undoLastMove(playedState), playedState.board),
+    playedState.board,
   );
 
   expect(state).toMatchObject({
@@ -53,17 +44,22 @@ test('records an undone stone that is lifted and played again', () => {
 
 test('keeps watching after a capture is undone', () => {
   const board = setPoints('W A1, B A2');
-  const played = playSteps(startGame(board), 'B B1, - A1');
+  const playedState = playSteps(startGame(board), 'B B1, - A1');
 
-  expect(showStable(undoLastMove(played), played.board)).toMatchObject({
+  expect(
+    applyFramePair(undoLastMove(playedState), playedState.board),
+  ).toMatchObject({
     board,
     status: 'watching',
   });
 });
 
 test('undoes the last proposed move before any committed one', () => {
-  const played = playSteps(startGame(), 'B E5', 'W C3, B G7');
-  const state = showStable(undoLastMove(played), played.proposal.board);
+  const playedState = playSteps(startGame(), 'B E5', 'W C3, B G7');
+  const state = applyFramePair(
+    undoLastMove(playedState),
+    playedState.proposal.board,
+  );
 
   expect(formatMoves(acceptProposal(state).moves)).toBe('B E5, W C3');
 });
@@ -75,14 +71,14 @@ test('has nothing to undo before the first move', () => {
 });
 
 test('discards the result of a frame that was analyzed during an edit', () => {
-  const played = playSteps(startGame(), 'B E5');
+  const playedState = playSteps(startGame(), 'B E5');
   const result = interpretObservation(
-    { ...played, timestamp: played.lastTimestamp },
-    createObservation(setPoints('W C3', played.board)),
+    { ...playedState, timestamp: playedState.lastTimestamp },
+    createObservation(setPoints('W C3', playedState.board)),
   );
-  const undone = undoLastMove(played);
+  const undoneState = undoLastMove(playedState);
 
-  expect(applyFrameResult(undone, result)).toBe(undone);
+  expect(applyFrameResult(undoneState, result)).toBe(undoneState);
 });
 
 test.each([
@@ -98,33 +94,3 @@ test.each([
     ).toBe(expectedMoves);
   },
 );
-
-test('keeps the photo of the frame in which a move first appeared', () => {
-  const board = setPoints('B E5');
-  const seen = showFrame(startGame(), board);
-  const committed = showFrame(attachPhoto(seen, 'first.jpg'), board);
-
-  expect([isPhotoNeeded(seen), isPhotoNeeded(committed)]).toEqual([
-    true,
-    false,
-  ]);
-  expect(committed.moves[0].photoUri).toBe('first.jpg');
-});
-
-test('keeps the photos of a proposal as it grows', () => {
-  let state = attachPhoto(
-    showFrame(startGame(), setPoints('B E5, W C3')),
-    'first.jpg',
-  );
-  state = attachPhoto(
-    showFrame(state, setPoints('B E5, W C3, B G7')),
-    'second.jpg',
-  );
-
-  expect(state.proposal.moves.map(move => move.photoUri)).toEqual([
-    'first.jpg',
-    'first.jpg',
-    'second.jpg',
-  ]);
-  expect(listPhotoUris(state)).toEqual(['first.jpg', 'second.jpg']);
-});

@@ -2,19 +2,14 @@ import fc from 'fast-check';
 import { applyChanges } from '../../src/go/board';
 import { applyMove } from '../../src/go/replay';
 import { correctBoard, getNextColor } from '../../src/live';
-import {
-  formatMoves,
-  parsePoint,
-  playSteps,
-  setPoints,
-  showStable,
-  startGame,
-} from './helpers';
+import { getLikelyBoard } from '../../src/live/proposal';
+import { formatMoves, parsePoint, setPoints } from '../go/notation';
+import { applyFramePair, playSteps, startGame } from './simulatedRecording';
 
-const PLAYED = playSteps(startGame(), 'B E5', 'W C3', 'B G7', 'W C7');
+const FOUR_MOVE_STATE = playSteps(startGame(), 'B E5', 'W C3', 'B G7', 'W C7');
 
 function correctPoints(state, text, nextColor = undefined) {
-  const board = setPoints(text, state.proposal?.board ?? state.board);
+  const board = setPoints(text, getLikelyBoard(state));
   return correctBoard(state, { board, grid: state.grid, nextColor });
 }
 
@@ -25,31 +20,31 @@ test('turns two confirmed stones into moves and continues from them', () => {
 });
 
 test('relocates the move of a misplaced stone', () => {
-  expect(formatMoves(correctPoints(PLAYED, '- C3, W D3').moves)).toBe(
+  expect(formatMoves(correctPoints(FOUR_MOVE_STATE, '- C3, W D3').moves)).toBe(
     'B E5, W D3, B G7, W C7',
   );
 });
 
 test('deletes the last move when its stone is removed', () => {
-  expect(formatMoves(correctPoints(PLAYED, '- C7').moves)).toBe(
+  expect(formatMoves(correctPoints(FOUR_MOVE_STATE, '- C7').moves)).toBe(
     'B E5, W C3, B G7',
   );
 });
 
 test('turns an earlier move into a pass when its stone is removed', () => {
-  expect(formatMoves(correctPoints(PLAYED, '- C3').moves)).toBe(
+  expect(formatMoves(correctPoints(FOUR_MOVE_STATE, '- C3').moves)).toBe(
     'B E5, W pass, B G7, W C7',
   );
 });
 
 test('deletes a false stone together with the pass that it caused', () => {
-  const state = playSteps(PLAYED, 'W A1', 'B G3');
+  const state = playSteps(FOUR_MOVE_STATE, 'W A1', 'B G3');
 
   expect(formatMoves(correctPoints(state, '- A1').moves.slice(4))).toBe('B G3');
 });
 
 test('puts a missed stone in place of the offered pass', () => {
-  const state = playSteps(PLAYED, 'W G3');
+  const state = playSteps(FOUR_MOVE_STATE, 'W G3');
 
   expect(formatMoves(correctPoints(state, 'B A1').moves.slice(4))).toBe(
     'B A1, W G3',
@@ -81,13 +76,16 @@ test('changes the setup while there is no move', () => {
 });
 
 test('sets the side to move with a pass', () => {
-  expect(getNextColor(correctPoints(PLAYED, 'B E5', 'W'))).toBe('W');
+  expect(getNextColor(correctPoints(FOUR_MOVE_STATE, 'B E5', 'W'))).toBe('W');
 });
 
 test('goes on recording when the camera still misreads a corrected point', () => {
-  const misread = setPoints('W A1', PLAYED.board);
-  const corrected = correctPoints(showStable(PLAYED, misread), '- A1');
-  const state = showStable(corrected, setPoints('B G3', misread));
+  const misreadBoard = setPoints('W A1', FOUR_MOVE_STATE.board);
+  const correctedState = correctPoints(
+    applyFramePair(FOUR_MOVE_STATE, misreadBoard),
+    '- A1',
+  );
+  const state = applyFramePair(correctedState, setPoints('B G3', misreadBoard));
 
   expect(formatMoves(state.moves.slice(4))).toBe('B G3');
 });
@@ -100,10 +98,10 @@ test('always yields moves that replay to the corrected board', () => {
   });
   fc.assert(
     fc.property(fc.array(change, { maxLength: 20 }), changes => {
-      const board = applyChanges(PLAYED.board, changes);
-      const { moves, setup } = correctBoard(PLAYED, {
+      const board = applyChanges(FOUR_MOVE_STATE.board, changes);
+      const { moves, setup } = correctBoard(FOUR_MOVE_STATE, {
         board,
-        grid: PLAYED.grid,
+        grid: FOUR_MOVE_STATE.grid,
       });
 
       expect(moves.reduce(applyMove, setup)).toEqual(board);

@@ -11,20 +11,22 @@ import {
 import {
   EMPTY_BOARD,
   formatMoves,
-  observe,
   parsePoint,
-  playSteps,
   setPoints,
-  showFrame,
-  showStable,
+} from '../go/notation';
+import {
+  applyFrame,
+  applyFramePair,
+  applyObservation,
+  playSteps,
   startGame,
-} from './helpers';
+} from './simulatedRecording';
 
-const ONE_STONE = setPoints('B E5');
-const ATARI = setPoints('W A1, W B1, B A2, B B2');
+const ONE_STONE_BOARD = setPoints('B E5');
+const ATARI_BOARD = setPoints('W A1, W B1, B A2, B B2');
 
 test('commits nothing on one frame and asks for the next promptly', () => {
-  const state = showFrame(startGame(), ONE_STONE);
+  const state = applyFrame(startGame(), ONE_STONE_BOARD);
 
   expect(state).toMatchObject({
     moves: [],
@@ -34,7 +36,7 @@ test('commits nothing on one frame and asks for the next promptly', () => {
 });
 
 test('commits a stone of the expected color when two frames agree', () => {
-  const state = showStable(startGame(), ONE_STONE);
+  const state = applyFramePair(startGame(), ONE_STONE_BOARD);
 
   expect(formatMoves(state.moves)).toBe('B E5');
   expect(state).toMatchObject({
@@ -51,22 +53,29 @@ test('starts from handicap stones with White to play', () => {
   expect(getNextColor(state)).toBe('B');
 });
 
-test('does not count a frame with a hand as one of the two', () => {
-  const withHand = showFrame(startGame(), ONE_STONE, 'A1 A2 B1');
+test('reports a hand over the board', () => {
+  expect(applyFrame(startGame(), ONE_STONE_BOARD, 'A1 A2 B1').status).toBe(
+    'handOverBoard',
+  );
+});
 
-  expect(withHand.status).toBe('handOverBoard');
-  expect(showFrame(withHand, ONE_STONE).moves).toEqual([]);
+test('does not count a frame with a hand as one of the two', () => {
+  const state = applyFrame(startGame(), ONE_STONE_BOARD, 'A1 A2 B1');
+
+  expect(applyFrame(state, ONE_STONE_BOARD).moves).toEqual([]);
 });
 
 test('treats a moving board as a hand', () => {
-  const observation = { ...createObservation(ONE_STONE), hasMoved: true };
+  const observation = { ...createObservation(ONE_STONE_BOARD), hasMoved: true };
 
-  expect(observe(startGame(), observation).status).toBe('handOverBoard');
+  expect(applyObservation(startGame(), observation).status).toBe(
+    'handOverBoard',
+  );
 });
 
 test('returns to the idle rate under a resting hand', () => {
   const state = [1, 2, 3].reduce(
-    previous => showFrame(previous, EMPTY_BOARD, 'A1 A2 B1'),
+    previous => applyFrame(previous, EMPTY_BOARD, 'A1 A2 B1'),
     startGame(),
   );
 
@@ -74,38 +83,41 @@ test('returns to the idle rate under a resting hand', () => {
 });
 
 test('does not pair frames across an interruption', () => {
-  const state = interruptRecording(showFrame(startGame(), ONE_STONE));
+  const state = interruptRecording(applyFrame(startGame(), ONE_STONE_BOARD));
 
-  expect(showFrame(state, ONE_STONE).moves).toEqual([]);
+  expect(applyFrame(state, ONE_STONE_BOARD).moves).toEqual([]);
 });
 
 test('records the stones that a move captures', () => {
-  const state = playSteps(startGame(ATARI), 'B C1, - A1, - B1');
+  const state = playSteps(startGame(ATARI_BOARD), 'B C1, - A1, - B1');
 
   expect(state.moves[0].captured).toHaveLength(2);
   expect(state.board).toEqual(setPoints('B A2, B B2, B C1'));
 });
 
 test('keeps watching while captured stones are lifted one by one', () => {
-  const unlifted = setPoints('B C1', ATARI);
-  let state = showStable(startGame(ATARI), unlifted);
-  state = showStable(state, setPoints('- A1', unlifted));
+  const unliftedBoard = setPoints('B C1', ATARI_BOARD);
+  let state = applyFramePair(startGame(ATARI_BOARD), unliftedBoard);
+  state = applyFramePair(state, setPoints('- A1', unliftedBoard));
 
   expect(state.status).toBe('watching');
   expect(state.moves[0].captured).toHaveLength(2);
 });
 
 test('sees a new stone on a point whose captured stone was lifted', () => {
-  let state = showStable(startGame(ATARI), setPoints('B C1', ATARI));
+  let state = applyFramePair(
+    startGame(ATARI_BOARD),
+    setPoints('B C1', ATARI_BOARD),
+  );
   state = playSteps(state, '- A1', 'W A1');
 
   expect(formatMoves(state.moves)).toBe('B C1, W A1');
 });
 
 test('commits every move of a ko fight', () => {
-  const ko = setPoints('B D5, B E6, B E4, W E5, W F6, W F4, W G5');
+  const koBoard = setPoints('B D5, B E6, B E4, W E5, W F6, W F4, W G5');
   const state = playSteps(
-    startGame(ko),
+    startGame(koBoard),
     'B F5, - E5',
     'W A1',
     'B A2',
@@ -126,7 +138,7 @@ test('is unclear about two new stones and highlights them', () => {
 });
 
 test('is unclear about a stone that vanishes without a capture', () => {
-  const state = playSteps(startGame(ATARI), 'B E5, - A1');
+  const state = playSteps(startGame(ATARI_BOARD), 'B E5, - A1');
 
   expect(state).toMatchObject({
     moves: [],
@@ -148,31 +160,45 @@ test('offers a pass for a stone of the wrong color', () => {
 });
 
 test('clears Unclear by itself when the board agrees again', () => {
-  const unclear = playSteps(startGame(), 'B E5', 'W C3, B C4');
+  const unclearState = playSteps(startGame(), 'B E5', 'W C3, B C4');
 
-  expect(showStable(unclear, ONE_STONE)).toMatchObject({
+  expect(applyFramePair(unclearState, ONE_STONE_BOARD)).toMatchObject({
     status: 'watching',
     unclear: null,
     proposal: null,
   });
 });
 
-test('reports a black frame and recovers', () => {
-  const state = observe(startGame(), { status: 'blackFrame' });
-
-  expect(state.status).toBe('blackFrame');
-  expect(formatMoves(showStable(state, ONE_STONE).moves)).toBe('B E5');
+test('reports a black frame', () => {
+  expect(applyObservation(startGame(), { status: 'blackFrame' }).status).toBe(
+    'blackFrame',
+  );
 });
 
-test('reports a lost board from the second frame without it', () => {
-  const first = observe(showStable(startGame(), ONE_STONE), {
-    status: 'boardLost',
+test('commits a move after a black frame', () => {
+  const state = applyObservation(startGame(), { status: 'blackFrame' });
+
+  expect(formatMoves(applyFramePair(state, ONE_STONE_BOARD).moves)).toBe(
+    'B E5',
+  );
+});
+
+describe('frames without the board', () => {
+  const observation = { status: 'boardLost' };
+  const firstState = applyObservation(
+    applyFramePair(startGame(), ONE_STONE_BOARD),
+    observation,
+  );
+
+  test('the first is reported as a hand', () => {
+    expect(firstState.status).toBe('handOverBoard');
   });
 
-  expect(first.status).toBe('handOverBoard');
-  expect(observe(first, { status: 'boardLost' }).unclear.reason).toBe(
-    'boardLost',
-  );
+  test('the second is reported as a lost board', () => {
+    expect(applyObservation(firstState, observation).unclear.reason).toBe(
+      'boardLost',
+    );
+  });
 });
 
 test('rejects a grid of another size than the board', () => {

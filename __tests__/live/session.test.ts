@@ -6,13 +6,8 @@ import {
   undoLastMove,
 } from '../../src/live';
 import { liveSessionSchema } from '../../src/types/liveSession';
-import {
-  formatMoves,
-  playSteps,
-  setPoints,
-  showStable,
-  startGame,
-} from './helpers';
+import { formatMoves, setPoints } from '../go/notation';
+import { applyFramePair, playSteps, startGame } from './simulatedRecording';
 
 const RECORD = {
   id: 'record',
@@ -27,7 +22,7 @@ const OPTIONS = {
   isPaused: false,
 };
 
-function saveAndResume(state, recordState = state) {
+function resumeStoredSession(state, recordState = state) {
   const json = JSON.stringify(createLiveSession(state, OPTIONS));
   return resumeRecording(
     liveSessionSchema.parse(JSON.parse(json)),
@@ -48,7 +43,7 @@ test('writes the captures of each color into the record', () => {
 });
 
 test('resumes after the committed moves', () => {
-  const state = saveAndResume(
+  const state = resumeStoredSession(
     playSteps(startGame(setPoints('B C3, B G7'), 'W'), 'W E5'),
   );
 
@@ -56,7 +51,9 @@ test('resumes after the committed moves', () => {
 });
 
 test('resumes with the proposal, which keeps growing', () => {
-  const state = saveAndResume(playSteps(startGame(), 'B E5', 'W C3, B G7'));
+  const state = resumeStoredSession(
+    playSteps(startGame(), 'B E5', 'W C3, B G7'),
+  );
 
   expect(state.status).toBe('unclear');
   expect(formatMoves(playSteps(state, 'W C7').proposal.moves)).toBe(
@@ -65,16 +62,19 @@ test('resumes with the proposal, which keeps growing', () => {
 });
 
 test('still ignores an undone stone after resuming', () => {
-  const played = playSteps(startGame(), 'B E5');
+  const playedState = playSteps(startGame(), 'B E5');
 
   expect(
-    showStable(saveAndResume(undoLastMove(played)), played.board).moves,
+    applyFramePair(
+      resumeStoredSession(undoLastMove(playedState)),
+      playedState.board,
+    ).moves,
   ).toEqual([]);
 });
 
 test('drops a stored proposal that the record already holds', () => {
-  const unclear = playSteps(startGame(), 'B E5, W C3');
-  const state = saveAndResume(unclear, acceptProposal(unclear));
+  const unclearState = playSteps(startGame(), 'B E5, W C3');
+  const state = resumeStoredSession(unclearState, acceptProposal(unclearState));
 
   expect(state.proposal).toBeNull();
   expect(state.moves).toHaveLength(2);

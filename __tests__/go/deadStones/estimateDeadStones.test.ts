@@ -143,7 +143,7 @@ test('marks a captured group left on the board, but not its captor', () => {
   `);
 });
 
-test('gives the same answer every time', () => {
+test('is deterministic', () => {
   fc.assert(
     fc.property(boardArbitrary, board => {
       expect(estimateDeadStones(board)).toEqual(estimateDeadStones(board));

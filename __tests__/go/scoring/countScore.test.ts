@@ -15,7 +15,7 @@ function countBoard(text, options = {}) {
   return countScore({ ...DEFAULTS, ...parseMarkedBoard(text), ...options });
 }
 
-const WITH_DEAD_STONES = `
+const BOARD_WITH_DEAD_STONES = `
   . o X O . .
   . . X O x .
   . . X O x .
@@ -31,7 +31,9 @@ const SEKI_WITH_EYES = `
 
 describe('area rules', () => {
   test('counts living stones and territory', () => {
-    expect(countBoard(WITH_DEAD_STONES, { komi: 6.5 }).score).toMatchObject({
+    expect(
+      countBoard(BOARD_WITH_DEAD_STONES, { komi: 6.5 }).score,
+    ).toMatchObject({
       blackStones: 3,
       blackTerritory: 6,
       blackTotal: 9,
@@ -42,7 +44,7 @@ describe('area rules', () => {
   });
 
   test('ignores prisoners', () => {
-    const { score } = countBoard(WITH_DEAD_STONES, {
+    const { score } = countBoard(BOARD_WITH_DEAD_STONES, {
       captures: { B: 5, W: 0 },
     });
 
@@ -50,7 +52,9 @@ describe('area rules', () => {
   });
 
   test('adds handicap compensation for White', () => {
-    const { score } = countBoard(WITH_DEAD_STONES, { handicapCompensation: 4 });
+    const { score } = countBoard(BOARD_WITH_DEAD_STONES, {
+      handicapCompensation: 4,
+    });
 
     expect(score).toMatchObject({ handicapCompensation: 4, whiteTotal: 13 });
   });
@@ -69,7 +73,7 @@ describe('territory rules', () => {
     const captures = { B: 4, W: 1 };
 
     expect(
-      countBoard(WITH_DEAD_STONES, { rules, captures }).score,
+      countBoard(BOARD_WITH_DEAD_STONES, { rules, captures }).score,
     ).toMatchObject({
       blackPrisoners: 4,
       whiteDeadStones: 1,
@@ -83,7 +87,7 @@ describe('territory rules', () => {
   test('ignores handicap compensation', () => {
     const options = { rules, handicapCompensation: 4 };
 
-    expect(countBoard(WITH_DEAD_STONES, options).score).toMatchObject({
+    expect(countBoard(BOARD_WITH_DEAD_STONES, options).score).toMatchObject({
       handicapCompensation: 0,
       whiteTotal: 8,
     });
@@ -111,7 +115,7 @@ describe('territory rules', () => {
 
 describe('ownership', () => {
   test('covers territory and the points under dead stones', () => {
-    expect(formatBoard(countBoard(WITH_DEAD_STONES).ownership)).toBe(
+    expect(formatBoard(countBoard(BOARD_WITH_DEAD_STONES).ownership)).toBe(
       'XX..OO\nXX..OO\nXX..OO',
     );
   });
@@ -140,7 +144,7 @@ describe('seki eye points', () => {
 });
 
 describe('open borders', () => {
-  test('points at the gap that makes a large region neutral', () => {
+  test('lists the gap that makes a large region neutral', () => {
     const { openBorderPoints } = countBoard(`
       . . . X O . .
       . . . X O . .
@@ -183,7 +187,7 @@ describe('unusual input', () => {
   test('ignores marks that repeat or hold no stone', () => {
     const stone = { x: 1, y: 0 };
     const deadStones = [stone, stone, { x: 0, y: 0 }, { x: 18, y: 18 }];
-    const { score } = countBoard(WITH_DEAD_STONES, { deadStones });
+    const { score } = countBoard(BOARD_WITH_DEAD_STONES, { deadStones });
 
     expect(score.deadStones).toEqual([stone]);
   });

@@ -8,7 +8,7 @@ import { MAX_KOMI, TEXT_LIMITS } from '../../../src/types/gameInfo';
 const color = fc.constantFrom(...COLORS);
 
 /** Any code point, with SGF and file name syntax over-represented. */
-function createText(maxLength) {
+function createTextArbitrary(maxLength) {
   const unit = fc.oneof(
     fc.constantFrom(...'[]\\();:/.? \n\r\t囲碁é😀'),
     fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
@@ -17,12 +17,12 @@ function createText(maxLength) {
 }
 
 const info = fc.record({
-  blackName: createText(TEXT_LIMITS.name),
-  blackRank: createText(TEXT_LIMITS.rank),
-  whiteName: createText(TEXT_LIMITS.name),
-  whiteRank: createText(TEXT_LIMITS.rank),
-  event: createText(TEXT_LIMITS.event),
-  comment: createText(TEXT_LIMITS.comment),
+  blackName: createTextArbitrary(TEXT_LIMITS.name),
+  blackRank: createTextArbitrary(TEXT_LIMITS.rank),
+  whiteName: createTextArbitrary(TEXT_LIMITS.name),
+  whiteRank: createTextArbitrary(TEXT_LIMITS.rank),
+  event: createTextArbitrary(TEXT_LIMITS.event),
+  comment: createTextArbitrary(TEXT_LIMITS.comment),
   komi: fc
     .integer({ min: -100 * MAX_KOMI, max: 100 * MAX_KOMI })
     .map(hundredths => hundredths / 100),
@@ -51,7 +51,7 @@ const layout = fc.oneof(
   }),
 );
 
-function createPoint({ boardSize, region }) {
+function createPointArbitrary({ boardSize, region }) {
   const origin = region ? getRegionOrigin(region) : { x: 0, y: 0 };
   const { cols, rows } = region ?? { cols: boardSize, rows: boardSize };
   return fc
@@ -59,7 +59,7 @@ function createPoint({ boardSize, region }) {
     .map(([x, y]) => ({ x: origin.x + x, y: origin.y + y }));
 }
 
-function createMoves(point) {
+function createMovesArbitrary(point) {
   const correction = fc.record({ point, state: fc.option(color, { freq: 3 }) });
   const move = fc.record({
     color,
@@ -72,7 +72,7 @@ function createMoves(point) {
 
 /** Records of every type that satisfy `gameRecordSchema`. */
 export const recordArbitrary = layout.chain(layoutFields => {
-  const point = createPoint(layoutFields);
+  const point = createPointArbitrary(layoutFields);
   const stones = fc.array(point, { maxLength: 80, size: 'max' });
   return fc
     .record({
@@ -81,7 +81,9 @@ export const recordArbitrary = layout.chain(layoutFields => {
       setupWhite: stones,
       toMove: color,
       moves:
-        layoutFields.type === 'position' ? fc.constant([]) : createMoves(point),
+        layoutFields.type === 'position'
+          ? fc.constant([])
+          : createMovesArbitrary(point),
     })
     .map(fields => buildRecord({ ...layoutFields, ...fields }));
 });
