@@ -32,7 +32,7 @@ function createSample(first, last) {
   };
 }
 
-const train = () =>
+const trainXorModel = () =>
   trainModel(SETTINGS, random =>
     createSample(random.pickItem([-1, 1]), random.pickItem([-1, 1])),
   );
@@ -40,7 +40,7 @@ const train = () =>
 let model;
 beforeAll(async () => {
   jest.spyOn(console, 'log').mockImplementation(() => {});
-  model = await train();
+  model = await trainXorModel();
 });
 
 test.each([
@@ -58,5 +58,5 @@ test.each([
 );
 
 test('the same seed gives the same weights', async () => {
-  expect(await train()).toEqual(model);
+  expect(await trainXorModel()).toEqual(model);
 });

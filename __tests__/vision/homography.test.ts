@@ -20,29 +20,32 @@ const TRAPEZOID = [
 ];
 const PERSPECTIVE = [30, 4, 100, -2, 25, 80, 0.004, 0.01, 1];
 
-function expectClose(actual, expected) {
+function expectClosePoints(actual, expected) {
   expect(actual.x).toBeCloseTo(expected.x, 6);
   expect(actual.y).toBeCloseTo(expected.y, 6);
 }
 
 test('a grid projection maps the outermost points to the corners', () => {
-  const project = createGridProjection(createGrid(TRAPEZOID));
-  expectClose(project({ x: 0, y: 0 }), { x: 0.3, y: 0.2 });
-  expectClose(project({ x: 18, y: 18 }), { x: 0.9, y: 0.8 });
+  const projectToImage = createGridProjection(createGrid(TRAPEZOID));
+  expectClosePoints(projectToImage({ x: 0, y: 0 }), { x: 0.3, y: 0.2 });
+  expectClosePoints(projectToImage({ x: 18, y: 18 }), { x: 0.9, y: 0.8 });
 });
 
 test('a grid projection maps the center to where the diagonals cross', () => {
-  expectClose(createGridProjection(createGrid(TRAPEZOID))({ x: 9, y: 9 }), {
-    x: 0.5,
-    y: 0.4,
-  });
+  expectClosePoints(
+    createGridProjection(createGrid(TRAPEZOID))({ x: 9, y: 9 }),
+    {
+      x: 0.5,
+      y: 0.4,
+    },
+  );
 });
 
 test('the inverse homography restores any point', () => {
   const coordinate = fc.integer({ min: 0, max: 18 });
   fc.assert(
     fc.property(coordinate, coordinate, (x, y) => {
-      expectClose(
+      expectClosePoints(
         projectPoint(
           invertHomography(PERSPECTIVE),
           projectPoint(PERSPECTIVE, { x, y }),
@@ -65,7 +68,7 @@ test('a fit ignores a correspondence with a weight of 0', () => {
     target: projectPoint(PERSPECTIVE, { x, y }),
   }));
   const outlier = { source: { x: 4, y: 4 }, target: { x: 0, y: 0 }, weight: 0 };
-  expectClose(
+  expectClosePoints(
     projectPoint(fitHomography([...matches, outlier]), outlier.source),
     projectPoint(PERSPECTIVE, outlier.source),
   );

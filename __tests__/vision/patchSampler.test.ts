@@ -56,7 +56,7 @@ test('pixels at an unaligned byte offset are read', () => {
 });
 
 test('a projected patch follows its projection', () => {
-  const transpose = ({ x, y }) => ({ x: 4 * y, y: 4 * x });
+  const projectTransposed = ({ x, y }) => ({ x: 4 * y, y: 4 * x });
   const layout = {
     width: 6,
     height: 6,
@@ -65,7 +65,7 @@ test('a projected patch follows its projection', () => {
   };
   const { pixels } = sampleProjectedPatch(
     new ImagePyramid(createRampImage()),
-    transpose,
+    projectTransposed,
     layout,
   );
   expect(unpackPixel(pixels[5])).toEqual([68, 168, 255]);

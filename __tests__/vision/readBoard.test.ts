@@ -21,14 +21,14 @@ const { image, grid } = renderBoardScene({
 });
 
 function moveCorners(offsets) {
-  const project = createGridProjection(grid);
+  const projectToImage = createGridProjection(grid);
   const corners = listCornerPoints(grid).map(({ x, y }, index) =>
-    project({ x: x + offsets[index].x, y: y + offsets[index].y }),
+    projectToImage({ x: x + offsets[index].x, y: y + offsets[index].y }),
   );
   return { ...grid, corners };
 }
 
-const listFour = arbitrary =>
+const createCornerArbitrary = arbitrary =>
   fc.array(arbitrary, { minLength: 4, maxLength: 4 });
 const createPointArbitrary = (min, max) => {
   const coordinate = fc.double({ min, max, noNaN: true });
@@ -37,11 +37,14 @@ const createPointArbitrary = (min, max) => {
 
 test('reads the stones when each handle is up to a third of a cell off', () => {
   fc.assert(
-    fc.property(listFour(createPointArbitrary(-1 / 3, 1 / 3)), offsets => {
-      expect(
-        formatBoard(readBoard({ image, grid: moveCorners(offsets) }).board),
-      ).toBe(formatBoard(board));
-    }),
+    fc.property(
+      createCornerArbitrary(createPointArbitrary(-1 / 3, 1 / 3)),
+      offsets => {
+        expect(
+          formatBoard(readBoard({ image, grid: moveCorners(offsets) }).board),
+        ).toBe(formatBoard(board));
+      },
+    ),
     { seed: 1, numRuns: 10 },
   );
 });
@@ -64,7 +67,7 @@ test.each([
 
 test('any corners give 81 confidences from 0 to 1', () => {
   fc.assert(
-    fc.property(listFour(createPointArbitrary(-1, 2)), corners => {
+    fc.property(createCornerArbitrary(createPointArbitrary(-1, 2)), corners => {
       const { confidences } = readBoard({ image, grid: { ...grid, corners } });
       expect(
         confidences.flat().filter(value => value >= 0 && value <= 1),

@@ -5,7 +5,12 @@ import {
   renderBoardScene,
   renderNegativeScene,
 } from '../../dev/synthetic';
-import { createEmptyBoard, formatBoard, parseBoard } from '../../src/go/board';
+import {
+  createEmptyBoard,
+  formatBoard,
+  getDistance,
+  parseBoard,
+} from '../../src/go/board';
 import { recognizeBoard } from '../../src/vision/recognizeBoard';
 import { CONFIDENCE_THRESHOLD } from '../../src/vision/types';
 
@@ -73,10 +78,8 @@ test('returns the board as the photo shows it', () => {
 
 test('returns the corners clockwise from the top left', () => {
   const { image, grid } = renderScene(BOARD);
-  recognizeBoard(image).grid.corners.forEach(({ x, y }, index) => {
-    expect(
-      Math.hypot(x - grid.corners[index].x, y - grid.corners[index].y),
-    ).toBeLessThan(0.015);
+  recognizeBoard(image).grid.corners.forEach((corner, index) => {
+    expect(getDistance(corner, grid.corners[index])).toBeLessThan(0.015);
   });
 });
 

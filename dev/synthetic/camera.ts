@@ -7,7 +7,7 @@ export interface Vector3 extends Vector2 {
 }
 
 /** A pinhole camera; `right`, `down` and `forward` are unit vectors. */
-export interface Camera {
+export interface PinholeCamera {
   position: Vector3;
   right: Vector3;
   down: Vector3;
@@ -42,8 +42,15 @@ export function rotateVector<T extends Vector2>(vector: T, angle: number): T {
   };
 }
 
-export function projectPoint(
-  { position, right, down, forward, focalLength, principalPoint }: Camera,
+export function projectWorldPoint(
+  {
+    position,
+    right,
+    down,
+    forward,
+    focalLength,
+    principalPoint,
+  }: PinholeCamera,
   point: Vector3,
 ): Vector2 {
   const x = point.x - position.x;
@@ -58,7 +65,7 @@ export function projectPoint(
 
 /** Writes the direction of the ray through pixel (x, y) into `ray`. */
 export function castRay(
-  camera: Camera,
+  camera: PinholeCamera,
   x: number,
   y: number,
   ray: Vector3,
@@ -72,7 +79,10 @@ export function castRay(
 }
 
 /** The length in pixels of one cell at `point`. */
-export function getPixelsPerCell(camera: Camera, point: Vector3): number {
+export function getPixelsPerCell(
+  camera: PinholeCamera,
+  point: Vector3,
+): number {
   const { position, forward, focalLength } = camera;
   return (
     focalLength /
@@ -83,11 +93,15 @@ export function getPixelsPerCell(camera: Camera, point: Vector3): number {
 }
 
 /** The horizontal plane at height `z`. */
-export function createPlane(canvas: Canvas, camera: Camera, z = 0): Surface {
-  return { canvas, toPixel: (x, y) => projectPoint(camera, { x, y, z }) };
+export function createPlane(
+  canvas: Canvas,
+  camera: PinholeCamera,
+  z = 0,
+): Surface {
+  return { canvas, toPixel: (x, y) => projectWorldPoint(camera, { x, y, z }) };
 }
 
-function orientCamera(subject: Rectangle, viewpoint: Viewpoint): Camera {
+function orientCamera(subject: Rectangle, viewpoint: Viewpoint): PinholeCamera {
   const { tilt, azimuth, roll } = viewpoint;
   const distance =
     viewpoint.distance *
@@ -124,10 +138,10 @@ export function createCamera(
   subject: Rectangle,
   viewpoint: Viewpoint,
   { width, height }: Size,
-): Camera {
+): PinholeCamera {
   const camera = orientCamera(subject, viewpoint);
   const outline = listVertices(subject).map(vertex =>
-    projectPoint(camera, { ...vertex, z: 0 }),
+    projectWorldPoint(camera, { ...vertex, z: 0 }),
   );
   const getRange = (axis: 'x' | 'y'): { min: number; span: number } => {
     const values = outline.map(vertex => vertex[axis]);
@@ -139,8 +153,8 @@ export function createCamera(
     Math.min(width / getRange('x').span, height / getRange('y').span);
   const getCenter = (axis: 'x' | 'y', length: number): number => {
     const { min, span } = getRange(axis);
-    const room = length - span * focalLength;
-    return (room * (1 + viewpoint.offset[axis])) / 2 - min * focalLength;
+    const spareLength = length - span * focalLength;
+    return (spareLength * (1 + viewpoint.offset[axis])) / 2 - min * focalLength;
   };
   const principalPoint = {
     x: getCenter('x', width),
@@ -151,9 +165,9 @@ export function createCamera(
 
 /** The same camera in the frame of an object that turned about `pivot` and moved. */
 export function followObject(
-  camera: Camera,
+  camera: PinholeCamera,
   motion: { pivot: Vector2; shift: Vector2; rotation: number },
-): Camera {
+): PinholeCamera {
   const { pivot, shift, rotation } = motion;
   const offset = rotateVector(
     {

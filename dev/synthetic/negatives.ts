@@ -1,15 +1,10 @@
 import type { RgbaImage } from '../../src/types/image';
 import { createTableMaterial, type Material } from './board/materials';
 import { drawTable } from './board/surroundings';
-import { createCamera, createPlane, type Camera } from './camera';
+import { createCamera, createPlane, type PinholeCamera } from './camera';
 import { createRandom, type Random } from './random';
-import {
-  createCanvas,
-  createRandomColor,
-  jitterColor,
-  type Rgb,
-  type Size,
-} from './raster/canvas';
+import { createCanvas, type Size } from './raster/canvas';
+import { createRandomColor, jitterColor, type Rgb } from './raster/color';
 import { CLEAN_PHOTO_STYLE, photographCanvas } from './raster/photograph';
 import { drawLine, fillRectangle, type Surface } from './raster/shapes';
 import { createRandomText, drawText } from './raster/text';
@@ -24,8 +19,8 @@ export const NEGATIVE_KINDS = [
 ] as const;
 export type NegativeKind = (typeof NEGATIVE_KINDS)[number];
 
-interface NegativeStage extends Surface {
-  camera: Camera;
+interface NegativeContext extends Surface {
+  camera: PinholeCamera;
   random: Random;
   tableMaterial?: Material;
 }
@@ -36,43 +31,47 @@ const PAGE = { left: -8, top: -8, right: 32, bottom: 32 };
 const PAPER_COLOR: Rgb = [238, 236, 228];
 const CHESS_SQUARE_COUNT = 8;
 
-function drawNoise({ canvas, random }: NegativeStage): void {
+function drawNoise({ canvas, random }: NegativeContext): void {
   canvas.data.forEach((_, offset) => {
     canvas.data[offset] = random.getFloat(0, 255);
   });
 }
 
-function drawBareTable(stage: NegativeStage): void {
-  drawTable(stage, stage.tableMaterial ?? createTableMaterial(stage.random), 0);
+function drawBareTable(context: NegativeContext): void {
+  drawTable(
+    context,
+    context.tableMaterial ?? createTableMaterial(context.random),
+    0,
+  );
 }
 
-function drawGraphPaper(stage: NegativeStage): void {
-  const { random } = stage;
+function drawGraphPaper(context: NegativeContext): void {
+  const { random } = context;
   const spacing = random.getFloat(0.5, 1.2);
   const color = jitterColor(random, [110, 140, 170], 0.3);
   const pen = { color, width: random.getFloat(0.03, 0.07) };
   const { left: start, right: end } = PAGE;
-  fillRectangle(stage, PAGE, { color: PAPER_COLOR });
+  fillRectangle(context, PAGE, { color: PAPER_COLOR });
   for (let offset = start; offset <= end; offset += spacing) {
-    drawLine(stage, { x: offset, y: start }, { x: offset, y: end }, pen);
-    drawLine(stage, { x: start, y: offset }, { x: end, y: offset }, pen);
+    drawLine(context, { x: offset, y: start }, { x: offset, y: end }, pen);
+    drawLine(context, { x: start, y: offset }, { x: end, y: offset }, pen);
   }
 }
 
-function drawChessBoard(stage: NegativeStage): void {
-  const { random } = stage;
+function drawChessBoard(context: NegativeContext): void {
+  const { random } = context;
   const colors = [
     jitterColor(random, [232, 214, 180], 0.08),
     jitterColor(random, [90, 66, 44], 0.5),
   ];
   const side = VIEW_SIZE / CHESS_SQUARE_COUNT;
-  drawBareTable(stage);
+  drawBareTable(context);
   for (let row = 0; row < CHESS_SQUARE_COUNT; row++) {
     for (let column = 0; column < CHESS_SQUARE_COUNT; column++) {
       const left = column * side;
       const top = row * side;
       fillRectangle(
-        stage,
+        context,
         { left, top, right: left + side, bottom: top + side },
         { color: colors[(row + column) % 2] },
       );
@@ -80,26 +79,28 @@ function drawChessBoard(stage: NegativeStage): void {
   }
 }
 
-function drawTextPage(stage: NegativeStage): void {
-  const { random } = stage;
+function drawTextPage(context: NegativeContext): void {
+  const { random } = context;
   const height = random.getFloat(0.35, 0.8);
   const style = { color: [30, 30, 30] as const, width: height / 8, height };
-  fillRectangle(stage, PAGE, { color: PAPER_COLOR });
+  fillRectangle(context, PAGE, { color: PAPER_COLOR });
   for (let y = 0; y < VIEW_SIZE; y += height * 2) {
     const text = createRandomText(random, Math.floor(VIEW_SIZE / height));
-    drawText(stage, text, { x: VIEW_SIZE / 2, y }, style);
+    drawText(context, text, { x: VIEW_SIZE / 2, y }, style);
   }
 }
 
-const PAINTERS: Record<NegativeKind, ((stage: NegativeStage) => void) | null> =
-  {
-    noise: drawNoise,
-    flat: null,
-    table: drawBareTable,
-    graphPaper: drawGraphPaper,
-    chessBoard: drawChessBoard,
-    textPage: drawTextPage,
-  };
+const DRAW_FUNCTIONS: Record<
+  NegativeKind,
+  ((context: NegativeContext) => void) | null
+> = {
+  noise: drawNoise,
+  flat: null,
+  table: drawBareTable,
+  graphPaper: drawGraphPaper,
+  chessBoard: drawChessBoard,
+  textPage: drawTextPage,
+};
 
 /** Renders an image that holds no Go board; `tableMaterial` defaults to a random one. */
 export function renderNegativeScene(
@@ -123,7 +124,7 @@ export function renderNegativeScene(
     },
     options,
   );
-  PAINTERS[options.kind]?.({
+  DRAW_FUNCTIONS[options.kind]?.({
     ...createPlane(canvas, camera),
     camera,
     random,

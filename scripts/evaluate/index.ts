@@ -1,6 +1,7 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { runMain } from '../support/runMain';
 import type { Evaluator } from './types';
 
 const KINDS = ['images', 'sequences', 'scoring'];
@@ -26,6 +27,13 @@ async function main(): Promise<void> {
   if (!KINDS.includes(kind) || manifestPath === undefined) {
     throw new Error(USAGE);
   }
+  const minAccuracy = Number(values['min-accuracy']);
+  // The negation also rejects NaN.
+  if (!(minAccuracy >= 0 && minAccuracy <= 1)) {
+    throw new RangeError(
+      `--min-accuracy must be from 0 to 1, received ${values['min-accuracy']}`,
+    );
+  }
 
   const { evaluate }: { evaluate: Evaluator } = await import(
     `./${kind}/index.ts`
@@ -40,13 +48,9 @@ async function main(): Promise<void> {
   if (values.json !== undefined) {
     await writeFile(values.json, JSON.stringify(results, null, 2));
   }
-  const minAccuracy = Number(values['min-accuracy']);
   if (accuracy < minAccuracy) {
     throw new Error(`accuracy ${accuracy} is below ${minAccuracy}`);
   }
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runMain(main);

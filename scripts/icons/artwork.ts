@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import sharp, { type OverlayOptions, type Sharp } from 'sharp';
 
-export const APPEARANCES = ['light', 'dark'] as const;
-export type Appearance = (typeof APPEARANCES)[number];
+export const COLOR_SCHEMES = ['light', 'dark'] as const;
+export type ColorScheme = (typeof COLOR_SCHEMES)[number];
 
 const ICON_SVG = readFileSync('src/assets/icon.svg', 'utf8');
 const ICON_BACKGROUND = '#1A1A2E';
@@ -69,8 +69,8 @@ export async function renderAdaptiveMonochrome(size: number): Promise<Sharp> {
   }).joinChannel(alpha);
 }
 
-export function renderLaunchBackground(appearance: Appearance): Sharp {
-  const [top, middle, bottom] = BACKGROUND_STOPS[appearance];
+export function renderLaunchBackground(colorScheme: ColorScheme): Sharp {
+  const [top, middle, bottom] = BACKGROUND_STOPS[colorScheme];
   return sharp(
     Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="4" height="512">
       <linearGradient id="background" x2="0" y2="1">
@@ -85,7 +85,7 @@ export function renderLaunchBackground(appearance: Appearance): Sharp {
 
 /** Launch screens cannot load the app's fonts, so the text is part of the image. */
 export async function renderLaunchLogo(
-  appearance: Appearance,
+  colorScheme: ColorScheme,
   scale: number,
 ): Promise<Sharp> {
   const width = LOGO.width * scale;
@@ -106,7 +106,7 @@ export async function renderLaunchLogo(
   for (const { text, weight, fontSize, top, colors } of LOGO_LINES) {
     const line = sharp({
       text: {
-        text: `<span foreground="${colors[appearance]}">${text}</span>`,
+        text: `<span foreground="${colors[colorScheme]}">${text}</span>`,
         font: `Metropolis ${weight} ${fontSize}`,
         fontfile: `src/assets/fonts/Metropolis-${weight}.otf`,
         dpi: POINTS_PER_INCH * scale,

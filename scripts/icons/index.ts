@@ -2,14 +2,15 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Sharp } from 'sharp';
+import { runMain } from '../support/runMain';
 import {
-  APPEARANCES,
-  type Appearance,
+  COLOR_SCHEMES,
   renderAdaptiveForeground,
   renderAdaptiveMonochrome,
   renderLaunchBackground,
   renderLaunchLogo,
   renderOpaqueIcon,
+  type ColorScheme,
 } from './artwork';
 
 const ANDROID_RESOURCE_DIRECTORY = 'android/app/src/main/res';
@@ -67,8 +68,8 @@ async function writeImageSet(
   );
 }
 
-function getAppearanceAttributes(appearance: Appearance): object {
-  return appearance === 'dark'
+function getAppearanceAttributes(colorScheme: ColorScheme): object {
+  return colorScheme === 'dark'
     ? { appearances: [{ appearance: 'luminosity', value: 'dark' }] }
     : {};
 }
@@ -84,20 +85,20 @@ async function writeIosImages(): Promise<void> {
   ]);
   await writeImageSet(
     'LaunchBackground.imageset',
-    APPEARANCES.map(appearance => ({
-      image: renderLaunchBackground(appearance),
-      filename: `${appearance}.png`,
-      ...getAppearanceAttributes(appearance),
+    COLOR_SCHEMES.map(colorScheme => ({
+      image: renderLaunchBackground(colorScheme),
+      filename: `${colorScheme}.png`,
+      ...getAppearanceAttributes(colorScheme),
     })),
   );
   const logos: CatalogImage[] = [];
-  for (const appearance of APPEARANCES) {
+  for (const colorScheme of COLOR_SCHEMES) {
     for (const scale of IOS_SCALES) {
       logos.push({
-        image: await renderLaunchLogo(appearance, scale),
-        filename: `${appearance}@${scale}x.png`,
+        image: await renderLaunchLogo(colorScheme, scale),
+        filename: `${colorScheme}@${scale}x.png`,
         scale: `${scale}x`,
-        ...getAppearanceAttributes(appearance),
+        ...getAppearanceAttributes(colorScheme),
       });
     }
   }
@@ -111,4 +112,4 @@ async function writeAllImages(): Promise<void> {
   await writeIosImages();
 }
 
-void writeAllImages();
+runMain(writeAllImages);

@@ -41,6 +41,11 @@ export function startAnalysisProcess(isJitless: boolean): AnalysisProcess {
         });
         child.send({ name, input });
       }),
-    stop: () => child.disconnect(),
+    stop: () => {
+      // Disconnecting a child that has exited throws, which would hide the task's error.
+      if (child.connected) {
+        child.disconnect();
+      }
+    },
   };
 }

@@ -1,3 +1,4 @@
+import { runMain } from '../support/runMain';
 import { trainDiagramModels } from './diagram';
 import { trainMoveOrderModel } from './moveOrder';
 import { trainPhotoModel } from './photos';
@@ -29,7 +30,4 @@ async function main(): Promise<void> {
   }
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runMain(main);

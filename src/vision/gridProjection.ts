@@ -1,14 +1,13 @@
-import type { Grid, GridCorners, RgbaImage } from '../types/image';
+import type { Grid, GridCorners } from '../types/image';
+import type { ImageSize } from './geometry';
 import {
   composeHomographies,
   getGridHomography,
   listCornerPoints,
   projectPoint,
 } from './homography';
-import type { Projection } from './patchSampler';
+import type { Projection } from './localFrame';
 import type { GridSize } from './types';
-
-export type ImageSize = Pick<RgbaImage, 'width' | 'height'>;
 
 /** The map from the coordinates of `grid` to image pixels. */
 export function createPixelProjection(
@@ -22,14 +21,14 @@ export function createPixelProjection(
   return point => projectPoint(homography, point);
 }
 
-/** The inverse of `createPixelProjection`: the grid with the corners that `project` gives. */
+/** The inverse of `createPixelProjection`: the grid with the corners that `projectToPixels` gives. */
 export function createGrid(
-  project: Projection,
+  projectToPixels: Projection,
   size: GridSize,
   image: ImageSize,
 ): Grid {
   const corners = listCornerPoints(size)
-    .map(project)
+    .map(projectToPixels)
     .map(({ x, y }) => ({ x: x / image.width, y: y / image.height }));
   const { columnCount, rowCount } = size;
   return { corners: corners as GridCorners, columnCount, rowCount };

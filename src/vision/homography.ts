@@ -74,8 +74,12 @@ export function fitHomography(
   correspondences: readonly Correspondence[],
   affineWeight: number = 0,
 ): Homography | null {
-  const sourceScaling = getNormalization(correspondences.map(c => c.source));
-  const targetScaling = getNormalization(correspondences.map(c => c.target));
+  const sourceScaling = getNormalization(
+    correspondences.map(({ source }) => source),
+  );
+  const targetScaling = getNormalization(
+    correspondences.map(({ target }) => target),
+  );
   const problem = new LeastSquares(8);
   for (const { source, target, weight = 1 } of correspondences) {
     const { x, y } = projectPoint(sourceScaling, source);
@@ -85,7 +89,7 @@ export function fitHomography(
   }
   problem.addRidge(6, affineWeight);
   problem.addRidge(7, affineWeight);
-  const solution = problem.solve();
+  const solution = problem.solveEquations();
   return (
     solution &&
     composeHomographies(

@@ -90,7 +90,7 @@ export class LeastSquares {
   }
 
   /** Returns null when the equations do not determine the unknowns. */
-  solve(): Float64Array | null {
+  solveEquations(): Float64Array | null {
     return solveLinearSystem(this.matrix.slice(), this.rightSide.slice());
   }
 }

@@ -1,15 +1,12 @@
 import type { Point } from '../types/board';
 import { GREEN_MASK, RED_BLUE_MASK, type ImagePyramid } from './imagePyramid';
-
-/** Maps grid coordinates, which may be fractional, to image pixels. */
-export type Projection = (point: Point) => Point;
-
-/** An affine piece of a grid in image pixels: a location and the steps of one cell. */
-export interface LocalFrame {
-  origin: Point;
-  xAxis: Point;
-  yAxis: Point;
-}
+import {
+  getCellSize,
+  getLocalFrame,
+  projectOffset,
+  type LocalFrame,
+  type Projection,
+} from './localFrame';
 
 /** A rectified image, with pixels packed as in `PyramidLevel`. */
 export interface Patch {
@@ -45,34 +42,6 @@ const WEIGHT_SHIFT = COORDINATE_BITS - WEIGHT_BITS;
 const RED_BLUE_ROUNDING = 0x00400040;
 const GREEN_ROUNDING = 0x00004000;
 
-export function getLocalFrame(project: Projection, point: Point): LocalFrame {
-  const step = 0.25;
-  const origin = project(point);
-  const getAxis = ({ x, y }: Point): Point => ({
-    x: (x - origin.x) / step,
-    y: (y - origin.y) / step,
-  });
-  return {
-    origin,
-    xAxis: getAxis(project({ x: point.x + step, y: point.y })),
-    yAxis: getAxis(project({ x: point.x, y: point.y + step })),
-  };
-}
-
-/** The image location at `offset` cells from the origin of `frame`. */
-export function projectOffset(frame: LocalFrame, offset: Point): Point {
-  const { origin, xAxis, yAxis } = frame;
-  return {
-    x: origin.x + offset.x * xAxis.x + offset.y * yAxis.x,
-    y: origin.y + offset.x * xAxis.y + offset.y * yAxis.y,
-  };
-}
-
-/** The signed area of one cell in square pixels; negative when `frame` is mirrored. */
-export function getCellArea({ xAxis, yAxis }: LocalFrame): number {
-  return xAxis.x * yAxis.y - xAxis.y * yAxis.x;
-}
-
 /** Fills `rectangle` of `patch` by bilinear sampling, centered on the origin of `frame`. */
 function sampleRectangle(
   pyramid: ImagePyramid,
@@ -80,7 +49,7 @@ function sampleRectangle(
   target: { patch: Patch; rectangle: PixelRectangle; pixelsPerCell: number },
 ): void {
   const { patch, rectangle, pixelsPerCell } = target;
-  const spacing = Math.sqrt(Math.abs(getCellArea(frame))) / pixelsPerCell;
+  const spacing = getCellSize(frame) / pixelsPerCell;
   const levelIndex = pyramid.getLevelIndex(spacing * LEVEL_BIAS);
   const { width, height, pixels } = pyramid.getLevel(levelIndex);
   const scale = COORDINATE_SCALE >> levelIndex;
@@ -163,7 +132,7 @@ export function sampleAffinePatch(
  */
 export function sampleProjectedPatch(
   pyramid: ImagePyramid,
-  project: Projection,
+  projectToPixels: Projection,
   layout: PatchLayout & { center: Point },
 ): Patch {
   const { center, pixelsPerCell } = layout;
@@ -172,7 +141,7 @@ export function sampleProjectedPatch(
     const height = Math.min(pixelsPerCell, patch.height - top);
     for (let left = 0; left < patch.width; left += pixelsPerCell) {
       const width = Math.min(pixelsPerCell, patch.width - left);
-      const frame = getLocalFrame(project, {
+      const frame = getLocalFrame(projectToPixels, {
         x: center.x + (left + (width - patch.width) / 2) / pixelsPerCell,
         y: center.y + (top + (height - patch.height) / 2) / pixelsPerCell,
       });

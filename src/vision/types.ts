@@ -1,5 +1,5 @@
 import type { Board, Region } from '../types/board';
-import type { Grid } from '../types/image';
+import type { Grid, RgbaImage } from '../types/image';
 
 /** Photos are reduced to at most this long side, in pixels, before recognition. */
 export const WORKING_IMAGE_SIZE = 1024;
@@ -8,6 +8,12 @@ export const WORKING_IMAGE_SIZE = 1024;
 export const CONFIDENCE_THRESHOLD = 0.7;
 
 export type GridSize = Pick<Grid, 'columnCount' | 'rowCount'>;
+
+/** An image and corners that the user placed on it. */
+export interface ReadingInput {
+  image: RgbaImage;
+  grid: Grid;
+}
 
 /** The stones on a grid; both arrays are `rowCount` × `columnCount`. */
 export interface GridReading {

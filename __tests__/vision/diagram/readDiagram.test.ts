@@ -19,10 +19,10 @@ const OPTIONS = {
   width: 560,
   height: 420,
 } as const;
-const { image, grid, project } = renderDiagramScene(OPTIONS);
+const { image, grid, projectToPixels } = renderDiagramScene(OPTIONS);
 
 function locatePoint(x, y) {
-  const pixel = project({ x, y });
+  const pixel = projectToPixels({ x, y });
   return { x: pixel.x / image.width, y: pixel.y / image.height };
 }
 

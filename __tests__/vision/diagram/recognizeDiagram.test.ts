@@ -55,16 +55,18 @@ test.each(CORNERS)('reads the region and stones of a %s corner', corner => {
   );
 });
 
-test('locates the outermost intersections and flags no point of a clean diagram', () => {
+test('locates the outermost intersections', () => {
   const { image, grid } = renderProblem();
   const result = recognizeDiagram(image);
   result.grid.corners.forEach(({ x, y }, index) => {
     expect(x).toBeCloseTo(grid.corners[index].x, 1.7);
     expect(y).toBeCloseTo(grid.corners[index].y, 1.7);
   });
-  expect(Math.min(...result.reading.confidences.flat())).toBeGreaterThan(
-    CONFIDENCE_THRESHOLD,
-  );
+});
+
+test('flags no point of a clean diagram', () => {
+  const { confidences } = recognizeDiagram(renderProblem().image).reading;
+  expect(Math.min(...confidences.flat())).toBeGreaterThan(CONFIDENCE_THRESHOLD);
 });
 
 test.each([

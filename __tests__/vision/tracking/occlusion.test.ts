@@ -5,9 +5,12 @@ import {
   resolveSmallOcclusions,
 } from '../../../src/vision/tracking/occlusion';
 import {
+  BLACK,
   getLikeliestStates,
   HIDDEN,
+  WHITE,
 } from '../../../src/vision/tracking/pointStates';
+import { CLASS_COUNT } from '../../../src/vision/tracking/types';
 
 const BOARD = parseBoard(`
   . . . .
@@ -15,11 +18,12 @@ const BOARD = parseBoard(`
   . . . .
   . . . X
 `);
+const SIZE = BOARD.length;
 const TOP_ROW = [0, 1, 2].map(x => ({ x, y: 0 }));
 
 function countHiddenAfterResolving(hiddenPoints) {
   const { probabilities } = createObservation(BOARD, { hiddenPoints });
-  resolveSmallOcclusions(probabilities, 4);
+  resolveSmallOcclusions(probabilities, SIZE);
   return getLikeliestStates(probabilities).filter(state => state === HIDDEN)
     .length;
 }
@@ -38,14 +42,28 @@ test('keeps three connected hidden points', () => {
   expect(countHiddenAfterResolving(TOP_ROW)).toBe(3);
 });
 
-test('doubts a new stone that is connected to a hand, and no other', () => {
-  const { probabilities } = createObservation(BOARD, { hiddenPoints: TOP_ROW });
-  lowerConfidenceNearHand(probabilities, {
-    size: 4,
-    expectedStates: new Uint8Array(16),
-    isChanged: index => index === 5 || index === 15,
+describe('lowerConfidenceNearHand', () => {
+  const WHITE_STONE_INDEX = 5;
+  const BLACK_STONE_INDEX = 15;
+
+  function getProbability(index, state) {
+    const { probabilities } = createObservation(BOARD, {
+      hiddenPoints: TOP_ROW,
+    });
+    lowerConfidenceNearHand(probabilities, {
+      size: SIZE,
+      expectedStates: new Uint8Array(SIZE ** 2),
+      isChanged: pointIndex =>
+        [WHITE_STONE_INDEX, BLACK_STONE_INDEX].includes(pointIndex),
+    });
+    return probabilities[index * CLASS_COUNT + state];
+  }
+
+  test('lowers the probability of a new stone that is connected to a hand', () => {
+    expect(getProbability(WHITE_STONE_INDEX, WHITE)).toBeCloseTo(0.65);
   });
 
-  expect(probabilities[5 * 4 + 2]).toBeCloseTo(0.65);
-  expect(probabilities[15 * 4 + 1]).toBe(1);
+  test('keeps the probability of a new stone away from the hand', () => {
+    expect(getProbability(BLACK_STONE_INDEX, BLACK)).toBe(1);
+  });
 });

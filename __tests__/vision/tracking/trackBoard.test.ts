@@ -4,7 +4,11 @@ import {
   renderBoardScene,
   renderNegativeScene,
 } from '../../../dev/synthetic';
-import { applyChanges, createEmptyBoard } from '../../../src/go/board';
+import {
+  applyChanges,
+  createEmptyBoard,
+  getDistance,
+} from '../../../src/go/board';
 import { encodeBoard } from '../../../src/live/cells';
 import {
   getLikeliestStates,
@@ -16,20 +20,25 @@ import {
 } from '../../../src/vision/tracking/trackBoard';
 
 const SIZE = 9;
-const ROOM = { seed: 1, width: 360, height: 360, viewpoint: { fill: 0.65 } };
+const SCENE_OPTIONS = {
+  seed: 1,
+  width: 360,
+  height: 360,
+  viewpoint: { fill: 0.65 },
+};
 const BOARD = createRandomPosition({
   seed: 3,
   columnCount: SIZE,
   density: 0.3,
 });
 
-function render(options = {}) {
-  return renderBoardScene({ ...ROOM, board: BOARD, ...options });
+function renderFrame(options = {}) {
+  return renderBoardScene({ ...SCENE_OPTIONS, board: BOARD, ...options });
 }
 
 /** Tracks from a plain frame of `board` into `image`. */
-function trackInto(image, board = BOARD) {
-  const first = render({ board });
+function trackSecondFrame(image, board = BOARD) {
+  const first = renderFrame({ board });
   const expectedStates = encodeBoard(board);
   const { tracker } = trackBoard({
     image: first.image,
@@ -40,8 +49,6 @@ function trackInto(image, board = BOARD) {
 }
 
 function getErrorInCells(actual, expected) {
-  const getDistance = (first, second) =>
-    Math.hypot(first.x - second.x, first.y - second.y);
   const cellSize =
     getDistance(expected.corners[0], expected.corners[1]) / (SIZE - 1);
   return (
@@ -53,24 +60,28 @@ function getErrorInCells(actual, expected) {
   );
 }
 
-test('reads a new stone', () => {
-  const board = applyChanges(createEmptyBoard(SIZE), [
+describe('a new stone', () => {
+  const emptyBoard = createEmptyBoard(SIZE);
+  const board = applyChanges(emptyBoard, [
     { point: { x: 2, y: 6 }, state: 'W' },
   ]);
-  const observation = trackInto(
-    render({ board }).image,
-    createEmptyBoard(SIZE),
-  );
+  const trackNewStone = () =>
+    trackSecondFrame(renderFrame({ board }).image, emptyBoard);
 
-  expect(getLikeliestStates(observation.probabilities)).toEqual(
-    encodeBoard(board),
-  );
-  expect(observation.hasMoved).toBe(false);
+  test('is read', () => {
+    expect(getLikeliestStates(trackNewStone().probabilities)).toEqual(
+      encodeBoard(board),
+    );
+  });
+
+  test('is not reported as motion', () => {
+    expect(trackNewStone().hasMoved).toBe(false);
+  });
 });
 
 test('reads the same stones in another light', () => {
-  const observation = trackInto(
-    render({ exposure: 0.6, whiteBalance: [1.2, 1, 0.8] }).image,
+  const observation = trackSecondFrame(
+    renderFrame({ exposure: 0.6, whiteBalance: [1.2, 1, 0.8] }).image,
   );
 
   expect(getLikeliestStates(observation.probabilities)).toEqual(
@@ -78,24 +89,23 @@ test('reads the same stones in another light', () => {
   );
 });
 
-test('hides the points under a hand and keeps the grid', () => {
-  const { image, grid, occludedPoints } = render({
+test('hides the points under a hand', () => {
+  const { image, occludedPoints } = renderFrame({
     hand: { point: { x: 4, y: 3 } },
   });
-  const observation = trackInto(image);
+  const observation = trackSecondFrame(image);
   const states = getLikeliestStates(observation.probabilities);
   const hiddenPoints = occludedPoints.filter(
     ({ x, y }) => states[y * SIZE + x] === HIDDEN,
   );
 
   expect(hiddenPoints.length).toBeGreaterThan(occludedPoints.length / 2);
-  expect(getErrorInCells(observation.grid, grid)).toBeLessThan(0.2);
 });
 
 test.each([
   ['a drift', { boardShift: { x: 0.15, y: -0.1 } }],
   [
-    'a bump with a turn',
+    'a shift with a rotation',
     { boardShift: { x: -0.7, y: 0.5 }, boardRotation: 0.06 },
   ],
   ['a shift by exactly one cell', { boardShift: { x: 1, y: 0 } }],
@@ -103,30 +113,32 @@ test.each([
     'a shift by one cell of an empty board',
     { boardShift: { x: 0, y: 1 }, board: createEmptyBoard(SIZE) },
   ],
-  ['a large turn', { boardRotation: 0.5 }],
+  ['a board under a hand', { hand: { point: { x: 4, y: 3 } } }],
+  ['a large rotation', { boardRotation: 0.5 }],
 ])('follows %s', (_, options) => {
-  const { image, grid } = render(options);
+  const { image, grid } = renderFrame(options);
 
   expect(
-    getErrorInCells(trackInto(image, options.board).grid, grid),
+    getErrorInCells(trackSecondFrame(image, options.board).grid, grid),
   ).toBeLessThan(0.2);
 });
 
-test('reports a bump as motion', () => {
+test('reports a shift as motion', () => {
   expect(
-    trackInto(render({ boardShift: { x: 0.5, y: 0 } }).image).hasMoved,
+    trackSecondFrame(renderFrame({ boardShift: { x: 0.5, y: 0 } }).image)
+      .hasMoved,
   ).toBe(true);
 });
 
 test.each([90, 180])(
-  'keeps the orientation when the picture turns by %i degrees',
+  'keeps the orientation when the image rotates by %i degrees',
   async angle => {
-    const { image } = render();
+    const { image } = renderFrame();
     const data = await sharp(image.data, { raw: { ...image, channels: 4 } })
       .rotate(angle)
       .raw()
       .toBuffer();
-    const observation = trackInto({ ...image, data });
+    const observation = trackSecondFrame({ ...image, data });
 
     expect(getLikeliestStates(observation.probabilities)).toEqual(
       encodeBoard(BOARD),
@@ -141,11 +153,11 @@ test('reports a black frame', () => {
     data: new Uint8Array(64 * 48 * 4).fill(5),
   };
 
-  expect(trackInto(image)).toEqual({ status: 'blackFrame' });
+  expect(trackSecondFrame(image)).toEqual({ status: 'blackFrame' });
 });
 
-test('reports a picture without the board', () => {
-  const image = renderNegativeScene({ ...ROOM, kind: 'table' });
+test('reports an image without the board', () => {
+  const image = renderNegativeScene({ ...SCENE_OPTIONS, kind: 'table' });
 
-  expect(trackInto(image)).toEqual({ status: 'boardLost' });
+  expect(trackSecondFrame(image)).toEqual({ status: 'boardLost' });
 });

@@ -1,26 +1,28 @@
 import type { Point } from '../../../src/types/board';
 import {
   getPixelsPerCell,
-  projectPoint,
+  projectWorldPoint,
   rotateVector,
   type Vector3,
 } from '../camera';
 import { createRandom } from '../random';
 import {
-  BLACK,
   blendPixel,
   clampToUnit,
-  createRandomColor,
-  getPixelBounds,
-  jitterColor,
-  mixColors,
+  getSegmentBounds,
   type Canvas,
-  type Rgb,
   type Vector2,
 } from '../raster/canvas';
-import type { Stage } from './stones';
+import {
+  BLACK_RGB,
+  createRandomColor,
+  jitterColor,
+  mixColors,
+  type Rgb,
+} from '../raster/color';
+import type { RenderContext } from './renderContext';
 
-const { abs, hypot, sqrt } = Math;
+const { hypot, sqrt } = Math;
 
 export interface Hand {
   /** Where the fingertips are, in grid coordinates; fractions are allowed. */
@@ -64,9 +66,9 @@ const ARM_SLOPE = 0.16;
 const FINGERTIP_HEIGHT = 0.5;
 
 function createCapsules(
-  { camera }: Stage,
+  { camera }: RenderContext,
   { point, side = 'bottom', seed = 0 }: Hand,
-  transform: (joint: Vector3) => Vector3,
+  transformJoint: (joint: Vector3) => Vector3,
 ): Capsule[] {
   const random = createRandom(seed);
   const skin = mixColors(LIGHT_SKIN, DARK_SKIN, random.getFloat() ** 1.6);
@@ -78,24 +80,24 @@ function createCapsules(
   const locateJoint = (x: number, y: number): Vector3 => {
     const offset = rotateVector({ x: x * scale * mirror, y: y * scale }, angle);
     const z = FINGERTIP_HEIGHT + y * ARM_SLOPE;
-    return transform({ x: point.x + offset.x, y: point.y + offset.y, z });
+    return transformJoint({ x: point.x + offset.x, y: point.y + offset.y, z });
   };
   const createCapsule = (part: number[], color: Rgb): Capsule => {
     const [fromX, fromY, toX, toY, radius] = part;
     const from = locateJoint(fromX, fromY);
     let to = locateJoint(toX, toY);
     // An arm that passes the camera is shortened until it is in front of it.
-    for (let y = toY; y > fromY && !isNear(to, from); y--) {
+    for (let y = toY; y > fromY && !isInFrontOfCamera(to, from); y--) {
       to = locateJoint(toX, y);
     }
     return {
-      from: projectPoint(camera, from),
-      to: projectPoint(camera, to),
+      from: projectWorldPoint(camera, from),
+      to: projectWorldPoint(camera, to),
       radius: radius * scale * getPixelsPerCell(camera, from),
       color,
     };
   };
-  const isNear = (joint: Vector3, reference: Vector3): boolean =>
+  const isInFrontOfCamera = (joint: Vector3, reference: Vector3): boolean =>
     getPixelsPerCell(camera, reference) / getPixelsPerCell(camera, joint) > 0.3;
   return [
     ...HAND_PARTS.map(part => createCapsule(part, skinColor)),
@@ -130,17 +132,13 @@ function drawCapsules(
   { softness, opacity }: { softness: number; opacity: number },
 ): void {
   const depths = new Float32Array(canvas.width * canvas.height);
-  const owners = new Uint8Array(depths.length);
+  const capsuleIndices = new Uint8Array(depths.length);
   capsules.forEach((capsule, capsuleIndex) => {
-    const { from, to } = capsule;
     const radius = capsule.radius + softness / 2;
-    const { left, right, top, bottom } = getPixelBounds(
+    const { left, right, top, bottom } = getSegmentBounds(
       canvas,
-      { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 },
-      {
-        x: abs(to.x - from.x) / 2 + radius,
-        y: abs(to.y - from.y) / 2 + radius,
-      },
+      capsule,
+      radius,
     );
     for (let y = top; y <= bottom; y++) {
       for (let x = left; x <= right; x++) {
@@ -148,7 +146,7 @@ function drawCapsules(
         const index = y * canvas.width + x;
         if (depth > depths[index]) {
           depths[index] = depth;
-          owners[index] = capsuleIndex;
+          capsuleIndices[index] = capsuleIndex;
         }
       }
     }
@@ -157,7 +155,7 @@ function drawCapsules(
   for (let index = 0; index < depths.length; index++) {
     const depth = depths[index];
     if (depth > 0) {
-      const { color } = capsules[owners[index]];
+      const { color } = capsules[capsuleIndices[index]];
       const brightness = 1.05 - 0.45 / (1 + (3 * depth) / capsules[0].radius);
       shaded[0] = color[0] * brightness;
       shaded[1] = color[1] * brightness * brightness;
@@ -173,19 +171,19 @@ function drawCapsules(
 }
 
 /** Draws a hand, its arm and their shadow; returns the shapes that hide the board. */
-export function drawHand(stage: Stage, hand: Hand): Capsule[] {
-  const { direction, directness } = stage.lighting;
-  const shadow = createCapsules(stage, hand, ({ x, y, z }) => ({
+export function drawHand(context: RenderContext, hand: Hand): Capsule[] {
+  const { direction, directness } = context.lighting;
+  const shadow = createCapsules(context, hand, ({ x, y, z }) => ({
     x: x - (direction.x * z) / direction.z,
     y: y - (direction.y * z) / direction.z,
     z: 0,
-  })).map(capsule => ({ ...capsule, color: BLACK }));
-  drawCapsules(stage.canvas, shadow, {
+  })).map(capsule => ({ ...capsule, color: BLACK_RGB }));
+  drawCapsules(context.canvas, shadow, {
     softness: shadow[0].radius * 2.5,
     opacity: 0.1 + directness * 0.7,
   });
-  const capsules = createCapsules(stage, hand, joint => joint);
-  drawCapsules(stage.canvas, capsules, { softness: 1.5, opacity: 1 });
+  const capsules = createCapsules(context, hand, joint => joint);
+  drawCapsules(context.canvas, capsules, { softness: 1.5, opacity: 1 });
   return capsules;
 }
 

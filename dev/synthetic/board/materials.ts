@@ -1,4 +1,4 @@
-import { castRay, type Camera } from '../camera';
+import { castRay, type PinholeCamera } from '../camera';
 import type { Random } from '../random';
 import {
   createRandomColor,
@@ -6,7 +6,7 @@ import {
   mixColors,
   scaleColor,
   type Rgb,
-} from '../raster/canvas';
+} from '../raster/color';
 import { sampleNoise } from '../raster/noise';
 
 const { floor } = Math;
@@ -152,7 +152,7 @@ const MIN_RAY_SLOPE = 1e-3;
 /** Colors the pixels of the plane at height `z`; the returned array is reused. */
 export function createShader(
   material: Material,
-  camera: Camera,
+  camera: PinholeCamera,
   z: number,
 ): (x: number, y: number) => Rgb {
   const { color, accentColor, frequency, angle, offset } = material;

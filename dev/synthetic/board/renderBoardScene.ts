@@ -8,13 +8,15 @@ import {
   type Viewpoint,
 } from '../camera';
 import { createRandom } from '../random';
-import { createCanvas, scaleColor, type Rgb } from '../raster/canvas';
+import { createCanvas } from '../raster/canvas';
+import { scaleColor, type Rgb } from '../raster/color';
 import { photographCanvas, type PhotoStyle } from '../raster/photograph';
 import type { Rectangle } from '../raster/shapes';
 import { locateGrid, type SceneOptions } from '../scene';
 import { drawHand, isCovered, type Hand } from './hand';
+import type { RenderContext } from './renderContext';
 import { drawSlab, getOutline } from './slab';
-import { drawEllipsoids, type Ellipsoid, type Stage } from './stones';
+import { drawEllipsoids, type Ellipsoid } from './stones';
 import {
   createCleanBoardStyle,
   createVariedBoardStyle,
@@ -99,13 +101,13 @@ function createStones(
 }
 
 function addHand(
-  stage: Stage,
+  context: RenderContext,
   hand: Hand,
   { board, cellHeight }: { board: Board; cellHeight: number },
 ): Point[] {
   const point = { x: hand.point.x, y: hand.point.y * cellHeight };
-  const capsules = drawHand(stage, { ...hand, point });
-  const { toPixel } = createPlane(stage.canvas, stage.camera);
+  const capsules = drawHand(context, { ...hand, point });
+  const { toPixel } = createPlane(context.canvas, context.camera);
   return board
     .flatMap((row, y) => row.map((_, x) => ({ x, y })))
     .filter(({ x, y }) =>
@@ -158,8 +160,8 @@ export function renderBoardScene(options: BoardSceneOptions): BoardScene {
     shift: options.boardShift ?? { x: 0, y: 0 },
     rotation: options.boardRotation ?? 0,
   });
-  const tableStage = { canvas, camera: tableCamera, lighting };
-  const stage = { canvas, camera, lighting };
+  const tableContext = { canvas, camera: tableCamera, lighting };
+  const context = { canvas, camera, lighting };
 
   const backgroundKey = JSON.stringify([
     seed,
@@ -173,15 +175,15 @@ export function renderBoardScene(options: BoardSceneOptions): BoardScene {
   if (lastBackground?.key === backgroundKey) {
     canvas.data.set(lastBackground.data);
   } else {
-    drawTable(tableStage, style.table, -style.thickness);
-    drawSurroundings(tableStage, style, {
+    drawTable(tableContext, style.table, -style.thickness);
+    drawSurroundings(tableContext, style, {
       outline,
       random: createRandom(seed, SURROUNDINGS_STREAM),
     });
-    drawSlab(stage, style, board.length);
+    drawSlab(context, style, board.length);
     lastBackground = { key: backgroundKey, data: canvas.data.slice() };
   }
-  drawEllipsoids(stage, [
+  drawEllipsoids(context, [
     ...createStones(board, style, seed),
     ...createPrisoners(style, {
       outline,
@@ -189,7 +191,7 @@ export function renderBoardScene(options: BoardSceneOptions): BoardScene {
     }),
   ]);
   const occludedPoints = hand
-    ? addHand(stage, hand, { board, cellHeight })
+    ? addHand(context, hand, { board, cellHeight })
     : [];
   return {
     image: photographCanvas(canvas, adjustPhotoStyle(style.photo, options)),

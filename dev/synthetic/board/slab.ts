@@ -3,8 +3,8 @@ import {
   getRowLabel,
   listStarPoints,
 } from '../../../src/go/coordinates';
-import { createPlane, getPixelsPerCell, projectPoint } from '../camera';
-import { BLACK, scaleColor } from '../raster/canvas';
+import { createPlane, getPixelsPerCell, projectWorldPoint } from '../camera';
+import { BLACK_RGB, scaleColor } from '../raster/color';
 import {
   drawDisc,
   drawLine,
@@ -17,7 +17,7 @@ import {
 } from '../raster/shapes';
 import { drawText } from '../raster/text';
 import { createShader } from './materials';
-import type { Stage } from './stones';
+import type { RenderContext } from './renderContext';
 import type { BoardStyle } from './style';
 
 const COORDINATE_DISTANCE = 0.7;
@@ -37,21 +37,25 @@ export function getOutline(
   };
 }
 
-function drawBody(stage: Stage, style: BoardStyle, outline: Rectangle): void {
-  const { canvas, camera, lighting } = stage;
+function drawBody(
+  context: RenderContext,
+  style: BoardStyle,
+  outline: Rectangle,
+): void {
+  const { canvas, camera, lighting } = context;
   const { thickness, material } = style;
   const { direction } = lighting;
   const vertices = listVertices(outline);
   const shadowLength = (0.6 * thickness) / direction.z;
   fillPolygon(canvas, {
     vertices: vertices.map(({ x, y }) =>
-      projectPoint(camera, {
+      projectWorldPoint(camera, {
         x: x - direction.x * shadowLength,
         y: y - direction.y * shadowLength,
         z: -thickness,
       }),
     ),
-    color: BLACK,
+    color: BLACK_RGB,
     opacity: lighting.directness,
     softness:
       1 + 0.6 * thickness * getPixelsPerCell(camera, { x: 0, y: 0, z: 0 }),
@@ -68,7 +72,7 @@ function drawBody(stage: Stage, style: BoardStyle, outline: Rectangle): void {
           { ...to, z: 0 },
           { ...to, z: -thickness },
           { ...from, z: -thickness },
-        ].map(vertex => projectPoint(camera, vertex)),
+        ].map(vertex => projectWorldPoint(camera, vertex)),
         color: scaleColor(material.accentColor, index % 2 ? 0.58 : 0.7),
       });
     }
@@ -116,10 +120,14 @@ function drawCoordinates(
 }
 
 /** Draws the empty board: its shadow, sides, top and everything printed on it. */
-export function drawSlab(stage: Stage, style: BoardStyle, size: number): void {
+export function drawSlab(
+  context: RenderContext,
+  style: BoardStyle,
+  size: number,
+): void {
   const outline = getOutline(style, size);
-  const plane = createPlane(stage.canvas, stage.camera);
-  drawBody(stage, style, outline);
+  const plane = createPlane(context.canvas, context.camera);
+  drawBody(context, style, outline);
   drawGridLines(plane, style, size);
   if (style.hasCoordinates) {
     drawCoordinates(plane, style, size);

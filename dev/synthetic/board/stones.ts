@@ -2,29 +2,16 @@ import {
   castRay,
   createPlane,
   getPixelsPerCell,
-  projectPoint,
-  type Camera,
+  projectWorldPoint,
   type Vector3,
 } from '../camera';
-import {
-  BLACK,
-  blendPixel,
-  clampToUnit,
-  getPixelBounds,
-  type Canvas,
-  type Rgb,
-} from '../raster/canvas';
+import { blendPixel, clampToUnit, getPixelBounds } from '../raster/canvas';
+import { BLACK_RGB, type Rgb } from '../raster/color';
 import { drawDisc } from '../raster/shapes';
-import type { Lighting, StoneStyle } from './style';
+import type { RenderContext } from './renderContext';
+import type { StoneStyle } from './style';
 
 const { max, sqrt } = Math;
-
-/** What is needed to draw a solid object. */
-export interface Stage {
-  canvas: Canvas;
-  camera: Camera;
-  lighting: Lighting;
-}
 
 /** A flattened sphere that rests on `base`. */
 export interface Ellipsoid extends Omit<StoneStyle, 'colors' | 'scatter'> {
@@ -36,9 +23,12 @@ export interface Ellipsoid extends Omit<StoneStyle, 'colors' | 'scatter'> {
 const MAX_STRETCH = 1.25;
 const CONTACT_SHADOW_OPACITY = 0.16;
 
-function drawShadow(stage: Stage, { base, radius, flatness }: Ellipsoid): void {
-  const { direction, directness, shadowSoftness } = stage.lighting;
-  const plane = createPlane(stage.canvas, stage.camera, base.z);
+function drawShadow(
+  context: RenderContext,
+  { base, radius, flatness }: Ellipsoid,
+): void {
+  const { direction, directness, shadowSoftness } = context.lighting;
+  const plane = createPlane(context.canvas, context.camera, base.z);
   const length = (radius * flatness * 1.2) / direction.z;
   drawDisc(plane, {
     center: {
@@ -47,7 +37,7 @@ function drawShadow(stage: Stage, { base, radius, flatness }: Ellipsoid): void {
     },
     radius,
     softness: shadowSoftness * radius * 2,
-    color: BLACK,
+    color: BLACK_RGB,
     opacity: CONTACT_SHADOW_OPACITY + directness * 0.7,
   });
 }
@@ -58,8 +48,8 @@ function normalizeVector({ x, y, z }: Vector3): Vector3 {
 }
 
 /** Intersects rays with the ellipsoid in a space where it is the unit sphere. */
-function drawEllipsoid(stage: Stage, ellipsoid: Ellipsoid): void {
-  const { canvas, camera, lighting } = stage;
+function drawEllipsoid(context: RenderContext, ellipsoid: Ellipsoid): void {
+  const { canvas, camera, lighting } = context;
   const { base, radius, flatness, color, gloss, shininess, sheen } = ellipsoid;
   const { direction: light, directness } = lighting;
   const center = { ...base, z: base.z + radius * flatness };
@@ -76,7 +66,7 @@ function drawEllipsoid(stage: Stage, ellipsoid: Ellipsoid): void {
   const extent = pixelRadius * MAX_STRETCH;
   const { left, right, top, bottom } = getPixelBounds(
     canvas,
-    projectPoint(camera, center),
+    projectWorldPoint(camera, center),
     { x: extent, y: extent },
   );
   const ray = { x: 0.5, y: 0.5, z: 0.5 };
@@ -86,20 +76,23 @@ function drawEllipsoid(stage: Stage, ellipsoid: Ellipsoid): void {
       castRay(camera, x + 0.5, y + 0.5, ray);
       const rayZ = ray.z / flatness;
       const squaredLength = ray.x * ray.x + ray.y * ray.y + rayZ * rayZ;
-      const nearest =
+      const closestRayLength =
         -(eyeX * ray.x + eyeY * ray.y + eyeZ * rayZ) / squaredLength;
-      const missX = eyeX + ray.x * nearest;
-      const missY = eyeY + ray.y * nearest;
-      const missZ = eyeZ + rayZ * nearest;
-      const miss = missX * missX + missY * missY + missZ * missZ;
-      const coverage = clampToUnit(((1 - miss) * pixelRadius) / 2 + 0.5);
+      const closestX = eyeX + ray.x * closestRayLength;
+      const closestY = eyeY + ray.y * closestRayLength;
+      const closestZ = eyeZ + rayZ * closestRayLength;
+      const squaredDistance =
+        closestX * closestX + closestY * closestY + closestZ * closestZ;
+      const coverage = clampToUnit(
+        ((1 - squaredDistance) * pixelRadius) / 2 + 0.5,
+      );
       if (coverage === 0) {
         continue;
       }
-      const depth = sqrt(max(0, 1 - miss) / squaredLength);
-      const normalX = missX - ray.x * depth;
-      const normalY = missY - ray.y * depth;
-      const normalZ = (missZ - rayZ * depth) / flatness;
+      const depth = sqrt(max(0, 1 - squaredDistance) / squaredLength);
+      const normalX = closestX - ray.x * depth;
+      const normalY = closestY - ray.y * depth;
+      const normalZ = (closestZ - rayZ * depth) / flatness;
       const scale =
         1 / sqrt(normalX * normalX + normalY * normalY + normalZ * normalZ);
       const incidence =
@@ -114,7 +107,8 @@ function drawEllipsoid(stage: Stage, ellipsoid: Ellipsoid): void {
       );
       // Schlick's approximation of alignment ** shininess, squared for a shorter tail.
       const lobe = alignment / (shininess - shininess * alignment + alignment);
-      const reflection = gloss * lobe * lobe + sheen * miss * normalZ * scale;
+      const reflection =
+        gloss * lobe * lobe + sheen * squaredDistance * normalZ * scale;
       shaded[0] = color[0] * brightness + reflection * (1 - color[0] / 320);
       shaded[1] = color[1] * brightness + reflection * (1 - color[1] / 320);
       shaded[2] = color[2] * brightness + reflection * (1 - color[2] / 340);
@@ -124,11 +118,14 @@ function drawEllipsoid(stage: Stage, ellipsoid: Ellipsoid): void {
 }
 
 /** Draws every shadow, then the ellipsoids from the farthest to the nearest. */
-export function drawEllipsoids(stage: Stage, ellipsoids: Ellipsoid[]): void {
-  const getNearness = ({ base }: Ellipsoid): number =>
-    getPixelsPerCell(stage.camera, base);
-  ellipsoids.forEach(ellipsoid => drawShadow(stage, ellipsoid));
+export function drawEllipsoids(
+  context: RenderContext,
+  ellipsoids: Ellipsoid[],
+): void {
+  const getScale = ({ base }: Ellipsoid): number =>
+    getPixelsPerCell(context.camera, base);
+  ellipsoids.forEach(ellipsoid => drawShadow(context, ellipsoid));
   [...ellipsoids]
-    .sort((first, second) => getNearness(first) - getNearness(second))
-    .forEach(ellipsoid => drawEllipsoid(stage, ellipsoid));
+    .sort((first, second) => getScale(first) - getScale(second))
+    .forEach(ellipsoid => drawEllipsoid(context, ellipsoid));
 }

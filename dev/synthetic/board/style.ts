@@ -1,7 +1,7 @@
 import type { ByColor } from '../../../src/types/board';
 import { rotateVector, type Vector3, type Viewpoint } from '../camera';
 import type { Random } from '../random';
-import { jitterColor, scaleColor, type Rgb } from '../raster/canvas';
+import { jitterColor, scaleColor, type Rgb } from '../raster/color';
 import {
   CLEAN_PHOTO_STYLE,
   createPhotoStyle,

@@ -1,16 +1,12 @@
 import { COLORS, type Color } from '../../../src/types/board';
 import { createPlane, rotateVector, type Vector3 } from '../camera';
 import type { Random } from '../random';
-import {
-  blendPixel,
-  createRandomColor,
-  scaleColor,
-  type Rgb,
-  type Vector2,
-} from '../raster/canvas';
+import { blendPixel, type Vector2 } from '../raster/canvas';
+import { createRandomColor, scaleColor, type Rgb } from '../raster/color';
 import { drawDisc, drawLine, type Rectangle } from '../raster/shapes';
 import { createShader, type Material } from './materials';
-import { drawEllipsoids, type Ellipsoid, type Stage } from './stones';
+import type { RenderContext } from './renderContext';
+import { drawEllipsoids, type Ellipsoid } from './stones';
 import type { BoardStyle } from './style';
 
 const BOWL_RADIUS = 2.7;
@@ -21,7 +17,7 @@ const BOWL_STONE_COUNT = 45;
 const GOLDEN_ANGLE = 2.39996;
 
 export function drawTable(
-  { canvas, camera }: Omit<Stage, 'lighting'>,
+  { canvas, camera }: Omit<RenderContext, 'lighting'>,
   material: Material,
   z: number,
 ): void {
@@ -42,12 +38,12 @@ export function createStone(
 }
 
 function drawBowl(
-  stage: Stage,
+  context: RenderContext,
   style: BoardStyle,
   bowl: { center: Vector2; color: Color },
 ): void {
   const { center, color } = bowl;
-  drawEllipsoids(stage, [
+  drawEllipsoids(context, [
     {
       base: { ...center, z: -style.thickness },
       color: BOWL_COLOR,
@@ -59,7 +55,7 @@ function drawBowl(
     },
   ]);
   const z = BOWL_RADIUS * BOWL_FLATNESS * 1.65 - style.thickness;
-  const rim = createPlane(stage.canvas, stage.camera, z);
+  const rim = createPlane(context.canvas, context.camera, z);
   const radius = BOWL_OPENING_RADIUS;
   drawDisc(rim, {
     center,
@@ -76,7 +72,7 @@ function drawBowl(
   // Layers shade each other, as in a heap.
   for (const layerIndex of [0, 1, 2]) {
     drawEllipsoids(
-      stage,
+      context,
       stones.filter((_, index) => index % 3 === layerIndex),
     );
   }
@@ -100,11 +96,11 @@ function pickOutsidePoint(
 
 /** Draws what lies on the table around `outline`: bowls, plates, books and pens. */
 export function drawSurroundings(
-  stage: Stage,
+  context: RenderContext,
   style: BoardStyle,
   { outline, random }: { outline: Rectangle; random: Random },
 ): void {
-  const table = createPlane(stage.canvas, stage.camera, -style.thickness);
+  const table = createPlane(context.canvas, context.camera, -style.thickness);
   for (let index = 0; index < style.clutterCount; index++) {
     const center = pickOutsidePoint(random, outline, random.getFloat(1, 5));
     const color = createRandomColor(random);
@@ -124,7 +120,7 @@ export function drawSurroundings(
     { x: outline.left - distance, y: height * random.getFloat(0.1, 0.35) },
   ];
   centers.slice(0, style.bowlCount).forEach((center, index) => {
-    drawBowl(stage, style, { center, color: COLORS[index] });
+    drawBowl(context, style, { center, color: COLORS[index] });
   });
 }
 

@@ -1,26 +1,14 @@
 import type { Color } from '../../../src/types/board';
-import type { Random } from '../random';
-import {
-  createRandomColor,
-  jitterColor,
-  type Rgb,
-  type Vector2,
-} from '../raster/canvas';
+import type { Vector2 } from '../raster/canvas';
+import { createRandomColor, jitterColor, type Rgb } from '../raster/color';
 import {
   drawDisc,
   drawLine,
   drawPolyline,
   fillPolygon,
-  type Surface,
 } from '../raster/shapes';
 import { createRandomText, drawText } from '../raster/text';
-import type { DiagramStyle } from './style';
-
-/** Everything needed to draw one diagram. */
-export interface Sheet extends Surface {
-  style: DiagramStyle;
-  random: Random;
-}
+import type { Sheet } from './sheet';
 
 const LETTERS = Array.from('abcdefabcABCDEX');
 const MARKS = ['△', '□', '×', 'ring', 'dot', 'solidTriangle', 'solidSquare'];

@@ -10,13 +10,8 @@ import {
   type Color,
   type Point,
 } from '../../../src/types/board';
-import {
-  BLACK,
-  scaleColor,
-  WHITE,
-  type Rgb,
-  type Vector2,
-} from '../raster/canvas';
+import type { Vector2 } from '../raster/canvas';
+import { BLACK_RGB, scaleColor, WHITE_RGB, type Rgb } from '../raster/color';
 import { sampleNoise } from '../raster/noise';
 import {
   drawDisc,
@@ -27,13 +22,14 @@ import {
   type Rectangle,
 } from '../raster/shapes';
 import { drawText } from '../raster/text';
-import { annotateEmptyPoint, annotateStone, type Sheet } from './annotations';
+import { annotateEmptyPoint, annotateStone } from './annotations';
+import type { Sheet } from './sheet';
 import type { DiagramStyle } from './style';
 
 /** Which sides of a diagram are edges of the board. */
 export type Edges = Record<keyof Rectangle, boolean>;
 
-export interface Diagram {
+export interface DiagramContent {
   board: Board;
   edges: Edges;
 }
@@ -44,7 +40,7 @@ const MAX_BOXED_STUB_LENGTH = 0.7;
 
 /** The grid's outline, grown by `margin` at edges and by the stubs at open sides. */
 export function getExtent(
-  { board, edges }: Diagram,
+  { board, edges }: DiagramContent,
   style: DiagramStyle,
   margin: number,
 ): Rectangle {
@@ -58,7 +54,7 @@ export function getExtent(
   };
 }
 
-function getOrigin({ board, edges }: Diagram): Point {
+function getOrigin({ board, edges }: DiagramContent): Point {
   return getRegionOrigin({
     cols: board[0].length,
     rows: board.length,
@@ -66,7 +62,7 @@ function getOrigin({ board, edges }: Diagram): Point {
   });
 }
 
-function drawPanel(sheet: Sheet, diagram: Diagram, color: Rgb): void {
+function drawPanel(sheet: Sheet, diagram: DiagramContent, color: Rgb): void {
   const { style, random } = sheet;
   const contrast = GRAIN_CONTRAST * style.stoneShading * random.getFloat(0, 2);
   const frequency = random.getFloat(0.1, 0.6);
@@ -82,7 +78,7 @@ function drawPanel(sheet: Sheet, diagram: Diagram, color: Rgb): void {
   );
 }
 
-function drawLines(sheet: Sheet, diagram: Diagram): void {
+function drawLines(sheet: Sheet, diagram: DiagramContent): void {
   const { style, random } = sheet;
   const { board, edges } = diagram;
   const { left, top, right, bottom } = getExtent(diagram, style, 0);
@@ -118,7 +114,11 @@ function drawLines(sheet: Sheet, diagram: Diagram): void {
   }
 }
 
-function drawBox(sheet: Sheet, diagram: Diagram, distance: number): void {
+function drawBox(
+  sheet: Sheet,
+  diagram: DiagramContent,
+  distance: number,
+): void {
   const { style } = sheet;
   // A box one cell past an open side would be the edge of a larger region.
   const stubLength =
@@ -134,7 +134,7 @@ function drawBox(sheet: Sheet, diagram: Diagram, distance: number): void {
   });
 }
 
-function drawCoordinates(sheet: Sheet, diagram: Diagram): void {
+function drawCoordinates(sheet: Sheet, diagram: DiagramContent): void {
   const { style } = sheet;
   const { board, edges } = diagram;
   const extent = getExtent(diagram, style, COORDINATE_DISTANCE);
@@ -183,7 +183,7 @@ export function drawStone(sheet: Sheet, center: Vector2, stone: Color): void {
     drawDisc(sheet, {
       center: getOffsetCenter(0.06),
       radius,
-      color: BLACK,
+      color: BLACK_RGB,
       softness: 0.14,
       opacity: 0.4 * stoneShading,
     });
@@ -201,7 +201,7 @@ export function drawStone(sheet: Sheet, center: Vector2, stone: Color): void {
     drawDisc(sheet, {
       center: getOffsetCenter(-0.14),
       radius: stone === 'B' ? 0.14 : 0.22,
-      color: WHITE,
+      color: WHITE_RGB,
       softness: 0.3,
       opacity: stoneShading * (stone === 'B' ? 0.55 : 1),
     });
@@ -214,7 +214,7 @@ export function drawStone(sheet: Sheet, center: Vector2, stone: Color): void {
 }
 
 /** Draws a diagram with its top-left point at the origin of `sheet`. */
-export function drawDiagram(sheet: Sheet, diagram: Diagram): void {
+export function drawDiagram(sheet: Sheet, diagram: DiagramContent): void {
   const { style } = sheet;
   if (style.boardColor) {
     drawPanel(sheet, diagram, style.boardColor);

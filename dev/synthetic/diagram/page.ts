@@ -1,34 +1,25 @@
 import { COLORS } from '../../../src/types/board';
 import { createRandomPosition } from '../positions';
-import {
-  blendPixel,
-  createRandomColor,
-  type Canvas,
-  type Vector2,
-} from '../raster/canvas';
-import { sampleNoise } from '../raster/noise';
+import { blendPixel, type Vector2 } from '../raster/canvas';
+import { createRandomColor } from '../raster/color';
 import { drawLine, fillRectangle, type Rectangle } from '../raster/shapes';
 import { createRandomText, drawText } from '../raster/text';
-import type { Sheet } from './annotations';
-import { drawDiagram, drawStone, getExtent, type Diagram } from './drawDiagram';
+import {
+  drawDiagram,
+  drawStone,
+  getExtent,
+  type DiagramContent,
+} from './drawDiagram';
+import { moveSheet, type Sheet } from './sheet';
 
 /** Lengths in this file are in cell widths. */
 const MIN_NEIGHBOR_GAP = 1.4;
 const PAGE_RADIUS = 14;
-/** Pixels darker than this 8-bit level always come out black. */
-const SOLID_INK_LEVEL = 75;
-
-function moveSheet(sheet: Sheet, offset: Vector2, mirror = 1): Sheet {
-  return {
-    ...sheet,
-    toPixel: (x, y) => sheet.toPixel(x * mirror + offset.x, y + offset.y),
-  };
-}
 
 function createSimilarDiagram(
   { random }: Sheet,
-  { board, edges }: Diagram,
-): Diagram {
+  { board, edges }: DiagramContent,
+): DiagramContent {
   return {
     edges,
     board: createRandomPosition({
@@ -92,7 +83,7 @@ function drawParagraph(
 }
 
 /** Draws the reverse of the page, mirrored, then covers most of it with paper. */
-export function drawShowThrough(sheet: Sheet, diagram: Diagram): void {
+export function drawShowThrough(sheet: Sheet, diagram: DiagramContent): void {
   const { canvas, random, style } = sheet;
   const columnCount = diagram.board[0].length;
   const offset = {
@@ -113,7 +104,7 @@ export function drawShowThrough(sheet: Sheet, diagram: Diagram): void {
 }
 
 /** Draws captions, neighboring diagrams and whatever lies past the page's border. */
-export function drawPageContent(sheet: Sheet, diagram: Diagram): void {
+export function drawPageContent(sheet: Sheet, diagram: DiagramContent): void {
   const { random, style } = sheet;
   const hasMargin = style.boardColor !== null || style.hasCoordinates;
   const stubLength = Math.max(style.stubLength, style.stoneRadius);
@@ -144,33 +135,13 @@ export function drawPageContent(sheet: Sheet, diagram: Diagram): void {
     } else if (random.getBoolean(0.2)) {
       const side = direction === 1 ? extent.right : extent.left;
       const start = side + direction * random.getFloat(0.3, 2.5);
-      const beyond: Rectangle = {
+      const outsideArea: Rectangle = {
         left: start,
         right: start + direction * random.pickItem([0.08, PAGE_RADIUS]),
         top: extent.top - PAGE_RADIUS,
         bottom: extent.bottom + PAGE_RADIUS,
       };
-      fillRectangle(sheet, beyond, { color: createRandomColor(random) });
-    }
-  }
-}
-
-/** Thresholds with uneven sensitivity, which breaks thin lines as a photocopier does. */
-export function binarizeCanvas(
-  { data, width, height }: Canvas,
-  { threshold, grainSize }: { threshold: number; grainSize: number },
-): void {
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      const offset = (y * width + x) * 3;
-      const unevenness =
-        sampleNoise(x / grainSize, y / grainSize) +
-        sampleNoise(x / grainSize / 9, y / grainSize / 9);
-      const darkness = (255 - data[offset + 1]) * (0.35 + 0.65 * unevenness);
-      data[offset] =
-        data[offset + 1] =
-        data[offset + 2] =
-          darkness > threshold || data[offset + 1] < SOLID_INK_LEVEL ? 0 : 255;
+      fillRectangle(sheet, outsideArea, { color: createRandomColor(random) });
     }
   }
 }

@@ -5,8 +5,9 @@ import {
   type Point,
 } from '../../../src/types/board';
 import type { Grid, RgbaImage } from '../../../src/types/image';
-import { createCamera, projectPoint, type Viewpoint } from '../camera';
+import { createCamera, projectWorldPoint, type Viewpoint } from '../camera';
 import { createRandom, type Random } from '../random';
+import { binarizeCanvas } from '../raster/binarize';
 import { createCanvas, type Size } from '../raster/canvas';
 import {
   blurCanvas,
@@ -18,7 +19,8 @@ import {
 import type { Rectangle, Surface } from '../raster/shapes';
 import { locateGrid, type SceneOptions } from '../scene';
 import { drawDiagram, getExtent, type Edges } from './drawDiagram';
-import { binarizeCanvas, drawPageContent, drawShowThrough } from './page';
+import { drawPageContent, drawShowThrough } from './page';
+import type { Sheet } from './sheet';
 import {
   CLEAN_DIAGRAM_STYLE,
   createDiagramStyle,
@@ -44,7 +46,7 @@ export interface DiagramScene {
   grid: Grid;
   edges: Edges;
   /** Maps grid coordinates to pixels, following the curve of the page. */
-  project(point: Point): Point;
+  projectToPixels(point: Point): Point;
 }
 
 /** Repeated in proportion to how often each is drawn. */
@@ -70,7 +72,7 @@ const CLEAN_VIEWPOINT: Viewpoint = {
   offset: { x: 0, y: 0 },
 };
 
-const FLAT_LIGHT: PhotoStyle = {
+const FLAT_PHOTO_STYLE: PhotoStyle = {
   ...CLEAN_PHOTO_STYLE,
   gradient: { x: 0, y: 0 },
   vignette: 0,
@@ -93,7 +95,7 @@ function createViewpoint(
   medium: Medium,
   { hasNeighbors }: DiagramStyle,
 ): Viewpoint {
-  const isFlatOn = medium !== 'photo';
+  const isTopDown = medium !== 'photo';
   const isDigital = medium === 'ebook' || medium === 'screenshot';
   const fill = random.getBoolean()
     ? random.getFloat(0.85, 1.02)
@@ -101,11 +103,11 @@ function createViewpoint(
   // Among neighbors, the diagram must stay the central one.
   const maxOffset = hasNeighbors ? 0.12 : 0.9;
   return {
-    tilt: isFlatOn ? 0 : Math.min(0.7, Math.abs(random.getGaussian(0.3))),
-    azimuth: isDigital ? 0 : random.getGaussian(isFlatOn ? 0.015 : 0.08),
+    tilt: isTopDown ? 0 : Math.min(0.7, Math.abs(random.getGaussian(0.3))),
+    azimuth: isDigital ? 0 : random.getGaussian(isTopDown ? 0.015 : 0.08),
     roll: 0,
     distance: random.getFloat(2.5, 5),
-    fill: isFlatOn ? fill : fill * 0.94,
+    fill: isTopDown ? fill : fill * 0.94,
     offset: {
       x: random.getFloat(-maxOffset, maxOffset),
       y: random.getFloat(-maxOffset, maxOffset),
@@ -113,7 +115,7 @@ function createViewpoint(
   };
 }
 
-function createLight(random: Random, medium: Medium): PhotoStyle {
+function createMediumPhotoStyle(random: Random, medium: Medium): PhotoStyle {
   const photo = createPhotoStyle(random);
   if (medium === 'photo') {
     const { glare, exposure, blurPassCount } = photo;
@@ -126,7 +128,7 @@ function createLight(random: Random, medium: Medium): PhotoStyle {
     };
   }
   return {
-    ...FLAT_LIGHT,
+    ...FLAT_PHOTO_STYLE,
     exposure: medium === 'scan' ? random.getFloat(0.9, 1.15) : 1,
     noiseLevel: medium === 'scan' ? photo.noiseLevel * 0.4 : 0,
     blurPassCount: random.getFloat(0, 0.8),
@@ -148,8 +150,22 @@ function createPageProjection(
     const sag = Math.abs(curvature) * width * bend ** 3;
     const shortening =
       0.9 * curvature * Math.abs(curvature) * width * bend ** 5;
-    return projectPoint(camera, { x: x - shortening, y, z: -sag });
+    return projectWorldPoint(camera, { x: x - shortening, y, z: -sag });
   };
+}
+
+/** Binarizes at a threshold between the paper and the thinnest lines. */
+function simulateBilevelScan({ canvas, toPixel, style, random }: Sheet): void {
+  const cellSize = toPixel(1, 0).x - toPixel(0, 0).x;
+  const lineDarkness =
+    (255 - style.lineColor[1]) * Math.min(1, (style.lineWidth * cellSize) / 2);
+  blurCanvas(canvas, 0.7);
+  binarizeCanvas(canvas, {
+    threshold:
+      Math.max(255 - style.paperColor[1], 20) +
+      lineDarkness * random.getFloat(0.3, 0.6),
+    grainSize: cellSize * random.getFloat(0.05, 0.15),
+  });
 }
 
 /** Renders a diagram in a book or on a screen. */
@@ -192,25 +208,15 @@ export function renderDiagramScene(options: DiagramSceneOptions): DiagramScene {
   }
   drawDiagram(sheet, diagram);
   if (medium === 'bilevelScan') {
-    const cellSize = toPixel(1, 0).x - toPixel(0, 0).x;
-    const lineDarkness =
-      (255 - style.lineColor[1]) *
-      Math.min(1, (style.lineWidth * cellSize) / 2);
-    blurCanvas(canvas, 0.7);
-    binarizeCanvas(canvas, {
-      threshold:
-        Math.max(255 - style.paperColor[1], 20) +
-        lineDarkness * random.getFloat(0.3, 0.6),
-      grainSize: cellSize * random.getFloat(0.05, 0.15),
-    });
+    simulateBilevelScan(sheet);
   }
   return {
     image: photographCanvas(
       canvas,
-      isVaried ? createLight(random, medium) : CLEAN_PHOTO_STYLE,
+      isVaried ? createMediumPhotoStyle(random, medium) : CLEAN_PHOTO_STYLE,
     ),
     grid: locateGrid(sheet, board, style.cellHeight),
     edges: diagram.edges,
-    project: ({ x, y }) => toPixel(x, y * style.cellHeight),
+    projectToPixels: ({ x, y }) => toPixel(x, y * style.cellHeight),
   };
 }

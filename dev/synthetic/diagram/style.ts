@@ -1,14 +1,14 @@
+import { pickWoodColor } from '../board/materials';
 import type { Random } from '../random';
 import {
   createRandomColor,
   jitterColor,
   mixColors,
   scaleColor,
-  WHITE,
+  WHITE_RGB,
   type Rgb,
-} from '../raster/canvas';
+} from '../raster/color';
 import type { TextStyle } from '../raster/text';
-import { pickWoodColor } from '../board/materials';
 
 /** How the image came about; a bilevel scan has only black and white. */
 export type Medium = 'photo' | 'scan' | 'bilevelScan' | 'ebook' | 'screenshot';
@@ -73,7 +73,7 @@ export const CLEAN_DIAGRAM_STYLE: DiagramStyle = {
 function createPrintStyle(random: Random, medium: Medium): DiagramStyle {
   const paperColor =
     medium === 'ebook'
-      ? WHITE
+      ? WHITE_RGB
       : mixColors([246, 246, 246], [226, 206, 168], random.getFloat() ** 2);
   const inkColor = scaleColor([70, 68, 68], random.getFloat());
   const lineWidth = 0.016 * 4.5 ** random.getFloat();
@@ -83,7 +83,7 @@ function createPrintStyle(random: Random, medium: Medium): DiagramStyle {
       ? random.getFloat(isClosed ? 2.2 : 1.3, 3.5)
       : 1;
   const tint = random.getBoolean()
-    ? mixColors(pickWoodColor(random), WHITE, random.getFloat(0, 0.6))
+    ? mixColors(pickWoodColor(random), WHITE_RGB, random.getFloat(0, 0.6))
     : jitterColor(random, scaleColor(paperColor, 0.88), 0.1);
   const hasPanel = medium !== 'bilevelScan' && random.getBoolean(0.12);
   const pickRatio = (probability: number, max: number): number =>
@@ -128,18 +128,22 @@ function createScreenshotStyle(random: Random): DiagramStyle {
   const style = createPrintStyle(random, 'ebook');
   const boardColor = random.getBoolean(0.85)
     ? pickWoodColor(random)
-    : mixColors(createRandomColor(random), WHITE, 0.35);
+    : mixColors(createRandomColor(random), WHITE_RGB, 0.35);
   const stoneShading = random.getBoolean(0.7) ? random.getFloat(0.3, 1) : 0;
   const hasCoordinates = random.getBoolean(0.45);
   return {
     ...style,
     stubLength: random.getBoolean(0.6) ? 0.5 : random.getFloat(0.3, 0.85),
-    paperColor: random.pickItem([WHITE, boardColor, createRandomColor(random)]),
+    paperColor: random.pickItem([
+      WHITE_RGB,
+      boardColor,
+      createRandomColor(random),
+    ]),
     boardColor,
     margin: random.getFloat(hasCoordinates ? 1 : 0.5, 1.5),
     lineColor: mixColors(style.inkColor, boardColor, random.getFloat(0, 0.4)),
     outlineWidth: random.getBoolean(0.6) ? 0 : style.outlineWidth * 0.6,
-    whiteStoneColor: scaleColor(WHITE, random.getFloat(0.9, 1)),
+    whiteStoneColor: scaleColor(WHITE_RGB, random.getFloat(0.9, 1)),
     stoneShading,
     hasCoordinates,
   };

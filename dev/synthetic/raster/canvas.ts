@@ -1,7 +1,4 @@
-import type { Random } from '../random';
-
-/** Red, green and blue from 0 to 255; values may exceed 255 before exposure. */
-export type Rgb = readonly [number, number, number];
+import { BLACK_RGB, type Rgb } from './color';
 
 export interface Vector2 {
   x: number;
@@ -18,12 +15,16 @@ export interface Canvas extends Size {
   data: Float32Array;
 }
 
-export const BLACK: Rgb = [0, 0, 0];
-export const WHITE: Rgb = [255, 255, 255];
-
-export function createCanvas({ width, height }: Size, color = BLACK): Canvas {
+export function createCanvas(
+  { width, height }: Size,
+  color = BLACK_RGB,
+): Canvas {
   const data = new Float32Array(width * height * 3);
-  for (let offset = 0; color !== BLACK && offset < data.length; offset += 3) {
+  for (
+    let offset = 0;
+    color !== BLACK_RGB && offset < data.length;
+    offset += 3
+  ) {
     data[offset] = color[0];
     data[offset + 1] = color[1];
     data[offset + 2] = color[2];
@@ -47,38 +48,40 @@ export function clampToUnit(value: number): number {
   return value < 0 ? 0 : value > 1 ? 1 : value;
 }
 
-export function scaleColor([red, green, blue]: Rgb, factor: number): Rgb {
-  return [red * factor, green * factor, blue * factor];
+/** All four limits are inclusive. */
+interface PixelBounds {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
 }
 
-export function mixColors(first: Rgb, second: Rgb, weight: number): Rgb {
-  const mix = (channel: number): number =>
-    first[channel] + (second[channel] - first[channel]) * weight;
-  return [mix(0), mix(1), mix(2)];
-}
-
-/** Scales each channel by up to `amount` in either direction. */
-export function jitterColor(random: Random, color: Rgb, amount: number): Rgb {
-  const jitter = (value: number): number =>
-    value * random.getFloat(1 - amount, 1 + amount);
-  return [jitter(color[0]), jitter(color[1]), jitter(color[2])];
-}
-
-export function createRandomColor(random: Random): Rgb {
-  const gray = random.getFloat(15, 220);
-  return jitterColor(random, [gray, gray, gray], random.getFloat(0, 0.6));
-}
-
-/** The whole pixels of `canvas` within `radius` of `center`; maxima are inclusive. */
+/** The whole pixels of `canvas` within `radius` of `center`. */
 export function getPixelBounds(
   canvas: Size,
   center: Vector2,
   radius: Vector2,
-): { left: number; right: number; top: number; bottom: number } {
+): PixelBounds {
   return {
     left: Math.max(0, Math.floor(center.x - radius.x - 1)),
     right: Math.min(canvas.width - 1, Math.ceil(center.x + radius.x)),
     top: Math.max(0, Math.floor(center.y - radius.y - 1)),
     bottom: Math.min(canvas.height - 1, Math.ceil(center.y + radius.y)),
   };
+}
+
+/** The whole pixels of `canvas` in the box of the segment, grown by `margin`. */
+export function getSegmentBounds(
+  canvas: Size,
+  { from, to }: { from: Vector2; to: Vector2 },
+  margin: number,
+): PixelBounds {
+  return getPixelBounds(
+    canvas,
+    { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 },
+    {
+      x: Math.abs(to.x - from.x) / 2 + margin,
+      y: Math.abs(to.y - from.y) / 2 + margin,
+    },
+  );
 }

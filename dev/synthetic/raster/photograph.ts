@@ -1,12 +1,7 @@
 import type { RgbaImage } from '../../../src/types/image';
 import { hashIntegers, type Random } from '../random';
-import {
-  clampToUnit,
-  jitterColor,
-  type Canvas,
-  type Rgb,
-  type Vector2,
-} from './canvas';
+import { clampToUnit, type Canvas, type Vector2 } from './canvas';
+import { jitterColor, type Rgb } from './color';
 import { sampleNoise } from './noise';
 
 /** A soft spot of reflected light; lengths are fractions of the image size. */
@@ -135,7 +130,7 @@ export function photographCanvas(canvas: Canvas, style: PhotoStyle): RgbaImage {
   const data = new Uint8ClampedArray(width * height * 4);
   let noiseState = hashIntegers(style.noiseSeed, 0) | 1;
   let gain = 1;
-  let veil = 0;
+  let glareLevel = 0;
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       if (x % LIGHT_STEP === 0) {
@@ -143,12 +138,12 @@ export function photographCanvas(canvas: Canvas, style: PhotoStyle): RgbaImage {
           ? getGlareOpacity(glare, x / width, y / height)
           : 0;
         gain = getBrightness(style, x / width, y / height) * (1 - opacity);
-        veil = GLARE_LEVEL * opacity;
+        glareLevel = GLARE_LEVEL * opacity;
       }
       noiseState ^= noiseState << 13;
       noiseState ^= noiseState >>> 17;
       noiseState ^= noiseState << 5;
-      const level = veil + (noiseState / 2 ** 31) * noiseLevel;
+      const level = glareLevel + (noiseState / 2 ** 31) * noiseLevel;
       const index = y * width + x;
       data[index * 4] = source[index * 3] * gain * redGain + level;
       data[index * 4 + 1] = source[index * 3 + 1] * gain * greenGain + level;

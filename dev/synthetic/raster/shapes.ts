@@ -2,10 +2,11 @@ import {
   blendPixel,
   clampToUnit,
   getPixelBounds,
+  getSegmentBounds,
   type Canvas,
-  type Rgb,
   type Vector2,
 } from './canvas';
+import type { Rgb } from './color';
 
 // A global lookup is slow inside Jest's sandbox.
 const { abs, ceil, floor, hypot, max, min, sign, sqrt } = Math;
@@ -56,13 +57,10 @@ function drawSegment(
   const halfWidth = abs(
     (side.y - start.y) * unitX - (side.x - start.x) * unitY,
   );
-  const { left, right, top, bottom } = getPixelBounds(
+  const { left, right, top, bottom } = getSegmentBounds(
     canvas,
-    { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 },
-    {
-      x: abs(end.x - start.x) / 2 + halfWidth,
-      y: abs(end.y - start.y) / 2 + halfWidth,
-    },
+    { from: start, to: end },
+    halfWidth,
   );
   for (let y = top; y <= bottom; y++) {
     const deltaY = y + 0.5 - start.y;

@@ -63,18 +63,14 @@ export function compareResult(
     flaggedPoints,
     hasUnflaggedError: true,
   });
+  const size = formatBoardSize(board);
   if (!entry.rows) {
-    return createMismatch(
-      `found a ${formatBoardSize(board)} board where there is none`,
-    );
+    return createMismatch(`found a ${size} board where there is none`);
   }
   const expectedBoards = listExpectedBoards(entry.rows, entry.mode);
-  if (formatBoardSize(board) !== formatBoardSize(expectedBoards[0])) {
-    return createMismatch(
-      `size ${formatBoardSize(board)}, expected ${formatBoardSize(
-        expectedBoards[0],
-      )}`,
-    );
+  const expectedSize = formatBoardSize(expectedBoards[0]);
+  if (size !== expectedSize) {
+    return createMismatch(`size ${size}, expected ${expectedSize}`);
   }
   const corner = result.region?.corner;
   if (

@@ -7,7 +7,7 @@ import { loadImage } from '../../support/loadImage';
 import type { Evaluator } from '../types';
 import { compareResult } from './compareResult';
 import { writeOverlay } from './overlay';
-import { printReport, type Outcome } from './report';
+import { printImageReport, type Outcome } from './report';
 
 function serializeResult(result: RecognitionResult, outcome: Outcome): object {
   const isRecognized = result.status === 'recognized';
@@ -55,7 +55,7 @@ export const evaluate: Evaluator = async options => {
   } finally {
     analysis.stop();
   }
-  printReport(outcomes);
+  printImageReport(outcomes);
   const exactCount = outcomes.filter(outcome => outcome.isExact).length;
   return { results, accuracy: exactCount / outcomes.length };
 };

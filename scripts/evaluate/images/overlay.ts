@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Point } from '../../../src/types/board';
 import type { RgbaImage } from '../../../src/types/image';
 import { createPixelProjection } from '../../../src/vision/gridProjection';
-import { getCellArea, getLocalFrame } from '../../../src/vision/patchSampler';
+import { getCellSize, getLocalFrame } from '../../../src/vision/localFrame';
 import type { RecognitionResult } from '../../../src/vision/types';
 import { openImage } from '../../support/loadImage';
 import type { Comparison } from './compareResult';
@@ -20,10 +20,10 @@ function drawMarks({ image, result, comparison }: OverlayContent): string[] {
   if (result.status === 'boardNotFound') {
     return [];
   }
-  const project = createPixelProjection(result.grid, image);
+  const projectToPixels = createPixelProjection(result.grid, image);
   const drawCircle = (point: Point, radius: number, style: string): string => {
-    const frame = getLocalFrame(project, point);
-    const cellSize = Math.sqrt(Math.abs(getCellArea(frame)));
+    const frame = getLocalFrame(projectToPixels, point);
+    const cellSize = getCellSize(frame);
     const { x, y } = frame.origin;
     return `<circle cx="${x}" cy="${y}" r="${radius * cellSize}" ${style}/>`;
   };
@@ -50,9 +50,8 @@ export async function writeOverlay(
   content: OverlayContent,
 ): Promise<void> {
   const { width, height } = content.image;
-  const svg = `<svg width="${width}" height="${height}">${drawMarks(
-    content,
-  ).join('')}</svg>`;
+  const marks = drawMarks(content).join('');
+  const svg = `<svg width="${width}" height="${height}">${marks}</svg>`;
   await mkdir(path.dirname(outputPath), { recursive: true });
   await openImage(content.image)
     .composite([{ input: Buffer.from(svg) }])

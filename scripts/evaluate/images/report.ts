@@ -24,10 +24,8 @@ function formatOutcomes(
 
 function formatTimes(times: number[]): string {
   const median = getMedian(times).toFixed(0);
-  return `median ${median} ms, 95th percentile ${getPercentile(
-    times,
-    0.95,
-  ).toFixed(0)} ms`;
+  const percentile = getPercentile(times, 0.95).toFixed(0);
+  return `median ${median} ms, 95th percentile ${percentile} ms`;
 }
 
 function printBreakdown(
@@ -52,7 +50,7 @@ function getSource({ id }: ImageEntry): string {
   return id.replace(/-[^-]*$/, '');
 }
 
-export function printReport(outcomes: Outcome[]): void {
+export function printImageReport(outcomes: Outcome[]): void {
   const boards = outcomes.filter(({ entry }) => entry.mode !== 'none');
   const negatives = outcomes.filter(({ entry }) => entry.mode === 'none');
   const flaggedCounts = boards.map(outcome => outcome.flaggedPoints.length);

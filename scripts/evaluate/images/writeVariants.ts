@@ -6,6 +6,7 @@ import {
   type ImageEntry,
 } from '../../support/imageManifest';
 import { loadImage, openImage } from '../../support/loadImage';
+import { runMain } from '../../support/runMain';
 
 const USAGE =
   'usage: npx tsx scripts/evaluate/images/writeVariants.ts <manifest.json> <output directory>';
@@ -13,25 +14,25 @@ const DEFAULT_QUALITY = 92;
 
 interface Variant {
   name: string;
-  transform(image: Sharp, width: number): Sharp;
+  transformImage(image: Sharp, width: number): Sharp;
   isMirrored?: boolean;
   quality?: number;
 }
 
 const VARIANTS: Variant[] = [
-  { name: 'rotated-90', transform: image => image.rotate(90) },
+  { name: 'rotated-90', transformImage: image => image.rotate(90) },
   {
     name: 'rotated-25',
-    transform: image => image.rotate(25, { background: '#554433' }),
+    transformImage: image => image.rotate(25, { background: '#554433' }),
   },
-  { name: 'mirrored', transform: image => image.flop(), isMirrored: true },
+  { name: 'mirrored', transformImage: image => image.flop(), isMirrored: true },
   {
     name: 'scaled-0.6',
-    transform: (image, width) => image.resize(Math.round(0.6 * width)),
+    transformImage: (image, width) => image.resize(Math.round(0.6 * width)),
   },
-  { name: 'exposure-0.5', transform: image => image.linear(0.5, 0) },
-  { name: 'exposure-1.25', transform: image => image.linear(1.25, 0) },
-  { name: 'jpeg-30', transform: image => image, quality: 30 },
+  { name: 'exposure-0.5', transformImage: image => image.linear(0.5, 0) },
+  { name: 'exposure-1.25', transformImage: image => image.linear(1.25, 0) },
+  { name: 'jpeg-30', transformImage: image => image, quality: 30 },
 ];
 
 /** Writes altered copies of the Full board entries, with a manifest whose tags name the alteration. */
@@ -42,14 +43,15 @@ async function main(): Promise<void> {
   }
   await mkdir(outputDirectory, { recursive: true });
   const entries: ImageEntry[] = [];
-  for (const { id: sourceId, file, mode, rows } of readImageManifest(
-    manifestPath,
-  ).filter(entry => entry.mode !== 'corner')) {
+  const sources = readImageManifest(manifestPath).filter(
+    entry => entry.mode !== 'corner',
+  );
+  for (const { id: sourceId, file, mode, rows } of sources) {
     const image = await loadImage(file);
     for (const [index, variant] of VARIANTS.entries()) {
       const id = `${sourceId}.${index}`;
       await variant
-        .transform(openImage(image).removeAlpha(), image.width)
+        .transformImage(openImage(image).removeAlpha(), image.width)
         .jpeg({ quality: variant.quality ?? DEFAULT_QUALITY })
         .toFile(path.join(outputDirectory, `${id}.jpg`));
       entries.push({
@@ -69,7 +71,4 @@ async function main(): Promise<void> {
   );
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runMain(main);

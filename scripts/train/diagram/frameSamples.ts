@@ -1,44 +1,43 @@
-import { rotateVector } from '../../../dev/synthetic/camera';
 import type { Random } from '../../../dev/synthetic';
+import { rotateVector } from '../../../dev/synthetic/camera';
 import {
   composeFrames,
   createSquareFrame,
-  encodeFrame,
-} from '../../../src/vision/diagram/modelInput';
-import { OFFSET_SCALE } from '../../../src/vision/lattice/locator';
-import {
   getCellArea,
   projectOffset,
   type LocalFrame,
-} from '../../../src/vision/patchSampler';
+} from '../../../src/vision/localFrame';
+import { encodeFrame } from '../../../src/vision/network/encoding';
+import { OFFSET_SCALE } from '../../../src/vision/network/types';
 import type { Sample } from '../engine/trainModel';
-import { getSymbol, OFF_BOARD_SYMBOL, pickSymmetry } from '../photos/scenes';
-import type { CornerSceneSet } from './scenes';
+import { isOffBoard } from '../scenes';
+import { getTrueFrame, pickSymmetry } from '../symmetry';
+import type { CornerSceneSet } from './cornerScenes';
 import { FRAME_SETTINGS } from './settings';
-import { getSiteFrame, pickSite } from './sites';
+import { pickSite } from './sites';
 
 /** Errors that the model corrects; scale errors are natural logarithms. */
 const MAX_SCALE_ERROR = 0.26;
 const MAX_ANGLE_ERROR = 0.42;
 const NEGATIVE_TARGETS = [0, NaN, NaN, NaN, NaN, NaN, NaN];
 
-/** The true frame, in the cells of a candidate whose errors are `spread` times the largest. */
-function createCorrection(random: Random, spread: number): LocalFrame {
+/** The true frame, in the cells of a candidate whose errors are `errorScale` times the largest. */
+function createCorrection(random: Random, errorScale: number): LocalFrame {
   const scale = Math.exp(
-    spread * random.getFloat(-MAX_SCALE_ERROR, MAX_SCALE_ERROR),
+    errorScale * random.getFloat(-MAX_SCALE_ERROR, MAX_SCALE_ERROR),
   );
   const angle =
-    spread *
+    errorScale *
     random.getFloat(-MAX_ANGLE_ERROR, MAX_ANGLE_ERROR) *
     random.getFloat(0.3, 1);
-  const aspect = Math.exp(spread * random.getGaussian(0.07));
-  const shear = spread * random.getGaussian(0.07);
+  const aspect = Math.exp(errorScale * random.getGaussian(0.07));
+  const shear = errorScale * random.getGaussian(0.07);
   const axes = {
     origin: { x: 0, y: 0 },
     xAxis: rotateVector({ x: scale * aspect, y: 0 }, angle + shear),
     yAxis: rotateVector({ x: 0, y: scale / aspect }, angle - shear),
   };
-  const maxOffset = 0.5 * Math.sqrt(spread);
+  const maxOffset = 0.5 * Math.sqrt(errorScale);
   const origin = projectOffset(axes, {
     x: random.getFloat(-maxOffset, maxOffset),
     y: random.getFloat(-maxOffset, maxOffset),
@@ -84,7 +83,7 @@ export function createFrameSample(
   const isWrongCandidate = random.getBoolean(0.25);
   const correction = createCorrection(random, random.getBoolean(0.3) ? 0.3 : 1);
   const candidate = composeFrames(
-    getSiteFrame(site, pickSymmetry(random)),
+    getTrueFrame(site, pickSymmetry(random)),
     isWrongCandidate ? createWrongCandidate(random) : invertFrame(correction),
   );
   const { origin, xAxis, yAxis } = correction;
@@ -96,8 +95,7 @@ export function createFrameSample(
     yAxis.x,
     yAxis.y - 1,
   ];
-  const isNegative =
-    isWrongCandidate || getSymbol(scene, point) === OFF_BOARD_SYMBOL;
+  const isNegative = isWrongCandidate || isOffBoard(scene, point);
   return {
     input: encodeFrame(scene.pyramid, candidate, FRAME_SETTINGS),
     targets: [

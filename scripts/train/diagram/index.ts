@@ -1,8 +1,8 @@
 import { writeModel } from '../engine/serializeModel';
 import { trainModel } from '../engine/trainModel';
+import { loadCornerScenes } from './cornerScenes';
 import { createFrameSample } from './frameSamples';
 import { createPointSampler } from './pointSamples';
-import { loadCornerScenes } from './scenes';
 import {
   FRAME_SETTINGS,
   POINT_SETTINGS,

@@ -1,18 +1,17 @@
 import type { Random } from '../../../dev/synthetic';
 import type { Point } from '../../../src/types/board';
-import {
-  composeFrames,
-  encodeFrame,
-  OFF_GRID_CLASS,
-} from '../../../src/vision/diagram/modelInput';
-import { addPoints } from '../../../src/vision/lattice/Lattice';
-import { DIRECTIONS, OFFSET_SCALE } from '../../../src/vision/lattice/locator';
+import { OFF_GRID_CLASS } from '../../../src/vision/diagram/types';
+import { addPoints, DIRECTIONS } from '../../../src/vision/geometry';
+import { composeFrames } from '../../../src/vision/localFrame';
+import { encodeFrame } from '../../../src/vision/network/encoding';
+import { OFFSET_SCALE } from '../../../src/vision/network/types';
 import { ReplayBuffer } from '../engine/ReplayBuffer';
 import type { Sample, TrainingSettings } from '../engine/trainModel';
-import { getSymbol, OFF_BOARD_SYMBOL, pickSymmetry } from '../photos/scenes';
-import type { CornerSceneSet } from './scenes';
+import { getSymbol, isOffBoard, OFF_BOARD_SYMBOL } from '../scenes';
+import { getTrueFrame, pickSymmetry } from '../symmetry';
+import type { CornerSceneSet } from './cornerScenes';
 import { POINT_SETTINGS } from './settings';
-import { getSiteFrame, pickSite, type Site } from './sites';
+import { pickSite, type Site } from './sites';
 
 /** In the order of the model's classes. */
 const CLASS_SYMBOLS = ['.', 'X', 'O', OFF_BOARD_SYMBOL];
@@ -33,10 +32,10 @@ function getTargets(site: Site, offset: Point, steps: Point[]): number[] {
   if (classIndex === OFF_GRID_CLASS) {
     return OFF_GRID_TARGETS;
   }
-  const isLast = (step: Point): boolean =>
-    getSymbol(scene, addPoints(point, step)) === OFF_BOARD_SYMBOL;
+  const isLastLine = (step: Point): boolean =>
+    isOffBoard(scene, addPoints(point, step));
   const isEdge = (step: Point): boolean =>
-    isLast(step) &&
+    isLastLine(step) &&
     scene.edges[
       DIRECTIONS.findIndex(({ x, y }) => x === step.x && y === step.y)
     ];
@@ -47,7 +46,7 @@ function getTargets(site: Site, offset: Point, steps: Point[]): number[] {
     offset.x * offsetScale,
     offset.y * offsetScale,
     ...steps.map(step => Number(isEdge(step))),
-    ...steps.map(step => Number(isLast(step))),
+    ...steps.map(step => Number(isLastLine(step))),
     Number(scene.kind === 'diagram'),
   ];
 }
@@ -61,7 +60,7 @@ export function createPointSampler(
   return random => {
     const replayedSite = hardSites.drawExample(random, HARD_SITE_RATIO);
     const site = replayedSite ?? pickSite(random, scenes);
-    const symmetry = pickSymmetry(random);
+    const applySymmetry = pickSymmetry(random);
     const hasLargeError =
       site.scene.kind !== 'photo' && random.getBoolean(0.25);
     const pickOffset = (): number =>
@@ -71,7 +70,7 @@ export function createPointSampler(
     const pickAxisError = (): number =>
       random.getGaussian(hasLargeError ? 0.06 : 0.025);
     const offset = { x: pickOffset(), y: pickOffset() };
-    const frame = composeFrames(getSiteFrame(site, symmetry), {
+    const frame = composeFrames(getTrueFrame(site, applySymmetry), {
       origin: { x: -offset.x, y: -offset.y },
       xAxis: { x: 1 + pickAxisError(), y: pickAxisError() },
       yAxis: { x: pickAxisError(), y: 1 + pickAxisError() },
@@ -83,7 +82,7 @@ export function createPointSampler(
     };
     return {
       input: encodeFrame(site.scene.pyramid, frame, settings),
-      targets: [getTargets(site, offset, DIRECTIONS.map(symmetry))],
+      targets: [getTargets(site, offset, DIRECTIONS.map(applySymmetry))],
       onLoss: replayedSite ? undefined : collectHardSite,
     };
   };

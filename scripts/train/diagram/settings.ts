@@ -1,4 +1,4 @@
-import { OFF_GRID_CLASS } from '../../../src/vision/diagram/modelInput';
+import { OFF_GRID_CLASS } from '../../../src/vision/diagram/types';
 import type { Head } from '../engine/losses';
 import type { TrainingSettings } from '../engine/trainModel';
 

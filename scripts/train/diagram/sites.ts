@@ -1,23 +1,14 @@
 import type { Random } from '../../../dev/synthetic';
 import type { Point } from '../../../src/types/board';
+import { isInsideImage } from '../../../src/vision/geometry';
 import {
   createSquareFrame,
-  isInsideImage,
-} from '../../../src/vision/diagram/modelInput';
-import { addPoints } from '../../../src/vision/lattice/Lattice';
-import {
-  getLocalFrame,
   projectOffset,
-  type LocalFrame,
-} from '../../../src/vision/patchSampler';
-import type { Symmetry } from '../photos/scenes';
-import type { CornerScene, CornerSceneSet } from './scenes';
+} from '../../../src/vision/localFrame';
+import type { ScenePoint } from '../scenes';
+import type { CornerScene, CornerSceneSet } from './cornerScenes';
 
-/** A point on or near the grid of a scene. */
-export interface Site {
-  scene: CornerScene;
-  point: Point;
-}
+export type Site = ScenePoint<CornerScene>;
 
 /** Each kind is repeated in proportion to its number of samples. */
 const SCENE_KINDS = (
@@ -47,19 +38,11 @@ function pickSitePoint(random: Random, scene: CornerScene): Point {
     return { x, y };
   }
   // The outermost lines and the first points past them settle the region.
+  const pickBorderLine = (lineCount: number): number =>
+    random.pickItem([-1, -1, 0, lineCount - 1, lineCount, lineCount]);
   return random.getBoolean()
-    ? {
-        x: random.pickItem([
-          -1,
-          -1,
-          0,
-          columnCount - 1,
-          columnCount,
-          columnCount,
-        ]),
-        y,
-      }
-    : { x, y: random.pickItem([-1, -1, 0, rowCount - 1, rowCount, rowCount]) };
+    ? { x: pickBorderLine(columnCount), y }
+    : { x, y: pickBorderLine(rowCount) };
 }
 
 /** Lays a grid of any scale over an image without one; squares resemble stones most at 0° and 45°. */
@@ -78,7 +61,7 @@ function pickNegativeSite(random: Random, scene: CornerScene): Site {
     angle,
   );
   return {
-    scene: { ...scene, project: point => projectOffset(frame, point) },
+    scene: { ...scene, projectToPixels: point => projectOffset(frame, point) },
     point: { x: 0, y: 0 },
   };
 }
@@ -91,16 +74,8 @@ export function pickSite(random: Random, scenes: CornerSceneSet): Site {
       kind === 'negative'
         ? pickNegativeSite(random, scene)
         : { scene, point: pickSitePoint(random, scene) };
-    if (isInsideImage(scene.pyramid, site.scene.project(site.point))) {
+    if (isInsideImage(scene.pyramid, site.scene.projectToPixels(site.point))) {
       return site;
     }
   }
-}
-
-/** The true frame of `site`, turned or mirrored by `symmetry`. */
-export function getSiteFrame(site: Site, symmetry: Symmetry): LocalFrame {
-  return getLocalFrame(
-    step => site.scene.project(addPoints(site.point, symmetry(step))),
-    { x: 0, y: 0 },
-  );
 }

@@ -70,25 +70,25 @@ export class MuonParameter implements Parameter {
         transposed[column * rowCount + row] = gradients[index] *= scale;
       }
     }
-    this.multiply(transposed, gradients, gram);
+    this.multiplyMatrices(transposed, gradients, gram);
     for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-      this.multiply(gram, gram, factor);
+      this.multiplyMatrices(gram, gram, factor);
       for (let index = 0; index < factor.length; index++) {
         factor[index] = QUINTIC * factor[index] + CUBIC * gram[index];
       }
       for (let index = 0; index < factor.length; index += columnCount + 1) {
         factor[index] += LINEAR;
       }
-      this.multiply(product, factor, scratch);
+      this.multiplyMatrices(product, factor, scratch);
       product.set(iteration === 0 ? factor : scratch);
-      this.multiply(factor, gram, scratch);
-      this.multiply(scratch, factor, gram);
+      this.multiplyMatrices(factor, gram, scratch);
+      this.multiplyMatrices(scratch, factor, gram);
     }
-    this.multiply(gradients, product, this.update);
+    this.multiplyMatrices(gradients, product, this.update);
   }
 
   /** `right` and `output` have `columnCount` columns. */
-  private multiply(
+  private multiplyMatrices(
     left: Float32Array,
     right: Float32Array,
     output: Float32Array,

@@ -70,13 +70,13 @@ function createColorMatrix(random: Random): number[] {
 
 /** Averages each pixel with the one `step` indices later, then with the one as far before. */
 function blurPixels(pixels: Int32Array, step: number): void {
-  const average = (first: number, second: number): number =>
+  const averagePixels = (first: number, second: number): number =>
     (first & second) + (((first ^ second) & 0xfefefe) >> 1);
   for (let index = 0; index < pixels.length - step; index++) {
-    pixels[index] = average(pixels[index], pixels[index + step]);
+    pixels[index] = averagePixels(pixels[index], pixels[index + step]);
   }
   for (let index = pixels.length - 1; index >= step; index--) {
-    pixels[index] = average(pixels[index], pixels[index - step]);
+    pixels[index] = averagePixels(pixels[index], pixels[index - step]);
   }
 }
 

@@ -1,4 +1,5 @@
 import type { Random } from '../../../dev/synthetic';
+import { clampToUnit } from '../../../dev/synthetic/raster/canvas';
 import { sampleNoise } from '../../../dev/synthetic/raster/noise';
 import type { Patch } from '../../../src/vision/patchSampler';
 
@@ -44,8 +45,7 @@ function paintBlemish(
       const noise =
         sampleNoise(x * frequency + noiseOffset, y * frequency) - 0.5;
       const opacity =
-        maxOpacity *
-        Math.max(0, Math.min(1, sharpness * (depth / 2 + roughness * noise)));
+        maxOpacity * clampToUnit(sharpness * (depth / 2 + roughness * noise));
       let pixel = 0;
       for (let shift = 0; shift < 24; shift += 8) {
         const value = (pixels[index] >> shift) & 0xff;

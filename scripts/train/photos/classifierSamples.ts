@@ -1,6 +1,6 @@
 import type { Random } from '../../../dev/synthetic';
 import type { Point } from '../../../src/types/board';
-import { addPoints } from '../../../src/vision/lattice/Lattice';
+import { addPoints } from '../../../src/vision/geometry';
 import {
   COLOR_BLOCK_SIZE,
   encodeColorPatch,
@@ -9,18 +9,17 @@ import { getInputSize, type Tensor } from '../../../src/vision/network/types';
 import { sampleProjectedPatch } from '../../../src/vision/patchSampler';
 import { ReplayBuffer } from '../engine/ReplayBuffer';
 import type { Sample, TrainingSettings } from '../engine/trainModel';
+import {
+  getSymbol,
+  OCCLUDED_SYMBOL,
+  OFF_BOARD_SYMBOL,
+  type ScenePoint,
+} from '../scenes';
+import { pickSymmetry } from '../symmetry';
 import { augmentPatch } from './augmentation';
 import { addBlemishes } from './blemishes';
 import { paintOccluder } from './occluder';
-import {
-  getSymbol,
-  OFF_BOARD_SYMBOL,
-  pickPoint,
-  pickSymmetry,
-  type Scene,
-  type SceneSet,
-} from './scenes';
-import { OCCLUDED_SYMBOL } from './syntheticScenes';
+import { pickPoint, type SceneSet } from './sceneSet';
 
 /** In the order of the classifier's output channels. */
 const CLASS_SYMBOLS = ['.', 'X', 'O', OCCLUDED_SYMBOL, OFF_BOARD_SYMBOL];
@@ -33,16 +32,11 @@ const HARD_POINT_RATIO = 0.5;
 const PHOTO_RATIO = 0.55;
 const OCCLUDER_RATIO = 0.06;
 /** A point this near an occluder, in cells, may be read or not. */
-const OCCLUDER_FRINGE = 0.35;
+const OCCLUDER_MARGIN = 0.35;
 const OCCLUDED_CLASS = CLASS_SYMBOLS.indexOf(OCCLUDED_SYMBOL);
 
 /** The mean of a whole board differs from that of a crop by about this much, by channel. */
 const MEAN_DEVIATIONS = [45, 15, 25];
-
-interface ScenePoint {
-  scene: Scene;
-  point: Point;
-}
 
 /** The error of a fitted grid: a shift and a slow wave, in cells. */
 function createGridError(random: Random): (point: Point) => Point {
@@ -69,7 +63,7 @@ function pickScenePoint(random: Random, scenes: SceneSet): ScenePoint {
 }
 
 /** Maps a crop of `cropSize` points a side onto the scene, over `point` and at most 1 cell off the board. */
-function placeCrop(
+function createCropMapping(
   { scene, point }: ScenePoint,
   cropSize: number,
   random: Random,
@@ -82,9 +76,9 @@ function placeCrop(
     );
   };
   const center = { x: pickCenter(point.x), y: pickCenter(point.y) };
-  const symmetry = pickSymmetry(random);
+  const applySymmetry = pickSymmetry(random);
   return ({ x, y }) =>
-    addPoints(center, symmetry({ x: x - radius, y: y - radius }));
+    addPoints(center, applySymmetry({ x: x - radius, y: y - radius }));
 }
 
 function getTarget({ scene, point }: ScenePoint): number {
@@ -108,7 +102,7 @@ function getOccludedTarget(target: number, distance: number): number {
   if (distance < 0) {
     return target < OCCLUDED_CLASS ? OCCLUDED_CLASS : NaN;
   }
-  return distance < OCCLUDER_FRINGE ? NaN : target;
+  return distance < OCCLUDER_MARGIN ? NaN : target;
 }
 
 export function createClassifierSampler(
@@ -127,15 +121,15 @@ export function createClassifierSampler(
     const isReplay = replayedPoint !== null;
     const anchor = replayedPoint ?? pickScenePoint(random, scenes);
     const { scene } = anchor;
-    const toScenePoint = placeCrop(anchor, outputSize, random);
+    const toScenePoint = createCropMapping(anchor, outputSize, random);
     const getGridError = createGridError(random);
-    const project = (point: Point): Point => {
-      const { x, y } = getGridError(point);
-      return scene.project(toScenePoint({ x: point.x + x, y: point.y + y }));
-    };
+    const projectToPixels = (point: Point): Point =>
+      scene.projectToPixels(
+        toScenePoint(addPoints(point, getGridError(point))),
+      );
     const center = { x: (outputSize - 1) / 2, y: (outputSize - 1) / 2 };
     const layout = { width: size, height: size, pixelsPerCell, center };
-    const patch = sampleProjectedPatch(scene.pyramid, project, layout);
+    const patch = sampleProjectedPatch(scene.pyramid, projectToPixels, layout);
     const getOccluderDistance =
       !isReplay && random.getBoolean(OCCLUDER_RATIO)
         ? paintOccluder(

@@ -2,11 +2,11 @@ import { writeModel } from '../engine/serializeModel';
 import { trainModel } from '../engine/trainModel';
 import { createClassifierSampler } from './classifierSamples';
 import { createLocatorSampler } from './locatorSamples';
-import { loadSceneSet } from './scenes';
+import { loadSceneSet } from './sceneSet';
 import {
   CLASSIFIER_SETTINGS,
-  REFINER_SETTINGS,
   LOCATOR_SETTINGS,
+  REFINER_SETTINGS,
 } from './settings';
 
 const TRAINING_CONFIGS = {

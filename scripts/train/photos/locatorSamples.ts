@@ -1,26 +1,25 @@
 import type { Random } from '../../../dev/synthetic';
 import type { Point } from '../../../src/types/board';
-import { DIRECTIONS, OFFSET_SCALE } from '../../../src/vision/lattice/locator';
-import { encodeGrayPatch } from '../../../src/vision/network/encoding';
-import { getInputSize } from '../../../src/vision/network/types';
+import { addPoints, DIRECTIONS } from '../../../src/vision/geometry';
 import {
-  getLocalFrame,
+  composeFrames,
   projectOffset,
-  sampleAffinePatch,
   type LocalFrame,
-} from '../../../src/vision/patchSampler';
+} from '../../../src/vision/localFrame';
+import { encodeGrayPatch } from '../../../src/vision/network/encoding';
+import { getInputSize, OFFSET_SCALE } from '../../../src/vision/network/types';
+import { sampleAffinePatch } from '../../../src/vision/patchSampler';
 import type { Sample, TrainingSettings } from '../engine/trainModel';
-import { augmentPatch } from './augmentation';
 import {
   getSymbol,
-  OFF_BOARD_SYMBOL,
-  pickPoint,
-  pickSymmetry,
+  isOffBoard,
+  OCCLUDED_SYMBOL,
   UNKNOWN_SYMBOL,
   type Scene,
-  type SceneSet,
-} from './scenes';
-import { OCCLUDED_SYMBOL } from './syntheticScenes';
+} from '../scenes';
+import { getTrueFrame, pickSymmetry } from '../symmetry';
+import { augmentPatch } from './augmentation';
+import { pickPoint, type SceneSet } from './sceneSet';
 
 /** Axes as [xAxis.x, xAxis.y, yAxis.x, yAxis.y], in cells. */
 type Axes = readonly [number, number, number, number];
@@ -86,17 +85,15 @@ function transformFrame(
   random: Random,
 ): LocalFrame {
   const deviation = random.getBoolean(0.3) ? 0.07 : 0.025;
-  const vectors = { ...frame, origin: { x: 0, y: 0 } };
-  const getAxis = (x: number, y: number): Point =>
-    projectOffset(vectors, {
-      x: x + random.getGaussian(deviation),
-      y: y + random.getGaussian(deviation),
-    });
-  return {
-    origin: frame.origin,
-    xAxis: getAxis(axes[0], axes[1]),
-    yAxis: getAxis(axes[2], axes[3]),
-  };
+  const addError = (x: number, y: number): Point => ({
+    x: x + random.getGaussian(deviation),
+    y: y + random.getGaussian(deviation),
+  });
+  return composeFrames(frame, {
+    origin: { x: 0, y: 0 },
+    xAxis: addError(axes[0], axes[1]),
+    yAxis: addError(axes[2], axes[3]),
+  });
 }
 
 export function createLocatorSampler(
@@ -109,17 +106,13 @@ export function createLocatorSampler(
   return random => {
     const scene = pickScene(random, scenes);
     const point = pickProbePoint(random, scene);
-    const symmetry = pickSymmetry(random);
-    const toScenePoint = (step: Point): Point => {
-      const { x, y } = symmetry(step);
-      return { x: point.x + x, y: point.y + y };
-    };
+    const applySymmetry = pickSymmetry(random);
     const axes = random.getBoolean(WRONG_AXES_RATIO)
       ? random.pickItem(WRONG_AXES)
       : TRUE_AXES;
     const offset = { x: pickOffset(random), y: pickOffset(random) };
     const frame = transformFrame(
-      getLocalFrame(step => scene.project(toScenePoint(step)), { x: 0, y: 0 }),
+      getTrueFrame({ scene, point }, applySymmetry),
       axes,
       random,
     );
@@ -133,14 +126,14 @@ export function createLocatorSampler(
     augmentPatch(patch, pixelsPerCell, random);
 
     const symbol = getSymbol(scene, point);
-    const isNegative = axes !== TRUE_AXES || symbol === OFF_BOARD_SYMBOL;
+    const isNegative = axes !== TRUE_AXES || isOffBoard(scene, point);
     const isHidden = symbol === OCCLUDED_SYMBOL || symbol === UNKNOWN_SYMBOL;
     const positiveTargets = [
       1,
       offset.x * OFFSET_SCALE,
       offset.y * OFFSET_SCALE,
       ...DIRECTIONS.map(step =>
-        Number(getSymbol(scene, toScenePoint(step)) === OFF_BOARD_SYMBOL),
+        Number(isOffBoard(scene, addPoints(point, applySymmetry(step)))),
       ),
     ];
     const targets = isHidden ? IGNORED_TARGETS : positiveTargets;

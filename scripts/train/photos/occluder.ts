@@ -1,10 +1,11 @@
 import type { Random } from '../../../dev/synthetic';
+import { clampToUnit } from '../../../dev/synthetic/raster/canvas';
 import type { Point } from '../../../src/types/board';
 import {
   sampleAffinePatch,
   type Patch,
 } from '../../../src/vision/patchSampler';
-import type { Scene } from './scenes';
+import type { Scene } from '../scenes';
 
 /** The signed distance from a point to an occluder, in cells from the patch center. */
 export type Occluder = (point: Point) => number;
@@ -85,7 +86,7 @@ export function paintOccluder(
       x: ((index % width) - width / 2) / pixelsPerCell,
       y: (index / width - height / 2) / pixelsPerCell,
     });
-    const opacity = Math.max(0, Math.min(1, -distance / BORDER_WIDTH));
+    const opacity = clampToUnit(-distance / BORDER_WIDTH);
     const boardGain =
       (1 - opacity) *
       (1 - shadowDepth * Math.max(0, 1 - distance / SHADOW_WIDTH));

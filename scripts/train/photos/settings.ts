@@ -1,4 +1,4 @@
-import { DIRECTIONS } from '../../../src/vision/lattice/locator';
+import { DIRECTIONS } from '../../../src/vision/geometry';
 import { COLOR_CHANNEL_COUNT } from '../../../src/vision/network/encoding';
 import { POINT_CLASSES } from '../../../src/vision/stones/classifier';
 import type { Head } from '../engine/losses';

@@ -4,7 +4,6 @@ import path from 'node:path';
 import {
   createRandom,
   createRandomPosition,
-  NEGATIVE_KINDS,
   renderBoardScene,
   renderNegativeScene,
 } from '../../../dev/synthetic';
@@ -12,16 +11,14 @@ import { formatBoard } from '../../../src/go/board';
 import type { RgbaImage } from '../../../src/types/image';
 import type { ImageEntry } from '../../support/imageManifest';
 import { openImage } from '../../support/loadImage';
+import { OCCLUDED_SYMBOL, TRAINING_NEGATIVE_KINDS } from '../scenes';
 import { createTrainingStyle } from './trainingStyles';
-
-/** Marks a point of `rows` that a hand hides. */
-export const OCCLUDED_SYMBOL = 'H';
 
 const BOARD_SCENE_COUNT = 2200;
 const NEGATIVE_SCENE_COUNT = 60;
 const STYLE_STREAM = 1000;
 /** Small boards dominate because they give more styles for the same rendering time. */
-const BOARD_SIZES = [9, 9, 13, 13, 19];
+const WEIGHTED_BOARD_SIZES = [9, 9, 13, 13, 19];
 const HAND_SIDES = ['bottom', 'top', 'left', 'right'] as const;
 
 interface RenderedScene {
@@ -31,7 +28,7 @@ interface RenderedScene {
 
 function renderBoard(seed: number): RenderedScene {
   const random = createRandom(seed, STYLE_STREAM);
-  const size = random.pickItem(BOARD_SIZES);
+  const size = random.pickItem(WEIGHTED_BOARD_SIZES);
   const density = random.getFloat(0.03, 0.85);
   const board = createRandomPosition({ seed, columnCount: size, density });
   const side = Math.round((size + 3) * random.getFloat(22, 40));
@@ -65,9 +62,7 @@ function renderBoard(seed: number): RenderedScene {
 }
 
 function renderNegative(seed: number): RenderedScene {
-  // Locally, graph paper is an empty board; only its extent tells them apart.
-  const kinds = NEGATIVE_KINDS.filter(kind => kind !== 'graphPaper');
-  const kind = kinds[seed % kinds.length];
+  const kind = TRAINING_NEGATIVE_KINDS[seed % TRAINING_NEGATIVE_KINDS.length];
   const image = renderNegativeScene({ kind, seed, width: 400, height: 400 });
   return { image, labels: { mode: 'none', tags: [kind] } };
 }

@@ -8,8 +8,8 @@ import {
   jitterColor,
   mixColors,
   scaleColor,
-  WHITE,
-} from '../../../dev/synthetic/raster/canvas';
+  WHITE_RGB,
+} from '../../../dev/synthetic/raster/color';
 
 interface Variation {
   probability: number;
@@ -23,7 +23,7 @@ const VARIATIONS: Record<string, Variation> = {
     getChanges: ({ material }, random) => {
       const color = mixColors(
         createRandomColor(random),
-        WHITE,
+        WHITE_RGB,
         random.getFloat(0.2, 0.7),
       );
       return {

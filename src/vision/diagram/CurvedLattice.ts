@@ -1,10 +1,10 @@
 import type { Point } from '../../types/board';
+import { getPointKey } from '../geometry';
 import type { ImagePyramid } from '../imagePyramid';
-import { getKey } from '../lattice/Lattice';
+import type { Bounds } from '../latticeBounds';
 import { LeastSquares } from '../linearSystem';
-import type { LocalFrame } from '../patchSampler';
+import type { LocalFrame } from '../localFrame';
 import { probePoint, type PointProbe } from './probe';
-import type { Bounds } from './types';
 
 /** Weights of a neighbor by its distance in cells, on each axis. */
 const NEIGHBOR_WEIGHTS = [1, 0.8, 0.35, 0.06];
@@ -21,12 +21,12 @@ export class CurvedLattice {
   private readonly probes = new Map<number, PointProbe>();
 
   constructor(readonly pyramid: ImagePyramid, seed: LocalFrame) {
-    this.probes.set(getKey({ x: 0, y: 0 }), probePoint(pyramid, seed));
+    this.probes.set(getPointKey({ x: 0, y: 0 }), probePoint(pyramid, seed));
   }
 
   /** `point` lies within one step of `bounds`, whose points are all probed. */
   getProbe(point: Point, bounds: Bounds): PointProbe {
-    const key = getKey(point);
+    const key = getPointKey(point);
     const probe =
       this.probes.get(key) ??
       probePoint(this.pyramid, this.fitFrame(point, bounds));
@@ -66,15 +66,15 @@ export class CurvedLattice {
     const nearest = this.getProbe(nearestPoint, bounds).frame;
     addEquation([0, 1, 0], nearest.xAxis, AXIS_PRIOR_WEIGHT);
     addEquation([0, 0, 1], nearest.yAxis, AXIS_PRIOR_WEIGHT);
-    const xs = fitX.solve();
-    const ys = fitY.solve();
-    if (!xs || !ys) {
+    const solutionX = fitX.solveEquations();
+    const solutionY = fitY.solveEquations();
+    if (!solutionX || !solutionY) {
       return nearest;
     }
     return {
-      origin: { x: xs[0], y: ys[0] },
-      xAxis: { x: xs[1], y: ys[1] },
-      yAxis: { x: xs[2], y: ys[2] },
+      origin: { x: solutionX[0], y: solutionY[0] },
+      xAxis: { x: solutionX[1], y: solutionY[1] },
+      yAxis: { x: solutionX[2], y: solutionY[2] },
     };
   }
 }

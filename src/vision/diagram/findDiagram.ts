@@ -5,12 +5,18 @@ import {
 } from '../../types/board';
 import { createGrid } from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
-import { clampLogit } from '../lattice/boardWindow';
+import {
+  countLines,
+  SIDES,
+  type Bounds,
+  type GridSide,
+} from '../latticeBounds';
+import { clampLogit } from '../network/logits';
 import { CurvedLattice } from './CurvedLattice';
-import { countLines, growBounds, listSideProbes } from './growBounds';
+import { growBounds, listSideProbes } from './growBounds';
 import { readProbes } from './readProbes';
 import { findSeeds, listSearchSites } from './seeds';
-import { SIDES, type Bounds, type Diagram, type Side } from './types';
+import type { Diagram } from './types';
 import { isGoDiagram, isLineGrid } from './verification';
 
 /** Bounds the time spent on images full of things that look like grids. */
@@ -18,7 +24,11 @@ const MAX_PROBED_POINT_COUNT = 400;
 /** The ring around a rejected rectangle is probed too. */
 const MIN_ATTEMPT_COST = 10;
 
-function scoreEdge(lattice: CurvedLattice, bounds: Bounds, side: Side): number {
+function scoreEdge(
+  lattice: CurvedLattice,
+  bounds: Bounds,
+  side: GridSide,
+): number {
   const logits = listSideProbes(lattice, bounds, { side, distance: 0 }).map(
     ({ edgeLogits }) => clampLogit(edgeLogits[SIDES.indexOf(side)]),
   );

@@ -1,47 +1,27 @@
+import { MIN_REGION_SIZE, PROBLEM_BOARD_SIZE } from '../../types/board';
+import { isInsideImage } from '../geometry';
 import {
-  MIN_REGION_SIZE,
-  PROBLEM_BOARD_SIZE,
-  type Point,
-} from '../../types/board';
-import { clampLogit } from '../lattice/boardWindow';
-import { DIRECTIONS } from '../lattice/locator';
+  countLines,
+  listSidePoints,
+  moveSide,
+  SIDES,
+  type Bounds,
+  type GridSide,
+} from '../latticeBounds';
+import { clampLogit } from '../network/logits';
 import type { CurvedLattice } from './CurvedLattice';
-import { isInsideImage } from './modelInput';
 import type { PointProbe } from './probe';
-import { SIDES, type Bounds, type Side } from './types';
 
 /** Cancels the largest score that one visible point can add to its line. */
 const OUTSIDE_POINT_PENALTY = 8;
 /** Growth stops here, because no board has this many lines. */
 const MAX_LINE_COUNT = PROBLEM_BOARD_SIZE + 2;
 
-export function countLines(bounds: Bounds, side: Side): number {
-  return side === 'left' || side === 'right'
-    ? bounds.right - bounds.left + 1
-    : bounds.bottom - bounds.top + 1;
-}
-
-/** Moves `side` outward by `distance` lines. */
-function moveSide(bounds: Bounds, side: Side, distance: number): Bounds {
-  const { x, y } = DIRECTIONS[SIDES.indexOf(side)];
-  return { ...bounds, [side]: bounds[side] + (x + y) * distance };
-}
-
-function listSidePoints(bounds: Bounds, side: Side): Point[] {
-  const isVertical = side === 'left' || side === 'right';
-  const length = countLines(bounds, isVertical ? 'top' : 'left');
-  return Array.from({ length }, (_, index) =>
-    isVertical
-      ? { x: bounds[side], y: bounds.top + index }
-      : { x: bounds.left + index, y: bounds[side] },
-  );
-}
-
 /** The probes of the outermost line on `side`, or of the line `distance` past it. */
 export function listSideProbes(
   lattice: CurvedLattice,
   bounds: Bounds,
-  { side, distance }: { side: Side; distance: 0 | 1 },
+  { side, distance }: { side: GridSide; distance: 0 | 1 },
 ): PointProbe[] {
   return listSidePoints(moveSide(bounds, side, distance), side).map(point =>
     lattice.getProbe(point, bounds),
@@ -52,7 +32,7 @@ export function listSideProbes(
 function scoreExtension(
   lattice: CurvedLattice,
   bounds: Bounds,
-  side: Side,
+  side: GridSide,
 ): number {
   const inner = listSideProbes(lattice, bounds, { side, distance: 0 });
   const outer = listSideProbes(lattice, bounds, { side, distance: 1 });
@@ -71,20 +51,22 @@ function scoreExtension(
 
 /** Removes lines that were accepted on a short stretch and fail on their full length. */
 function trimBounds(lattice: CurvedLattice, bounds: Bounds): Bounds {
-  const [weakest] = SIDES.filter(side => countLines(bounds, side) > 1)
+  const [lowestScoring] = SIDES.filter(side => countLines(bounds, side) > 1)
     .map(side => {
       const trimmed = moveSide(bounds, side, -1);
       return { trimmed, score: scoreExtension(lattice, trimmed, side) };
     })
     .sort((first, second) => first.score - second.score);
-  return weakest?.score < 0 ? trimBounds(lattice, weakest.trimmed) : bounds;
+  return lowestScoring?.score < 0
+    ? trimBounds(lattice, lowestScoring.trimmed)
+    : bounds;
 }
 
 /** The fraction of the line on `side` that is outside the image; 0 when the grid ends there. */
 function getCutOffRatio(
   lattice: CurvedLattice,
   bounds: Bounds,
-  side: Side,
+  side: GridSide,
 ): number {
   const probes = listSideProbes(lattice, bounds, { side, distance: 0 });
   const visibleProbes = probes.filter(({ frame }) =>
@@ -110,7 +92,11 @@ function cropBounds(lattice: CurvedLattice, bounds: Bounds): Bounds {
     : bounds;
 }
 
-/** Grows a rectangle from the seed, one whole line at a time, the highest-scoring line first. */
+/**
+ * Grows a rectangle from the seed, one whole line at a time, the highest-scoring
+ * line first. A flood fill as in `Lattice` would leak into captions and
+ * neighboring diagrams, and no standard size would limit it.
+ */
 export function growBounds(lattice: CurvedLattice): Bounds {
   let bounds = { left: 0, right: 0, top: 0, bottom: 0 };
   while (SIDES.every(side => countLines(bounds, side) < MAX_LINE_COUNT)) {

@@ -1,21 +1,14 @@
 import type { Point } from '../../types/board';
+import { DIRECTIONS } from '../geometry';
 import type { ImagePyramid } from '../imagePyramid';
-import { DIRECTIONS, OFFSET_SCALE } from '../lattice/locator';
-import { readChannels, runModel } from '../network/inference';
-import type { Model } from '../network/types';
-import type { LocalFrame } from '../patchSampler';
+import { composeFrames, type LocalFrame } from '../localFrame';
+import { runModelOnFrame } from '../network/inference';
+import { OFFSET_SCALE, type Model } from '../network/types';
+import type { FrameEstimate } from '../seedSelection';
 import frameModel from '../weights/diagramFrame.json';
 import pointModel from '../weights/diagramPoint.json';
 import quickPointModel from '../weights/diagramQuickPoint.json';
-import { composeFrames, encodeFrame, OFF_GRID_CLASS } from './modelInput';
-
-/** The frame model's output for a candidate scale, angle and position of a grid. */
-export interface FrameEstimate {
-  /** Log-odds that the candidate is near a point of a grid of about that scale and angle. */
-  logit: number;
-  /** The corrected candidate. */
-  frame: LocalFrame;
-}
+import { OFF_GRID_CLASS } from './types';
 
 /** A point model's output, in channel order. */
 export interface PointEstimate {
@@ -35,11 +28,11 @@ export function estimateFrame(
   pyramid: ImagePyramid,
   candidate: LocalFrame,
 ): FrameEstimate {
-  const output = runModel(
+  const [logit, ...corrections] = runModelOnFrame(
     frameModel,
-    encodeFrame(pyramid, candidate, frameModel),
+    pyramid,
+    candidate,
   );
-  const [logit, ...corrections] = readChannels(output, 0, output.channelCount);
   const [x, y, xAxisX, xAxisY, yAxisX, yAxisY] = corrections.map(
     value => value / OFFSET_SCALE,
   );
@@ -56,8 +49,7 @@ function runPointModel(
   pyramid: ImagePyramid,
   frame: LocalFrame,
 ): PointEstimate {
-  const output = runModel(model, encodeFrame(pyramid, frame, model));
-  const channels = readChannels(output, 0, output.channelCount);
+  const channels = runModelOnFrame(model, pyramid, frame);
   const classLogits = channels.splice(0, OFF_GRID_CLASS + 1);
   const [x, y] = channels.splice(0, 2);
   return {

@@ -3,7 +3,7 @@ import { BOARD_SIZES, COLORS } from '../../types/board';
 import type { Grid } from '../../types/image';
 import { createPixelProjection } from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
-import { getLocalFrame } from '../patchSampler';
+import { getLocalFrame } from '../localFrame';
 import type { GridReading, RecognitionResult } from '../types';
 import { findDiagram } from './findDiagram';
 import { estimatePoint } from './networks';
@@ -17,7 +17,7 @@ export function hasPrintedStones(
   pyramid: ImagePyramid,
   { grid, reading }: { grid: Grid; reading: GridReading },
 ): boolean {
-  const project = createPixelProjection(grid, pyramid);
+  const projectToPixels = createPixelProjection(grid, pyramid);
   const stones = COLORS.flatMap(color => listPoints(reading.board, color));
   const sampleCount = Math.min(MAX_SAMPLE_COUNT, stones.length);
   let logitSum = 0;
@@ -25,7 +25,7 @@ export function hasPrintedStones(
     const stone = stones[Math.floor((index * stones.length) / sampleCount)];
     logitSum += estimatePoint(
       pyramid,
-      getLocalFrame(project, stone),
+      getLocalFrame(projectToPixels, stone),
     ).printLogit;
   }
   return logitSum > MIN_PRINT_LOGIT * sampleCount;

@@ -1,12 +1,12 @@
 import type { ImagePyramid } from '../imagePyramid';
-import { computeSoftmax } from '../network/inference';
-import { projectOffset, type LocalFrame } from '../patchSampler';
-import { OFF_GRID_CLASS } from './modelInput';
+import { projectOffset, type LocalFrame } from '../localFrame';
+import { computeSoftmax } from '../network/logits';
 import {
   estimatePoint,
   estimatePointQuickly,
   type PointEstimate,
 } from './networks';
+import { OFF_GRID_CLASS } from './types';
 
 /** The estimate for one predicted intersection. */
 export interface PointProbe extends PointEstimate {

@@ -1,11 +1,11 @@
 import type { Point } from '../../types/board';
-import type { Grid, RgbaImage } from '../../types/image';
+import { addPoints, averageOffsets, subtractPoints } from '../geometry';
 import { createPixelProjection } from '../gridProjection';
 import { isValidGrid } from '../homography';
 import { ImagePyramid } from '../imagePyramid';
-import { getLocalFrame, type LocalFrame } from '../patchSampler';
-import { createUnknownReading } from '../stones/readStones';
-import type { GridReading } from '../types';
+import { getLocalFrame, type LocalFrame } from '../localFrame';
+import { createUnknownReading } from '../stones/pointReading';
+import type { GridReading, ReadingInput } from '../types';
 import { probePoint, type PointProbe } from './probe';
 import { readProbes } from './readProbes';
 
@@ -28,16 +28,13 @@ function predictDrift(probes: DriftedProbe[][], { x, y }: Point): Point {
   const neighbors = EARLIER_STEPS.flatMap(
     step => probes[y + step.y]?.[x + step.x] ?? [],
   );
-  const weight = neighbors.reduce(
-    (sum, { presence }) => sum + presence,
+  return averageOffsets(
+    neighbors.map(({ drift, presence }) => ({
+      offset: drift,
+      weight: presence,
+    })),
     DRIFT_PRIOR_WEIGHT,
   );
-  const getMean = (axis: keyof Point): number =>
-    neighbors.reduce(
-      (sum, { presence, drift }) => sum + presence * drift[axis],
-      0,
-    ) / weight;
-  return { x: getMean('x'), y: getMean('y') };
 }
 
 function probeWithDrift(
@@ -45,36 +42,26 @@ function probeWithDrift(
   frame: LocalFrame,
   drift: Point,
 ): DriftedProbe {
-  const { x, y } = frame.origin;
-  const probe = probePoint(pyramid, {
-    ...frame,
-    origin: { x: x + drift.x, y: y + drift.y },
-  });
-  const { origin } = probe.frame;
-  return { ...probe, drift: { x: origin.x - x, y: origin.y - y } };
+  const origin = addPoints(frame.origin, drift);
+  const probe = probePoint(pyramid, { ...frame, origin });
+  return { ...probe, drift: subtractPoints(probe.frame.origin, frame.origin) };
 }
 
 /**
  * Reads the stones under corners placed by hand. Each point starts from the
  * drift of its neighbors, which follows a curved page away from the flat grid.
  */
-export function readDiagram({
-  image,
-  grid,
-}: {
-  image: RgbaImage;
-  grid: Grid;
-}): GridReading {
+export function readDiagram({ image, grid }: ReadingInput): GridReading {
   if (!isValidGrid(grid)) {
     return createUnknownReading(grid);
   }
   const pyramid = new ImagePyramid(image);
-  const project = createPixelProjection(grid, image);
+  const projectToPixels = createPixelProjection(grid, image);
   const probes: DriftedProbe[][] = [];
   for (let y = 0; y < grid.rowCount; y++) {
     probes.push([]);
     for (let x = 0; x < grid.columnCount; x++) {
-      const frame = getLocalFrame(project, { x, y });
+      const frame = getLocalFrame(projectToPixels, { x, y });
       probes[y].push(
         probeWithDrift(pyramid, frame, predictDrift(probes, { x, y })),
       );

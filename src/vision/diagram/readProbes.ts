@@ -1,13 +1,14 @@
+import { isInsideImage } from '../geometry';
 import type { ImagePyramid } from '../imagePyramid';
-import { computeSoftmax } from '../network/inference';
-import type { LocalFrame } from '../patchSampler';
+import { composeFrames, type LocalFrame } from '../localFrame';
+import { computeSoftmax } from '../network/logits';
 import {
   createGridReading,
+  POINT_STATES,
   UNKNOWN_POINT,
   type PointReading,
 } from '../stones/pointReading';
 import type { GridReading } from '../types';
-import { composeFrames, isInsideImage, POINT_STATES } from './modelInput';
 import { estimatePoint } from './networks';
 import type { PointProbe } from './probe';
 
@@ -47,11 +48,13 @@ function readPoint(pyramid: ImagePyramid, probe: PointProbe): PointReading {
     (_, index) =>
       views.reduce((sum, view) => sum + view[index], 0) / views.length,
   );
-  const [best, second] = [...probabilities].sort((first, next) => next - first);
+  const [highest, secondHighest] = [...probabilities].sort(
+    (first, second) => second - first,
+  );
   // The margin understates the probability, which allows for books unlike the training images.
   return {
-    state: POINT_STATES[probabilities.indexOf(best)],
-    confidence: best - second,
+    state: POINT_STATES[probabilities.indexOf(highest)],
+    confidence: highest - secondHighest,
   };
 }
 

@@ -1,8 +1,13 @@
 import type { Point } from '../../types/board';
 import type { ImagePyramid } from '../imagePyramid';
-import { getCellArea, type LocalFrame } from '../patchSampler';
-import { createSquareFrame } from './modelInput';
-import { estimateFrame, type FrameEstimate } from './networks';
+import {
+  createSquareFrame,
+  getAxisSine,
+  orientFrame,
+  type LocalFrame,
+} from '../localFrame';
+import { selectSeeds } from '../seedSelection';
+import { estimateFrame } from './networks';
 
 /** Candidates that share a location and differ in scale or angle. */
 interface SearchSite {
@@ -23,11 +28,9 @@ const SITE_SPACING = 0.115;
 const MIN_CANDIDATE_DISTANCE = 0.8;
 
 const MIN_CANDIDATE_LOGIT = -1.5;
-const MIN_SEED_LOGIT = 1;
 /** A line and a diagonal of the cells also span the lattice, at a sine of 0.71. */
 const MIN_AXIS_SINE = 0.85;
 const MAX_CANDIDATE_COUNT = 2;
-const REFINEMENT_COUNT = 2;
 
 function listLocations({ width, height }: ImagePyramid): Point[] {
   const offsets: Point[] = [];
@@ -47,7 +50,10 @@ function listLocations({ width, height }: ImagePyramid): Point[] {
     .map(({ x, y }) => ({ x: width / 2 + x, y: height / 2 + y }));
 }
 
-/** Lists where to look for a grid, from the center of the image outward. */
+/**
+ * Lists where to look for a grid, from the center of the image outward. Every
+ * scale is tried, because 2 or 3 lines have no period for `proposeFrames` to find.
+ */
 export function listSearchSites(pyramid: ImagePyramid): SearchSite[] {
   const sites = listLocations(pyramid).map(
     (location): SearchSite => ({ location, candidates: [] }),
@@ -78,59 +84,16 @@ export function listSearchSites(pyramid: ImagePyramid): SearchSite[] {
   return sites;
 }
 
-/** Turns `frame` by quarter turns until its x axis points to the right. */
-function rotateFrameUpright(frame: LocalFrame): LocalFrame {
-  const { origin, xAxis, yAxis } = frame;
-  if (xAxis.x + yAxis.y >= Math.abs(xAxis.y - yAxis.x)) {
-    return frame;
-  }
-  return rotateFrameUpright({
-    origin,
-    xAxis: yAxis,
-    yAxis: { x: -xAxis.x, y: -xAxis.y },
-  });
-}
-
-/** The sine of the angle between the axes; negative when `frame` is mirrored. */
-function getAxisSine(frame: LocalFrame): number {
-  const { xAxis, yAxis } = frame;
-  return (
-    getCellArea(frame) /
-    (Math.hypot(xAxis.x, xAxis.y) * Math.hypot(yAxis.x, yAxis.y))
-  );
-}
-
-function refineEstimate(
-  pyramid: ImagePyramid,
-  start: FrameEstimate,
-): FrameEstimate {
-  let estimate = start;
-  for (
-    let pass = 0;
-    pass < REFINEMENT_COUNT && estimate.logit > MIN_CANDIDATE_LOGIT;
-    pass++
-  ) {
-    estimate = estimateFrame(pyramid, estimate.frame);
-  }
-  return estimate;
-}
-
 /** Returns the frames of grid points near `site`, in descending order of logit. */
 export function findSeeds(
   pyramid: ImagePyramid,
   site: SearchSite,
 ): LocalFrame[] {
-  const compareLogits = (first: FrameEstimate, second: FrameEstimate): number =>
-    second.logit - first.logit;
-  return site.candidates
-    .map(candidate => estimateFrame(pyramid, candidate))
-    .sort(compareLogits)
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map(estimate => refineEstimate(pyramid, estimate))
-    .filter(
-      ({ logit, frame }) =>
-        logit > MIN_SEED_LOGIT && getAxisSine(frame) > MIN_AXIS_SINE,
-    )
-    .sort(compareLogits)
-    .map(({ frame }) => rotateFrameUpright(frame));
+  return selectSeeds(site.candidates, {
+    estimateFrame: frame => estimateFrame(pyramid, frame),
+    maxCandidateCount: MAX_CANDIDATE_COUNT,
+    minCandidateLogit: MIN_CANDIDATE_LOGIT,
+  })
+    .filter(frame => getAxisSine(frame) > MIN_AXIS_SINE)
+    .map(orientFrame);
 }

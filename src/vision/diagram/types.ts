@@ -1,16 +1,14 @@
 import type { Grid } from '../../types/image';
+import type { GridSide } from '../latticeBounds';
+import { POINT_STATES } from '../stones/pointReading';
 import type { GridReading } from '../types';
 
-/** In the order of `DIRECTIONS`. */
-export const SIDES = ['left', 'right', 'top', 'bottom'] as const;
-export type Side = (typeof SIDES)[number];
-
-/** A rectangle of lattice points; all four limits are inclusive. */
-export type Bounds = Record<Side, number>;
+/** The class of a point model after `POINT_STATES`: there is no point here. */
+export const OFF_GRID_CLASS = POINT_STATES.length;
 
 export interface Diagram {
   grid: Grid;
   reading: GridReading;
   /** Mean log-odds that each side is an edge of the board and not an open side. */
-  edgeScores: Record<Side, number>;
+  edgeScores: Record<GridSide, number>;
 }

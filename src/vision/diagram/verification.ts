@@ -1,6 +1,6 @@
 import { BOARD_SIZES } from '../../types/board';
-import { computeSoftmax } from '../network/inference';
-import { POINT_STATES } from './modelInput';
+import { computeSoftmax } from '../network/logits';
+import { POINT_STATES } from '../stones/pointReading';
 import type { PointProbe } from './probe';
 import type { Diagram } from './types';
 

@@ -1,5 +1,13 @@
 import type { Point } from '../../types/board';
 import {
+  addPoints,
+  averageOffsets,
+  DIRECTIONS,
+  getPointKey,
+  subtractPoints,
+  type WeightedOffset,
+} from '../geometry';
+import {
   fitHomography,
   projectPoint,
   type Correspondence,
@@ -10,8 +18,8 @@ import {
   projectOffset,
   type LocalFrame,
   type Projection,
-} from '../patchSampler';
-import { DIRECTIONS, type Locator, type Probe } from './locator';
+} from '../localFrame';
+import type { Locator, Probe } from './locator';
 
 /** A probed point: `source` is in lattice coordinates, `target` in image pixels. */
 export interface LatticeNode extends Correspondence {
@@ -26,7 +34,6 @@ export interface LatticeNode extends Correspondence {
 
 /** No point of a 19×19 board is further than this from the seed, with a border of 1. */
 const MAX_COORDINATE = 19;
-const KEY_STRIDE = 256;
 const MAX_NODE_COUNT = 700;
 const MAX_MATCH_OFFSET = 0.4;
 const HALF_WEIGHT_OFFSET = 0.25;
@@ -37,22 +44,16 @@ const REFIT_GROWTH = 1.12;
 /** These keep the first fits, on few points, close to the seed's affine frame. */
 const AFFINE_WEIGHT = 1;
 const SEED_WEIGHT = 0.2;
-
-export function getKey({ x, y }: Point): number {
-  return y * KEY_STRIDE + x;
-}
-
-export function addPoints(first: Point, second: Point): Point {
-  return { x: first.x + second.x, y: first.y + second.y };
-}
+/** Pulls the drift toward 0, because one neighbor may be an off-center stone. */
+const DRIFT_PRIOR_WEIGHT = 0.3;
 
 /** Runs the locator in `frame`, the predicted frame of the lattice point `source`. */
 export function probeNode(
-  locate: Locator,
+  runLocator: Locator,
   source: Point,
   frame: LocalFrame,
 ): LatticeNode {
-  const probe = locate(frame);
+  const probe = runLocator(frame);
   const { x, y } = probe.offset;
   return {
     source,
@@ -75,13 +76,16 @@ function popFrontierNode(frontier: LatticeNode[]): LatticeNode {
   return frontier.splice(Math.max(0, index), 1)[0];
 }
 
-/** The points of a board that a flood fill reaches from a seed at (0, 0). */
+/**
+ * The points of a board that a flood fill reaches from a seed at (0, 0). Unlike
+ * `growBounds`, it grows point by point, which leads around hands and glare.
+ */
 export class Lattice {
   private readonly nodes = new Map<number, LatticeNode>();
   private homography: Homography;
 
   constructor(
-    private readonly locate: Locator,
+    private readonly runLocator: Locator,
     private readonly seed: LocalFrame,
   ) {
     const { origin, xAxis, yAxis } = seed;
@@ -98,7 +102,7 @@ export class Lattice {
   }
 
   getNode(point: Point): LatticeNode | undefined {
-    return this.nodes.get(getKey(point));
+    return this.nodes.get(getPointKey(point));
   }
 
   listMatches(): LatticeNode[] {
@@ -107,36 +111,32 @@ export class Lattice {
 
   /** Probes `point` in `frame`, replacing any earlier result. */
   probePoint(point: Point, frame: LocalFrame): LatticeNode {
-    const node = probeNode(this.locate, point, frame);
-    this.nodes.set(getKey(point), node);
+    const node = probeNode(this.runLocator, point, frame);
+    this.nodes.set(getPointKey(point), node);
     return node;
   }
 
-  private readonly project: Projection = point =>
+  private readonly projectToPixels: Projection = point =>
     projectPoint(this.homography, point);
 
   /** The homography's frame, shifted as the matched neighbors are, which follows curvature. */
   private predictFrame(point: Point): LocalFrame {
-    const frame = getLocalFrame(this.project, point);
-    const shift = { x: 0, y: 0 };
-    // Starting above 0 shrinks the shift, because one neighbor may be an off-center stone.
-    let weight = 0.3;
+    const frame = getLocalFrame(this.projectToPixels, point);
+    const drifts: WeightedOffset[] = [];
     for (let y = point.y - 1; y <= point.y + 1; y++) {
       for (let x = point.x - 1; x <= point.x + 1; x++) {
         const neighbor = this.getNode({ x, y });
         if (neighbor?.isMatch) {
-          const predicted = this.project(neighbor.source);
-          shift.x += neighbor.weight * (neighbor.target.x - predicted.x);
-          shift.y += neighbor.weight * (neighbor.target.y - predicted.y);
-          weight += neighbor.weight;
+          const { source, target, weight } = neighbor;
+          drifts.push({
+            offset: subtractPoints(target, this.projectToPixels(source)),
+            weight,
+          });
         }
       }
     }
-    const origin = addPoints(frame.origin, {
-      x: shift.x / weight,
-      y: shift.y / weight,
-    });
-    return { ...frame, origin };
+    const drift = averageOffsets(drifts, DRIFT_PRIOR_WEIGHT);
+    return { ...frame, origin: addPoints(frame.origin, drift) };
   }
 
   private refitHomography(matches: readonly LatticeNode[]): void {

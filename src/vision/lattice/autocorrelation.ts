@@ -48,12 +48,12 @@ function transformColumns(input: ComplexSignal): ComplexSignal {
         const oddImaginary = imaginary[odd];
         const evenReal = real[even];
         const evenImaginary = imaginary[even];
-        const turnedReal = oddReal * cosine + oddImaginary * sine;
-        const turnedImaginary = oddImaginary * cosine - oddReal * sine;
-        real[even] = evenReal + turnedReal;
-        imaginary[even] = evenImaginary + turnedImaginary;
-        real[odd] = evenReal - turnedReal;
-        imaginary[odd] = evenImaginary - turnedImaginary;
+        const rotatedReal = oddReal * cosine + oddImaginary * sine;
+        const rotatedImaginary = oddImaginary * cosine - oddReal * sine;
+        real[even] = evenReal + rotatedReal;
+        imaginary[even] = evenImaginary + rotatedImaginary;
+        real[odd] = evenReal - rotatedReal;
+        imaginary[odd] = evenImaginary - rotatedImaginary;
       }
     }
   }

@@ -1,5 +1,8 @@
-import { BOARD_SIZES, type Point } from '../../types/board';
-import { addPoints, type Lattice, type LatticeNode } from './Lattice';
+import { BOARD_SIZES } from '../../types/board';
+import { subtractPoints } from '../geometry';
+import { listSidePoints, SIDES, type Bounds } from '../latticeBounds';
+import { clampLogit } from '../network/logits';
+import type { Lattice, LatticeNode } from './Lattice';
 
 /** A square of lattice points that may be the board. */
 export interface BoardWindow {
@@ -8,27 +11,14 @@ export interface BoardWindow {
   size: number;
 }
 
-/** No single probe counts for more than this, because neighboring errors are correlated. */
-const MAX_LOGIT = 4;
 /** The flood fill stops at points that are off the board, but also at hands and glare. */
 const UNPROBED_LOGIT = -1;
 const EDGE_WEIGHT = 0.5;
 /** Edges are scored for this many of the windows with the best interiors. */
 const MAX_CANDIDATE_COUNT = 6;
 
-export function clampLogit(logit: number): number {
-  return Math.max(-MAX_LOGIT, Math.min(MAX_LOGIT, logit));
-}
-
-/** The outermost points of `window` on each side, in the order of `DIRECTIONS`. */
-export function listSides({ left, top, size }: BoardWindow): Point[][] {
-  const steps = Array.from({ length: size }, (_, step) => step);
-  return [
-    steps.map(step => ({ x: left, y: top + step })),
-    steps.map(step => ({ x: left + size - 1, y: top + step })),
-    steps.map(step => ({ x: left + step, y: top })),
-    steps.map(step => ({ x: left + step, y: top + size - 1 })),
-  ];
+export function getWindowBounds({ left, top, size }: BoardWindow): Bounds {
+  return { left, right: left + size - 1, top, bottom: top + size - 1 };
 }
 
 /** The matches inside `boardWindow`, in its own coordinates. */
@@ -40,20 +30,21 @@ export function listWindowMatches(
     .listMatches()
     .map(node => ({
       ...node,
-      source: addPoints(node.source, { x: -left, y: -top }),
+      source: subtractPoints(node.source, { x: left, y: top }),
     }))
     .filter(
       ({ source: { x, y } }) => Math.min(x, y) >= 0 && Math.max(x, y) < size,
     );
 }
 
-/** For each side of `boardWindow`, the summed log-odds that the board ends there. */
+/** For each of `SIDES`, the summed log-odds that the board ends at that side of `boardWindow`. */
 export function sumEdgeLogits(
   lattice: Lattice,
   boardWindow: BoardWindow,
 ): number[] {
-  return listSides(boardWindow).map((points, sideIndex) =>
-    points.reduce((sum, point) => {
+  const bounds = getWindowBounds(boardWindow);
+  return SIDES.map((side, sideIndex) =>
+    listSidePoints(bounds, side).reduce((sum, point) => {
       const node = lattice.getNode(point);
       return (
         sum + (node?.isMatch ? clampLogit(node.probe.edgeLogits[sideIndex]) : 0)

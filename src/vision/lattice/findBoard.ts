@@ -14,17 +14,17 @@ const MAX_PROBE_COUNT = 1600;
  */
 export function findBoard(
   pyramid: ImagePyramid,
-  locate: Locator,
+  runLocator: Locator,
 ): BoardLocation | null {
   const candidates: BoardLocation[] = [];
   let probeCount = 0;
-  const locateAndCount: Locator = frame => {
+  const runCountedLocator: Locator = frame => {
     probeCount++;
-    return locate(frame);
+    return runLocator(frame);
   };
   for (const area of listSearchAreas(pyramid)) {
-    const seed = findSeed(pyramid, locateAndCount, area);
-    const location = seed && locateWindow(new Lattice(locateAndCount, seed));
+    const seed = findSeed(pyramid, runCountedLocator, area);
+    const location = seed && locateWindow(new Lattice(runCountedLocator, seed));
     if (location && isCertainBoard(location.evidence)) {
       return location;
     }

@@ -1,4 +1,5 @@
 import type { Point } from '../../types/board';
+import { subtractPoints } from '../geometry';
 import {
   fitHomography,
   invertHomography,
@@ -6,7 +7,7 @@ import {
   type Correspondence,
   type Homography,
 } from '../homography';
-import type { Projection } from '../patchSampler';
+import type { Projection } from '../localFrame';
 import type { GridSize } from '../types';
 
 /** A match this many cells from the first fit keeps half its weight. */
@@ -28,8 +29,7 @@ function listResiduals(
 ): Residual[] {
   const inverse = invertHomography(homography);
   return matches.map(({ source, target }) => {
-    const { x, y } = projectPoint(inverse, target);
-    const offset = { x: x - source.x, y: y - source.y };
+    const offset = subtractPoints(projectPoint(inverse, target), source);
     const weight =
       1 / (1 + (offset.x ** 2 + offset.y ** 2) / OUTLIER_DISTANCE ** 2);
     return { source, target, offset, weight };
@@ -78,10 +78,10 @@ function createCorrection(
     return smoothRows(smoothRows(field, columnCount), rowCount);
   };
   const weights = smoothField(() => 1);
-  const normalize = (sum: number, index: number): number =>
+  const divideByWeight = (sum: number, index: number): number =>
     sum / (weights[index] + SMOOTHING_PRIOR_WEIGHT);
-  const fieldX = smoothField(({ offset }) => offset.x).map(normalize);
-  const fieldY = smoothField(({ offset }) => offset.y).map(normalize);
+  const fieldX = smoothField(({ offset }) => offset.x).map(divideByWeight);
+  const fieldY = smoothField(({ offset }) => offset.y).map(divideByWeight);
 
   return point => {
     const x = Math.max(0, Math.min(columnCount - 1, point.x));
@@ -90,14 +90,14 @@ function createCorrection(
     const top = Math.min(rowCount - 2, Math.floor(y));
     const upper = top * columnCount + left;
     const lower = upper + columnCount;
-    const interpolate = (field: Float64Array): number =>
+    const interpolateField = (field: Float64Array): number =>
       (top + 1 - y) *
         ((left + 1 - x) * field[upper] + (x - left) * field[upper + 1]) +
       (y - top) *
         ((left + 1 - x) * field[lower] + (x - left) * field[lower + 1]);
     return {
-      x: point.x + interpolate(fieldX),
-      y: point.y + interpolate(fieldY),
+      x: point.x + interpolateField(fieldX),
+      y: point.y + interpolateField(fieldY),
     };
   };
 }
@@ -116,6 +116,9 @@ export function fitProjection(
   if (!homography) {
     return null;
   }
-  const correct = createCorrection(listResiduals(homography, matches), size);
-  return point => projectPoint(homography, correct(point));
+  const correctPoint = createCorrection(
+    listResiduals(homography, matches),
+    size,
+  );
+  return point => projectPoint(homography, correctPoint(point));
 }

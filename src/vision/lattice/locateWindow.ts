@@ -1,4 +1,5 @@
-import { getCellArea, getLocalFrame, type Projection } from '../patchSampler';
+import { getDistance } from '../../go/board';
+import { getCellArea, getLocalFrame, type Projection } from '../localFrame';
 import {
   listWindowMatches,
   selectWindow,
@@ -10,7 +11,7 @@ import { measureEvidence, type WindowEvidence } from './windowEvidence';
 
 export interface BoardLocation {
   size: number;
-  project: Projection;
+  projectToPixels: Projection;
   evidence: WindowEvidence;
 }
 
@@ -30,24 +31,19 @@ function fitWindow(
   });
 }
 
-/** Probes the points in and around `boardWindow` that the flood fill missed or mislocated. */
+/** Probes the points in and around `boardWindow` that the flood fill missed or mislocated; returns how many match. */
 function completeWindow(
   lattice: Lattice,
   { left, top, size }: BoardWindow,
-  project: Projection,
+  projectToPixels: Projection,
 ): number {
   let newMatchCount = 0;
   for (let y = -1; y <= size; y++) {
     for (let x = -1; x <= size; x++) {
       const point = { x: left + x, y: top + y };
       const node = lattice.getNode(point);
-      const frame = getLocalFrame(project, { x, y });
-      const distance = node
-        ? Math.hypot(
-            node.origin.x - frame.origin.x,
-            node.origin.y - frame.origin.y,
-          )
-        : Infinity;
+      const frame = getLocalFrame(projectToPixels, { x, y });
+      const distance = node ? getDistance(node.origin, frame.origin) : Infinity;
       if (distance ** 2 > REPROBE_DISTANCE ** 2 * getCellArea(frame)) {
         newMatchCount += Number(lattice.probePoint(point, frame).isMatch);
       }
@@ -62,18 +58,22 @@ export function locateWindow(lattice: Lattice): BoardLocation | null {
     return null;
   }
   let boardWindow = selectWindow(lattice);
-  let project = fitWindow(lattice, boardWindow);
-  for (let round = 0; project && round < MAX_WINDOW_ROUND_COUNT; round++) {
-    if (completeWindow(lattice, boardWindow, project) === 0) {
+  let projectToPixels = fitWindow(lattice, boardWindow);
+  for (
+    let round = 0;
+    projectToPixels && round < MAX_WINDOW_ROUND_COUNT;
+    round++
+  ) {
+    if (completeWindow(lattice, boardWindow, projectToPixels) === 0) {
       break;
     }
     boardWindow = selectWindow(lattice);
-    project = fitWindow(lattice, boardWindow);
+    projectToPixels = fitWindow(lattice, boardWindow);
   }
   return (
-    project && {
+    projectToPixels && {
       size: boardWindow.size,
-      project,
+      projectToPixels,
       evidence: measureEvidence(lattice, boardWindow),
     }
   );

@@ -1,20 +1,10 @@
 import type { Point } from '../../types/board';
+import { DIRECTIONS } from '../geometry';
 import type { ImagePyramid } from '../imagePyramid';
-import { encodeGrayPatch } from '../network/encoding';
-import { readChannels, runModel } from '../network/inference';
-import { getInputSize, type Model } from '../network/types';
-import { sampleAffinePatch, type LocalFrame } from '../patchSampler';
-
-/** Steps to the four neighbors of a point: left, right, up, down. */
-export const DIRECTIONS: readonly Point[] = [
-  { x: -1, y: 0 },
-  { x: 1, y: 0 },
-  { x: 0, y: -1 },
-  { x: 0, y: 1 },
-];
-
-/** The model's offset channels are in cells times this factor. */
-export const OFFSET_SCALE = 4;
+import type { LocalFrame } from '../localFrame';
+import { runModelOnFrame } from '../network/inference';
+import { OFFSET_SCALE } from '../network/types';
+import locatorModel from '../weights/locator.json';
 
 /** What the locator sees at one location. Its model has channels in this order. */
 export interface Probe {
@@ -28,21 +18,13 @@ export interface Probe {
 
 export type Locator = (frame: LocalFrame) => Probe;
 
-export function createLocator(pyramid: ImagePyramid, model: Model): Locator {
-  const size = getInputSize(model.layers, 1);
-  const { pixelsPerCell } = model;
-  const layout = { width: size, height: size, pixelsPerCell };
+export function createLocator(pyramid: ImagePyramid): Locator {
   return frame => {
-    const input = encodeGrayPatch(sampleAffinePatch(pyramid, frame, layout));
-    const channels = readChannels(
-      runModel(model, input),
-      0,
-      3 + DIRECTIONS.length,
-    );
+    const channels = runModelOnFrame(locatorModel, pyramid, frame);
     return {
       latticeLogit: channels[0],
       offset: { x: channels[1] / OFFSET_SCALE, y: channels[2] / OFFSET_SCALE },
-      edgeLogits: channels.slice(3),
+      edgeLogits: channels.slice(3, 3 + DIRECTIONS.length),
     };
   };
 }

@@ -1,11 +1,9 @@
 import type { Point } from '../../types/board';
+import { interpolateVertex } from '../geometry';
 import type { ImagePyramid } from '../imagePyramid';
+import { createSquareFrame, getAxisSine, type LocalFrame } from '../localFrame';
 import { getLuminances } from '../network/encoding';
-import {
-  getCellArea,
-  sampleAffinePatch,
-  type LocalFrame,
-} from '../patchSampler';
+import { sampleAffinePatch } from '../patchSampler';
 import {
   computeAutocorrelation,
   SIGNAL_SIZE,
@@ -41,11 +39,7 @@ function computeSignals(
   area: SearchArea,
 ): { ridges: Float64Array; gradients: Float64Array } {
   const width = SIGNAL_SIZE + 2;
-  const frame = {
-    origin: area.center,
-    xAxis: { x: area.spacing, y: 0 },
-    yAxis: { x: 0, y: area.spacing },
-  };
+  const frame = createSquareFrame(area.center, area.spacing, 0);
   const luminances = getLuminances(
     sampleAffinePatch(pyramid, frame, {
       width,
@@ -73,28 +67,19 @@ function computeSignals(
   return { ridges, gradients };
 }
 
-/** The offset of the vertex of the parabola through three equally spaced values. */
-export function interpolateVertex(
-  before: number,
-  peak: number,
-  after: number,
-): number {
-  return (after - before) / (2 * (2 * peak - before - after));
-}
-
-/** The strongest local maxima in one half of the symmetric `correlate`. */
-function findPeaks(correlate: Autocorrelation): Peak[] {
+/** The strongest local maxima in one half of the symmetric `getCorrelation`. */
+function findPeaks(getCorrelation: Autocorrelation): Peak[] {
   const peaks: Peak[] = [];
   for (let y = 0; y <= MAX_PERIOD; y++) {
     for (let x = y === 0 ? 1 : -MAX_PERIOD; x <= MAX_PERIOD; x++) {
-      const value = correlate(x, y);
+      const value = getCorrelation(x, y);
       if (value <= 0 || x * x + y * y < MIN_PERIOD ** 2) {
         continue;
       }
-      const left = correlate(x - 1, y);
-      const right = correlate(x + 1, y);
-      const up = correlate(x, y - 1);
-      const down = correlate(x, y + 1);
+      const left = getCorrelation(x - 1, y);
+      const right = getCorrelation(x + 1, y);
+      const up = getCorrelation(x, y - 1);
+      const down = getCorrelation(x, y + 1);
       if (value > Math.max(left, right, up, down)) {
         peaks.push({
           x: x + interpolateVertex(left, value, right),
@@ -111,12 +96,12 @@ function findPeaks(correlate: Autocorrelation): Peak[] {
 
 /** High when the sides and the diagonals of the cell are all periods. */
 function scoreAxes(
-  correlate: Autocorrelation,
+  getCorrelation: Autocorrelation,
   first: Peak,
   second: Peak,
 ): number {
   const sampleDiagonal = (sign: number): number =>
-    correlate(
+    getCorrelation(
       Math.round(first.x + sign * second.x),
       Math.round(first.y + sign * second.y),
     );
@@ -128,7 +113,7 @@ function isPlausibleCell(frame: LocalFrame): boolean {
   const width = Math.hypot(frame.xAxis.x, frame.xAxis.y);
   const height = Math.hypot(frame.yAxis.x, frame.yAxis.y);
   return (
-    Math.abs(getCellArea(frame)) > MIN_AXIS_SINE * width * height &&
+    Math.abs(getAxisSine(frame)) > MIN_AXIS_SINE &&
     Math.max(width, height) < MAX_ASPECT_RATIO * Math.min(width, height)
   );
 }
@@ -142,12 +127,12 @@ export function proposeFrames(
   area: SearchArea,
 ): LocalFrame[] {
   const { ridges, gradients } = computeSignals(pyramid, area);
-  const correlate = computeAutocorrelation(ridges, gradients);
+  const getCorrelation = computeAutocorrelation(ridges, gradients);
   const toAxis = ({ x, y }: Point): Point => ({
     x: x * area.spacing,
     y: y * area.spacing,
   });
-  return findPeaks(correlate)
+  return findPeaks(getCorrelation)
     .flatMap((first, index, peaks) =>
       peaks.slice(index + 1).map(second => ({
         frame: {
@@ -155,7 +140,7 @@ export function proposeFrames(
           xAxis: toAxis(first),
           yAxis: toAxis(second),
         },
-        score: scoreAxes(correlate, first, second),
+        score: scoreAxes(getCorrelation, first, second),
       })),
     )
     .filter(

@@ -1,4 +1,4 @@
-import { getLocalFrame, type Projection } from '../patchSampler';
+import { getLocalFrame, type Projection } from '../localFrame';
 import type { GridSize } from '../types';
 import { fitProjection } from './fitProjection';
 import { probeNode } from './Lattice';
@@ -15,24 +15,24 @@ function spreadIndices(lineCount: number, maxCount: number): number[] {
 }
 
 /**
- * Snaps `project`, which may be up to 0.4 cell off, to the board, with at most
- * `probesPerSide` × `probesPerSide` runs of the locator. Returns `project`
+ * Snaps `projectToPixels`, which may be up to 0.4 cell off, to the board, with at most
+ * `probesPerSide` × `probesPerSide` runs of the locator. Returns `projectToPixels`
  * when too few of them match.
  */
 export function refineProjection(
-  locate: Locator,
-  project: Projection,
+  runLocator: Locator,
+  projectToPixels: Projection,
   options: GridSize & { probesPerSide: number },
 ): Projection {
   const { columnCount, rowCount, probesPerSide } = options;
   const nodes = spreadIndices(rowCount, probesPerSide).flatMap(y =>
     spreadIndices(columnCount, probesPerSide).map(x =>
-      probeNode(locate, { x, y }, getLocalFrame(project, { x, y })),
+      probeNode(runLocator, { x, y }, getLocalFrame(projectToPixels, { x, y })),
     ),
   );
   const matches = nodes.filter(node => node.isMatch);
   const matchRatio = matches.length / nodes.length;
-  const fitted =
+  const fittedProjection =
     matchRatio >= MIN_MATCH_RATIO ? fitProjection(matches, options) : null;
-  return fitted ?? project;
+  return fittedProjection ?? projectToPixels;
 }

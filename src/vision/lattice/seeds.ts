@@ -1,7 +1,7 @@
-import type { Point } from '../../types/board';
-import type { ImageSize } from '../gridProjection';
+import type { ImageSize } from '../geometry';
 import type { ImagePyramid } from '../imagePyramid';
-import { getCellArea, projectOffset, type LocalFrame } from '../patchSampler';
+import { orientFrame, projectOffset, type LocalFrame } from '../localFrame';
+import { selectSeeds, type FrameEstimate } from '../seedSelection';
 import type { Locator } from './locator';
 import { proposeFrames, type SearchArea } from './periodicity';
 
@@ -24,9 +24,6 @@ const CENTER_FRACTIONS = [
   [0.82, 0.5],
 ];
 
-const CENTERING_STEP_COUNT = 3;
-const MIN_SEED_LOGIT = 1;
-
 export function listSearchAreas({ width, height }: ImageSize): SearchArea[] {
   return CENTER_FRACTIONS.flatMap(([x, y]) =>
     SPACING_FRACTIONS.map(fraction => ({
@@ -36,41 +33,23 @@ export function listSearchAreas({ width, height }: ImageSize): SearchArea[] {
   );
 }
 
-/** Chooses the signs and order of the axes so that x points right, y down, unmirrored. */
-function orientFrame({ origin, xAxis, yAxis }: LocalFrame): LocalFrame {
-  const getSlant = ({ x, y }: Point): number => Math.abs(y) / Math.hypot(x, y);
-  const [across, down] =
-    getSlant(xAxis) <= getSlant(yAxis) ? [xAxis, yAxis] : [yAxis, xAxis];
-  const flipAxis = (axis: Point, isFlipped: boolean): Point =>
-    isFlipped ? { x: -axis.x, y: -axis.y } : axis;
-  const frame = { origin, xAxis: flipAxis(across, across.x < 0), yAxis: down };
-  return { ...frame, yAxis: flipAxis(down, getCellArea(frame) < 0) };
-}
-
-/** Moves `frame` onto the nearest point of the lattice, and rates it there. */
-function centerFrame(
-  locate: Locator,
-  initialFrame: LocalFrame,
-): { frame: LocalFrame; logit: number } {
-  let frame = initialFrame;
-  let logit = -Infinity;
-  for (let step = 0; step < CENTERING_STEP_COUNT; step++) {
-    const probe = locate(frame);
-    frame = { ...frame, origin: projectOffset(frame, probe.offset) };
-    logit = probe.latticeLogit;
-  }
-  return { frame, logit };
+/** Rates `frame` and moves it toward the nearest point of the lattice. */
+function centerFrame(runLocator: Locator, frame: LocalFrame): FrameEstimate {
+  const { latticeLogit, offset } = runLocator(frame);
+  return {
+    logit: latticeLogit,
+    frame: { ...frame, origin: projectOffset(frame, offset) },
+  };
 }
 
 /** The frame of one lattice point in `area`, or null when the locator confirms none. */
 export function findSeed(
   pyramid: ImagePyramid,
-  locate: Locator,
+  runLocator: Locator,
   area: SearchArea,
 ): LocalFrame | null {
-  const [best] = proposeFrames(pyramid, area)
-    .map(frame => centerFrame(locate, orientFrame(frame)))
-    .filter(({ logit }) => logit > MIN_SEED_LOGIT)
-    .sort((first, second) => second.logit - first.logit);
-  return best?.frame ?? null;
+  const seeds = selectSeeds(proposeFrames(pyramid, area).map(orientFrame), {
+    estimateFrame: frame => centerFrame(runLocator, frame),
+  });
+  return seeds[0] ?? null;
 }

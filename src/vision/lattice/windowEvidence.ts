@@ -1,13 +1,17 @@
-import type { Point } from '../../types/board';
 import {
-  listSides,
+  listSidePoints,
+  moveSide,
+  SIDES,
+  type GridSide,
+} from '../latticeBounds';
+import {
+  getWindowBounds,
   listWindowMatches,
   sumEdgeLogits,
   type BoardWindow,
 } from './boardWindow';
 import { countInliers } from './fitProjection';
-import { addPoints, type Lattice } from './Lattice';
-import { DIRECTIONS } from './locator';
+import type { Lattice } from './Lattice';
 
 /** How much a window looks like a whole board. Ratios are of matched points. */
 export interface WindowEvidence {
@@ -29,25 +33,19 @@ export function measureEvidence(
 ): WindowEvidence {
   const { size } = boardWindow;
   const matches = listWindowMatches(lattice, boardWindow);
-  const sides = listSides(boardWindow);
-  const getMatchRatio = (points: Point[]): number =>
-    points.filter(point => lattice.getNode(point)?.isMatch).length /
-    points.length;
-  const getOutsideRatio = (points: Point[], sideIndex: number): number => {
-    const stepOutward = (point: Point): Point =>
-      addPoints(point, DIRECTIONS[sideIndex]);
-    const firstLine = points.map(stepOutward);
-    return Math.min(
-      getMatchRatio(firstLine),
-      getMatchRatio(firstLine.map(stepOutward)),
-    );
-  };
+  const bounds = getWindowBounds(boardWindow);
+  const getMatchRatio = (side: GridSide, distance: number): number =>
+    listSidePoints(moveSide(bounds, side, distance), side).filter(
+      point => lattice.getNode(point)?.isMatch,
+    ).length / size;
+  const getOutsideRatio = (side: GridSide): number =>
+    Math.min(getMatchRatio(side, 1), getMatchRatio(side, 2));
   return {
     size,
     insideRatio: matches.length / size ** 2,
     fitRatio: countInliers(matches) / size ** 2,
-    sideRatio: Math.min(...sides.map(getMatchRatio)),
-    outsideRatio: Math.max(...sides.map(getOutsideRatio)),
+    sideRatio: Math.min(...SIDES.map(side => getMatchRatio(side, 0))),
+    outsideRatio: Math.max(...SIDES.map(getOutsideRatio)),
     edgeLogits: sumEdgeLogits(lattice, boardWindow)
       .map(sum => sum / size)
       .sort((first, second) => first - second),

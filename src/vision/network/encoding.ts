@@ -1,5 +1,12 @@
-import type { Patch } from '../patchSampler';
-import { ACTIVATION_SCALE, type Tensor } from './types';
+import { ImagePyramid } from '../imagePyramid';
+import type { LocalFrame } from '../localFrame';
+import { sampleAffinePatch, type Patch } from '../patchSampler';
+import {
+  ACTIVATION_SCALE,
+  getInputSize,
+  type LayerShape,
+  type Tensor,
+} from './types';
 
 /** Added to the standard deviation, so that noise on a flat patch is not amplified. */
 const CONTRAST_FLOOR = 12;
@@ -42,6 +49,20 @@ export function encodeGrayPatch(patch: Patch): Tensor {
     data[index] = (data[index] - mean) * gain;
   }
   return { width: patch.width, height: patch.height, channelCount: 1, data };
+}
+
+/** The input that gives a gray model one output position, at the origin of `frame`. */
+export function encodeFrame(
+  pyramid: ImagePyramid,
+  frame: LocalFrame,
+  {
+    layers,
+    pixelsPerCell,
+  }: { layers: readonly LayerShape[]; pixelsPerCell: number },
+): Tensor {
+  const size = getInputSize(layers, 1);
+  const layout = { width: size, height: size, pixelsPerCell };
+  return encodeGrayPatch(sampleAffinePatch(pyramid, frame, layout));
 }
 
 /** `encodeColorPatch` turns each square of this many pixels a side into one position. */

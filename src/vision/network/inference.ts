@@ -1,3 +1,6 @@
+import { ImagePyramid } from '../imagePyramid';
+import type { LocalFrame } from '../localFrame';
+import { encodeFrame } from './encoding';
 import {
   ACTIVATION_SCALE,
   CHANNEL_BLOCK_SIZE,
@@ -177,9 +180,12 @@ export function readChannels(
   return values;
 }
 
-export function computeSoftmax(logits: readonly number[]): number[] {
-  const maxLogit = Math.max(...logits);
-  const weights = logits.map(logit => Math.exp(logit - maxLogit));
-  const totalWeight = weights.reduce((sum, weight) => sum + weight);
-  return weights.map(weight => weight / totalWeight);
+/** The real values of all output channels of the gray `model` at the origin of `frame`. */
+export function runModelOnFrame(
+  model: Model,
+  pyramid: ImagePyramid,
+  frame: LocalFrame,
+): number[] {
+  const output = runModel(model, encodeFrame(pyramid, frame, model));
+  return readChannels(output, 0, output.channelCount);
 }

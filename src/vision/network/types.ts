@@ -1,6 +1,9 @@
 /** Activations are fixed-point integers; this value stands for 1. */
 export const ACTIVATION_SCALE = 128;
 
+/** The offset channels of every model are in cells times this factor. */
+export const OFFSET_SCALE = 4;
+
 /** Every layer has a multiple of this many output channels. */
 export const CHANNEL_BLOCK_SIZE = 16;
 

@@ -1,8 +1,9 @@
 import type { ImagePyramid } from '../imagePyramid';
+import type { Projection } from '../localFrame';
 import { COLOR_BLOCK_SIZE, encodeColorPatch } from '../network/encoding';
 import { readChannels, runModel } from '../network/inference';
 import { getInputSize, type Model } from '../network/types';
-import { sampleProjectedPatch, type Projection } from '../patchSampler';
+import { sampleProjectedPatch } from '../patchSampler';
 
 /** The output channels of a classifier, in order. */
 export const POINT_CLASSES = [
@@ -22,9 +23,9 @@ export interface PointRange {
 }
 
 /** An image with a located grid. */
-export interface GridView {
+export interface LocatedGrid {
   pyramid: ImagePyramid;
-  project: Projection;
+  projectToPixels: Projection;
 }
 
 /**
@@ -33,10 +34,10 @@ export interface GridView {
  */
 export function classifyRange(
   model: Model,
-  { pyramid, project }: GridView,
+  { pyramid, projectToPixels }: LocatedGrid,
   { left, top, columnCount, rowCount }: PointRange,
 ): number[][] {
-  const patch = sampleProjectedPatch(pyramid, project, {
+  const patch = sampleProjectedPatch(pyramid, projectToPixels, {
     width: COLOR_BLOCK_SIZE * getInputSize(model.layers, columnCount),
     height: COLOR_BLOCK_SIZE * getInputSize(model.layers, rowCount),
     pixelsPerCell: model.pixelsPerCell,

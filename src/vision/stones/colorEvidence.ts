@@ -1,12 +1,14 @@
 import type { Point } from '../../types/board';
+import { getLocalFrame } from '../localFrame';
 import { getMeanLogColor, type LogColor } from '../network/encoding';
-import { getLocalFrame, sampleAffinePatch } from '../patchSampler';
-import type { GridView } from './classifier';
-import { interpretLogits, type PointReading } from './pointReading';
+import { sampleAffinePatch } from '../patchSampler';
+import type { LocatedGrid } from './classifier';
+import { selectUncertainPoints, type PointEvidence } from './pointEvidence';
 import {
-  selectUncertainPoints,
-  type PointEvidence,
-} from './refineUncertainPoints';
+  interpretLogits,
+  POINT_STATES,
+  type PointReading,
+} from './pointReading';
 
 interface ColorSample extends PointReading {
   point: Point;
@@ -59,28 +61,32 @@ function estimateDensity(
  * board have its color. That adapts to boards and stones unlike the training data.
  */
 export function addColorEvidence(
-  { pyramid, project }: GridView,
+  { pyramid, projectToPixels }: LocatedGrid,
   points: readonly PointEvidence[],
 ): void {
   const createSample = ({ point, logits }: PointEvidence): ColorSample => ({
     ...interpretLogits(logits),
     point,
     color: getMeanLogColor(
-      sampleAffinePatch(pyramid, getLocalFrame(project, point), SAMPLE_LAYOUT),
+      sampleAffinePatch(
+        pyramid,
+        getLocalFrame(projectToPixels, point),
+        SAMPLE_LAYOUT,
+      ),
     ),
   });
   const references = points
     .map(createSample)
     .filter(({ confidence }) => confidence > MIN_REFERENCE_CONFIDENCE);
-  const referencesByState = [null, 'B', 'W'].map(state =>
+  const referencesByState = POINT_STATES.map(state =>
     references.filter(sample => sample.state === state),
   );
   for (const evidence of selectUncertainPoints(points, SELECTION)) {
     const sample = createSample(evidence);
-    const [board, black, white] = referencesByState.map(group =>
+    const [bare, black, white] = referencesByState.map(group =>
       estimateDensity(sample, group),
     );
-    const empty = board + GLARE_PROBABILITY * white;
+    const empty = bare + GLARE_PROBABILITY * white;
     const densities = [empty, black, white];
     // The classes after the three states count as empty.
     evidence.logits = evidence.logits.map(

@@ -1,11 +1,15 @@
+import { createEmptyBoard } from '../../go/board';
 import type { PointState } from '../../types/board';
-import { computeSoftmax } from '../network/inference';
-import type { GridReading } from '../types';
+import { computeSoftmax } from '../network/logits';
+import type { GridReading, GridSize } from '../types';
 
 export interface PointReading {
   state: PointState;
   confidence: number;
 }
+
+/** The first classes of every model that reads stones, in channel order. */
+export const POINT_STATES = [null, 'B', 'W'] as const;
 
 export const UNKNOWN_POINT: PointReading = { state: null, confidence: 0 };
 
@@ -32,4 +36,13 @@ export function createGridReading(
     board: rows.map(row => row.map(({ state }) => state)),
     confidences: rows.map(row => row.map(({ confidence }) => confidence)),
   };
+}
+
+/** An empty board with a confidence of 0 everywhere, for a grid that cannot be read. */
+export function createUnknownReading({
+  columnCount,
+  rowCount,
+}: GridSize): GridReading {
+  const board = createEmptyBoard(columnCount, rowCount);
+  return { board, confidences: board.map(row => row.map(() => 0)) };
 }

@@ -1,41 +1,30 @@
 import type { Point } from '../../types/board';
 import refinerModel from '../weights/refiner.json';
-import { classifyRange, type GridView } from './classifier';
-import { interpretLogits } from './pointReading';
+import { classifyRange, type LocatedGrid } from './classifier';
+import {
+  selectUncertainPoints,
+  type PointEvidence,
+  type PointSelection,
+} from './pointEvidence';
 
-/** A point and the running weighted mean of the logits that the networks gave it. */
-export interface PointEvidence {
-  point: Point;
-  logits: number[];
-  /** The sum of the weights behind `logits`; one view of the refiner weighs 1. */
-  weight: number;
-}
-
-interface Selection {
-  /** Points with a confidence below this are selected. */
-  maxConfidence: number;
-  /** Bounds the time; the least certain points go first. */
-  maxPointCount: number;
-}
-
-interface Round extends Selection {
+interface Round extends PointSelection {
   /** Turns or mirrors the patch, so that each round errs differently. */
-  transform(offset: Point): Point;
+  transformOffset(offset: Point): Point;
 }
 
 const ROUNDS: readonly Round[] = [
   {
-    transform: ({ x, y }) => ({ x: y, y: x }),
+    transformOffset: ({ x, y }) => ({ x: y, y: x }),
     maxConfidence: 0.995,
     maxPointCount: 40,
   },
   {
-    transform: ({ x, y }) => ({ x: -x, y: -y }),
+    transformOffset: ({ x, y }) => ({ x: -x, y: -y }),
     maxConfidence: 0.97,
     maxPointCount: 16,
   },
   {
-    transform: ({ x, y }) => ({ x: y, y: -x }),
+    transformOffset: ({ x, y }) => ({ x: y, y: -x }),
     maxConfidence: 0.9,
     maxPointCount: 8,
   },
@@ -43,31 +32,19 @@ const ROUNDS: readonly Round[] = [
 
 const ORIGIN_RANGE = { left: 0, top: 0, columnCount: 1, rowCount: 1 };
 
-export function selectUncertainPoints(
-  points: readonly PointEvidence[],
-  { maxConfidence, maxPointCount }: Selection,
-): PointEvidence[] {
-  return points
-    .map(evidence => ({ evidence, ...interpretLogits(evidence.logits) }))
-    .filter(({ confidence }) => confidence < maxConfidence)
-    .sort((first, second) => first.confidence - second.confidence)
-    .slice(0, maxPointCount)
-    .map(({ evidence }) => evidence);
-}
-
 function addRefinerView(
-  view: GridView,
+  view: LocatedGrid,
   evidence: PointEvidence,
-  { transform }: Round,
+  { transformOffset }: Round,
 ): void {
   const { point, logits, weight } = evidence;
-  const project = (offset: Point): Point => {
-    const { x, y } = transform(offset);
-    return view.project({ x: point.x + x, y: point.y + y });
+  const projectToPixels = (offset: Point): Point => {
+    const { x, y } = transformOffset(offset);
+    return view.projectToPixels({ x: point.x + x, y: point.y + y });
   };
   const [refinerLogits] = classifyRange(
     refinerModel,
-    { ...view, project },
+    { ...view, projectToPixels },
     ORIGIN_RANGE,
   );
   evidence.logits = logits.map(
@@ -78,7 +55,7 @@ function addRefinerView(
 
 /** Updates the uncertain elements of `points` with a larger network at a higher resolution. */
 export function refineUncertainPoints(
-  view: GridView,
+  view: LocatedGrid,
   points: readonly PointEvidence[],
 ): void {
   let uncertainPoints = points;

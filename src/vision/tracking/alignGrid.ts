@@ -76,15 +76,15 @@ function fitDisplacedGrid(grid: Grid, matches: Correspondence[]): Grid | null {
   const displacedCount = matches.filter(
     ({ source, target }) => getDistance(source, target) > MIN_DISPLACEMENT,
   ).length;
-  const roughFit =
+  const initialFit =
     displacedCount > matches.length / 2 &&
     fitHomography(matches, AFFINE_WEIGHT);
-  if (!roughFit) {
+  if (!initialFit) {
     return null;
   }
   const inliers = matches.filter(
     ({ source, target }) =>
-      getDistance(projectPoint(roughFit, source), target) < MAX_RESIDUAL,
+      getDistance(projectPoint(initialFit, source), target) < MAX_RESIDUAL,
   );
   const fit =
     inliers.length > matches.length / 2 &&
@@ -95,16 +95,16 @@ function fitDisplacedGrid(grid: Grid, matches: Correspondence[]): Grid | null {
 /** Follows a displacement of up to a third of a cell. */
 function refineAlignment(
   input: AlignmentInput,
-  start: Grid,
+  initialGrid: Grid,
 ): Alignment & { detail: Detail } {
-  let grid = start;
-  for (let count = 0; ; count++) {
+  let grid = initialGrid;
+  for (let refinementCount = 0; ; refinementCount++) {
     const patch = sampleBoardPatch(input.pyramid, grid, NEAR_MARGIN);
     const detail = extractDetail(patch);
     const matches = matchBlocks(input, detail);
     const matchRatio = matches.length / input.blocks.length;
     const displacedGrid =
-      count < MAX_REFINEMENT_COUNT && matchRatio >= FOUND_RATIO
+      refinementCount < MAX_REFINEMENT_COUNT && matchRatio >= FOUND_RATIO
         ? fitDisplacedGrid(grid, matches)
         : null;
     if (displacedGrid === null) {
@@ -141,13 +141,16 @@ export function alignGrid(
 ): Alignment | null {
   const reference = extractDetail(referencePatch);
   const input = { pyramid, reference, blocks: listBlocks(reference) };
-  const near = refineAlignment(input, grid);
+  const nearAlignment = refineAlignment(input, grid);
   if (
-    near.matchRatio >= ALIGNED_RATIO &&
-    !isShiftedByCell(input, near.detail)
+    nearAlignment.matchRatio >= ALIGNED_RATIO &&
+    !isShiftedByCell(input, nearAlignment.detail)
   ) {
-    return near;
+    return nearAlignment;
   }
-  const far = refineAlignment(input, searchWideAlignment(input, grid));
-  return far.matchRatio >= FOUND_RATIO ? far : null;
+  const wideAlignment = refineAlignment(
+    input,
+    searchWideAlignment(input, grid),
+  );
+  return wideAlignment.matchRatio >= FOUND_RATIO ? wideAlignment : null;
 }

@@ -10,22 +10,18 @@ const CHANNEL_SHIFTS = [0, 8, 16];
 /** Added to each channel, so that noise in the dark is no large ratio. */
 const DARK_LEVEL = 16;
 
-/** The index in `patch` of the top-left pixel of the cell of (`x`, `y`). */
-function getCellOffset(patch: Patch, x: number, y: number): number {
-  return (
-    ((y + MARGIN_CELLS) * patch.width + x + MARGIN_CELLS) * PIXELS_PER_CELL
-  );
+/** The index in `patch` of the top-left pixel of the cell of the point at `pointIndex`. */
+function getCellOffset(patch: Patch, pointIndex: number, size: number): number {
+  const column = (pointIndex % size) + MARGIN_CELLS;
+  const row = Math.floor(pointIndex / size) + MARGIN_CELLS;
+  return (row * patch.width + column) * PIXELS_PER_CELL;
 }
 
 /** Lists the indices of the core pixels of every point, point by point. */
 function listCoreIndices(patch: Patch, size: number): Int32Array {
   const indices = new Int32Array(size * size * CORE_AREA);
   for (let pointIndex = 0, cursor = 0; pointIndex < size * size; pointIndex++) {
-    const offset = getCellOffset(
-      patch,
-      pointIndex % size,
-      Math.floor(pointIndex / size),
-    );
+    const offset = getCellOffset(patch, pointIndex, size);
     for (let row = RIM_PIXELS; row < RIM_PIXELS + CORE_SIDE; row++) {
       const start = offset + row * patch.width + RIM_PIXELS;
       for (let index = start; index < start + CORE_SIDE; index++) {
@@ -62,7 +58,7 @@ interface Channel {
   ratios: Float32Array;
 }
 
-export interface Comparison {
+export interface AppearanceComparison {
   /** For each point, the mean difference as a share of the board's brightness. */
   differences: Float32Array;
   /** For each channel, the factor from the reference's light to the current one. */
@@ -117,7 +113,7 @@ export function compareAppearance(
   reference: Patch,
   current: Patch,
   size: number,
-): Comparison {
+): AppearanceComparison {
   const coreIndices = listCoreIndices(reference, size);
   const channels = CHANNEL_SHIFTS.map((shift): Channel => {
     const referenceSums = sumChannel(reference, coreIndices, shift);
@@ -171,11 +167,7 @@ export function copyCells(
 ): Patch {
   const pixels = reference.pixels.slice();
   for (const pointIndex of indices) {
-    const offset = getCellOffset(
-      current,
-      pointIndex % size,
-      Math.floor(pointIndex / size),
-    );
+    const offset = getCellOffset(current, pointIndex, size);
     for (let row = 0; row < PIXELS_PER_CELL; row++) {
       const start = offset + row * current.width;
       for (let index = start; index < start + PIXELS_PER_CELL; index++) {

@@ -1,6 +1,6 @@
 import type { Point } from '../../types/board';
+import { interpolateVertex } from '../geometry';
 import type { ImagePyramid } from '../imagePyramid';
-import { interpolateVertex } from '../lattice/periodicity';
 import { getLuminances } from '../network/encoding';
 import type { Patch } from '../patchSampler';
 import { toGridCoordinate } from './boardPatch';
@@ -115,13 +115,13 @@ interface BlockMatch {
   correlation: number;
 }
 
-/** Climbs from no offset to the nearest maximum of `correlate`, by at most `maxStepCount` pixels. */
+/** Climbs from no offset to the nearest maximum of `getCorrelation`, by at most `maxStepCount` pixels. */
 export function findNearestPeak(
-  correlate: (offset: Point) => number,
+  getCorrelation: (offset: Point) => number,
   maxStepCount: number,
 ): BlockMatch | null {
   let [x, y] = [0, 0];
-  let correlation = correlate({ x, y });
+  let correlation = getCorrelation({ x, y });
   for (let step = 0; step <= maxStepCount; step++) {
     const offsets = [
       { x: x - 1, y },
@@ -129,7 +129,7 @@ export function findNearestPeak(
       { x, y: y - 1 },
       { x, y: y + 1 },
     ];
-    const values = offsets.map(correlate);
+    const values = offsets.map(getCorrelation);
     const bestValue = Math.max(...values);
     if (bestValue < correlation) {
       const offset = {

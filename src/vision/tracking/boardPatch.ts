@@ -27,14 +27,14 @@ export function sampleBoardPatch(
   });
 }
 
-/** Applies `transform`, which is in grid coordinates, to the corners of `grid`. */
+/** Applies `transformPoint`, which is in grid coordinates, to the corners of `grid`. */
 export function transformGrid(
   grid: Grid,
-  transform: (point: Point) => Point,
+  transformPoint: (point: Point) => Point,
 ): Grid {
-  const project = createGridProjection(grid);
+  const projectToImage = createGridProjection(grid);
   const corners = listCornerPoints(grid).map(point =>
-    project(transform(point)),
+    projectToImage(transformPoint(point)),
   );
   return { ...grid, corners: corners as GridCorners };
 }

@@ -1,15 +1,14 @@
 import type { Grid } from '../../types/image';
 import { createPixelProjection } from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
-import { computeSoftmax } from '../network/inference';
-import { classifyRange, type PointRange } from '../stones/classifier';
+import { computeSoftmax } from '../network/logits';
+import type { PointRange } from '../stones/classifier';
 import {
-  refineUncertainPoints,
+  collectEvidence,
+  selectUncertainPoints,
   type PointEvidence,
-} from '../stones/refineUncertainPoints';
-import { interpretLogits } from '../stones/pointReading';
-import { CLASSIFIER_WEIGHT } from '../stones/readStones';
-import classifierModel from '../weights/classifier.json';
+} from '../stones/pointEvidence';
+import { refineUncertainPoints } from '../stones/refineUncertainPoints';
 import { HIDDEN } from './pointStates';
 import { CLASS_COUNT } from './types';
 
@@ -23,7 +22,7 @@ function getCost({ columnCount, rowCount }: PointRange): number {
   return (columnCount + CONTEXT_CELLS) * (rowCount + CONTEXT_CELLS);
 }
 
-function uniteRanges(first: PointRange, second: PointRange): PointRange {
+function mergeRanges(first: PointRange, second: PointRange): PointRange {
   const left = Math.min(first.left, second.left);
   const top = Math.min(first.top, second.top);
   const right = Math.max(
@@ -37,27 +36,27 @@ function uniteRanges(first: PointRange, second: PointRange): PointRange {
   return { left, top, columnCount: right - left, rowCount: bottom - top };
 }
 
-/** Covers the points at `indices` with ranges, united wherever that is cheaper. */
+/** Covers the points at `indices` with ranges, merged wherever that is cheaper. */
 function coverPoints(indices: readonly number[], size: number): PointRange[] {
   const ranges: PointRange[] = [];
   const addRange = (range: PointRange): void => {
-    const partnerIndex = ranges.findIndex(
+    const mergeIndex = ranges.findIndex(
       other =>
-        getCost(uniteRanges(range, other)) <= getCost(range) + getCost(other),
+        getCost(mergeRanges(range, other)) <= getCost(range) + getCost(other),
     );
-    if (partnerIndex < 0) {
+    if (mergeIndex < 0) {
       ranges.push(range);
     } else {
-      addRange(uniteRanges(range, ranges.splice(partnerIndex, 1)[0]));
+      addRange(mergeRanges(range, ranges.splice(mergeIndex, 1)[0]));
     }
   };
   for (const index of indices) {
     const [left, top] = [index % size, Math.floor(index / size)];
     addRange({ left, top, columnCount: 1, rowCount: 1 });
   }
-  const whole = { left: 0, top: 0, columnCount: size, rowCount: size };
+  const boardRange = { left: 0, top: 0, columnCount: size, rowCount: size };
   const totalCost = ranges.reduce((sum, range) => sum + getCost(range), 0);
-  return totalCost < getCost(whole) ? ranges : [whole];
+  return totalCost < getCost(boardRange) ? ranges : [boardRange];
 }
 
 function isHidden({ logits }: PointEvidence): boolean {
@@ -65,15 +64,13 @@ function isHidden({ logits }: PointEvidence): boolean {
 }
 
 /** Lists the few least certain points, or none while a hand is over the board. */
-function selectDoubtfulPoints(points: PointEvidence[]): PointEvidence[] {
-  if (points.filter(isHidden).length > MAX_HIDDEN_POINT_COUNT) {
-    return [];
-  }
-  return points
-    .map(point => ({ point, ...interpretLogits(point.logits) }))
-    .sort((first, second) => first.confidence - second.confidence)
-    .slice(0, MAX_REFINED_POINT_COUNT)
-    .map(({ point }) => point);
+function selectPointsToRefine(points: PointEvidence[]): PointEvidence[] {
+  return points.filter(isHidden).length > MAX_HIDDEN_POINT_COUNT
+    ? []
+    : selectUncertainPoints(points, {
+        maxConfidence: Infinity,
+        maxPointCount: MAX_REFINED_POINT_COUNT,
+      });
 }
 
 /** Returns `CLASS_COUNT` probabilities per point, which are zero except at `indices`. */
@@ -83,19 +80,16 @@ export function classifyPoints(
   indices: readonly number[],
 ): Float32Array {
   const size = grid.columnCount;
-  const view = { pyramid, project: createPixelProjection(grid, pyramid) };
+  const view = {
+    pyramid,
+    projectToPixels: createPixelProjection(grid, pyramid),
+  };
   const requestedIndices = new Set(indices);
   const points = coverPoints(indices, size)
-    .flatMap(range =>
-      classifyRange(classifierModel, view, range).map((logits, offset) => {
-        const x = range.left + (offset % range.columnCount);
-        const y = range.top + Math.floor(offset / range.columnCount);
-        return { point: { x, y }, logits, weight: CLASSIFIER_WEIGHT };
-      }),
-    )
+    .flatMap(range => collectEvidence(view, range))
     // Deleting keeps one result for a point that two ranges cover.
     .filter(({ point }) => requestedIndices.delete(point.y * size + point.x));
-  refineUncertainPoints(view, selectDoubtfulPoints(points));
+  refineUncertainPoints(view, selectPointsToRefine(points));
 
   const probabilities = new Float32Array(size * size * CLASS_COUNT);
   for (const { point, logits } of points) {

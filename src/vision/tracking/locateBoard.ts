@@ -5,7 +5,6 @@ import type { ImagePyramid } from '../imagePyramid';
 import { findBoard } from '../lattice/findBoard';
 import { createLocator } from '../lattice/locator';
 import { refineProjection } from '../lattice/refineProjection';
-import locatorModel from '../weights/locator.json';
 import { classifyPoints } from './classifyPoints';
 import { EMPTY, getLikeliestStates, HIDDEN } from './pointStates';
 
@@ -52,7 +51,7 @@ function scoreGrid(
 
 /** Lists the four rotations of `grid`, those nearest to `previous` first. */
 function listRotations(grid: Grid, previous: Grid): Grid[] {
-  const getOffset = ({ corners }: Grid): number =>
+  const sumCornerDistances = ({ corners }: Grid): number =>
     corners.reduce(
       (sum, corner, index) =>
         sum + getDistance(corner, previous.corners[index]),
@@ -66,42 +65,45 @@ function listRotations(grid: Grid, previous: Grid): Grid[] {
         ...grid.corners.slice(0, start),
       ] as GridCorners,
     }))
-    .sort((first, second) => getOffset(first) - getOffset(second));
+    .sort(
+      (first, second) => sumCornerDistances(first) - sumCornerDistances(second),
+    );
 }
 
 /**
  * Finds the board without a reference: at `previous` if the known stones are
- * there, else anywhere in the image, turned so that most of them agree.
+ * there, else anywhere in the image. It takes the nearest rotation in which
+ * they agree, and failing that the nearest rotation.
  */
 export function locateBoard(
   pyramid: ImagePyramid,
   previous: Grid,
   expectedStates: Uint8Array,
 ): LocatedBoard | null {
-  const locate = createLocator(pyramid, locatorModel);
-  const project = refineProjection(
-    locate,
+  const runLocator = createLocator(pyramid);
+  const projectToPixels = refineProjection(
+    runLocator,
     createPixelProjection(previous, pyramid),
     { ...previous, probesPerSide: PROBES_PER_SIDE },
   );
-  const refinedGrid = createGrid(project, previous, pyramid);
-  let best = scoreGrid(pyramid, refinedGrid, expectedStates);
-  if (best !== null && best.agreement >= MIN_AGREEMENT) {
-    return best;
+  const refinedGrid = createGrid(projectToPixels, previous, pyramid);
+  const unmoved = scoreGrid(pyramid, refinedGrid, expectedStates);
+  if (unmoved !== null && unmoved.agreement >= MIN_AGREEMENT) {
+    return unmoved;
   }
 
-  const location = findBoard(pyramid, locate);
+  const location = findBoard(pyramid, runLocator);
   if (location?.size !== previous.columnCount) {
     return null;
   }
-  const foundGrid = createGrid(location.project, previous, pyramid);
-  best = null;
+  const foundGrid = createGrid(location.projectToPixels, previous, pyramid);
+  let fallback: LocatedBoard | null = null;
   for (const grid of listRotations(foundGrid, previous)) {
     const candidate = scoreGrid(pyramid, grid, expectedStates);
     if (candidate !== null && candidate.agreement >= MIN_AGREEMENT) {
       return candidate;
     }
-    best ??= candidate;
+    fallback ??= candidate;
   }
-  return best;
+  return fallback;
 }

@@ -8,7 +8,7 @@ import { CLASS_COUNT } from './types';
 /** A hand hides more points than this, unless only a fingertip reaches the edge. */
 const MAX_SMALL_REGION_SIZE = 2;
 /** Enough to suggest a move, but not to commit one. */
-const DOUBTFUL_PROBABILITY = 0.65;
+const UNCERTAIN_PROBABILITY = 0.65;
 
 /** Lists the points connected to `seeds` through points that pass `isIncluded`. */
 function growRegion(
@@ -50,7 +50,7 @@ function limitConfidence(
   values[state] = probability;
 }
 
-/** Rereads isolated hidden points, which are classifier errors, as doubtful visible ones. */
+/** Rereads isolated hidden points, which are classifier errors, as uncertain visible ones. */
 export function resolveSmallOcclusions(
   probabilities: Float32Array,
   size: number,
@@ -62,7 +62,7 @@ export function resolveSmallOcclusions(
     for (const index of region) {
       unvisited.delete(index);
       if (region.size <= MAX_SMALL_REGION_SIZE) {
-        limitConfidence(probabilities, index, DOUBTFUL_PROBABILITY);
+        limitConfidence(probabilities, index, UNCERTAIN_PROBABILITY);
       }
     }
   }
@@ -81,7 +81,7 @@ export function lowerConfidenceNearHand(
   const states = getLikeliestStates(probabilities);
   for (const index of growRegion(listHiddenIndices(states), size, isChanged)) {
     if (states[index] !== HIDDEN && states[index] !== expectedStates[index]) {
-      limitConfidence(probabilities, index, DOUBTFUL_PROBABILITY);
+      limitConfidence(probabilities, index, UNCERTAIN_PROBABILITY);
     }
   }
 }

@@ -1,7 +1,11 @@
 import type { Grid } from '../../types/image';
 import type { ImagePyramid } from '../imagePyramid';
 import type { Patch } from '../patchSampler';
-import { compareAppearance, copyCells, type Comparison } from './appearance';
+import {
+  compareAppearance,
+  copyCells,
+  type AppearanceComparison,
+} from './appearance';
 import { classifyPoints } from './classifyPoints';
 import { lowerConfidenceNearHand, resolveSmallOcclusions } from './occlusion';
 import {
@@ -51,7 +55,7 @@ export function createReference(
 
 /** How much likelier the comparison makes it that a point has kept its state. */
 function getPersistenceOdds(
-  { differences, getLocalChange }: Comparison,
+  { differences, getLocalChange }: AppearanceComparison,
   index: number,
   size: number,
 ): number {
@@ -103,14 +107,14 @@ export function readAgainstReference(
     differences[index] <= MAX_UNCHANGED_DIFFERENCE &&
     reference.states[index] === expectedStates[index];
   const allIndices = Array.from(differences.keys());
-  const openIndices = allIndices.filter(index => !isKnown(index));
-  const probabilities = classifyPoints(pyramid, grid, openIndices);
+  const unknownIndices = allIndices.filter(index => !isKnown(index));
+  const probabilities = classifyPoints(pyramid, grid, unknownIndices);
   for (const index of allIndices.filter(isKnown)) {
     const offset = index * CLASS_COUNT;
     probabilities.fill(0, offset, offset + CLASS_COUNT);
     probabilities[offset + reference.states[index]] = 1;
   }
-  for (const index of openIndices) {
+  for (const index of unknownIndices) {
     const state = reference.states[index];
     if (state !== HIDDEN) {
       scaleOdds(
@@ -132,7 +136,7 @@ export function readAgainstReference(
   const hasHand = getLikeliestStates(probabilities).includes(HIDDEN);
   const reliableStates = getReliableStates(probabilities);
   const states = reference.states.slice();
-  const indices = openIndices.filter(index =>
+  const indices = unknownIndices.filter(index =>
     hasHand
       ? reliableStates[index] === expectedStates[index] &&
         reliableStates[index] !== states[index]

@@ -28,7 +28,7 @@ export function searchWideAlignment(
     offsets.map(offset => correlateBlock(reference, current, block, offset)),
   );
   const center = (grid.columnCount - 1) / 2;
-  const rotate = ({ x, y }: Point, angle: number): Point => ({
+  const rotatePoint = ({ x, y }: Point, angle: number): Point => ({
     x: center + (x - center) * Math.cos(angle) - (y - center) * Math.sin(angle),
     y: center + (x - center) * Math.sin(angle) + (y - center) * Math.cos(angle),
   });
@@ -42,7 +42,7 @@ export function searchWideAlignment(
     const scores = new Float32Array(offsets.length);
     blocks.forEach((block, blockIndex) => {
       const source = getBlockCenter(block);
-      const target = rotate(source, angle);
+      const target = rotatePoint(source, angle);
       const deltaX = Math.round((target.x - source.x) * PIXELS_PER_CELL);
       const deltaY = Math.round((target.y - source.y) * PIXELS_PER_CELL);
       offsets.forEach(({ x, y }, index) => {
@@ -60,7 +60,7 @@ export function searchWideAlignment(
     }
   }
   return transformGrid(grid, point => {
-    const { x, y } = rotate(point, best.angle);
+    const { x, y } = rotatePoint(point, best.angle);
     return {
       x: x + best.offset.x / PIXELS_PER_CELL,
       y: y + best.offset.y / PIXELS_PER_CELL,

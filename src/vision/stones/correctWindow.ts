@@ -1,16 +1,16 @@
 import type { Point } from '../../types/board';
-import { addPoints } from '../lattice/Lattice';
-import { computeSoftmax } from '../network/inference';
-import type { Projection } from '../patchSampler';
+import { addPoints } from '../geometry';
+import type { Projection } from '../localFrame';
+import { computeSoftmax } from '../network/logits';
 import classifierModel from '../weights/classifier.json';
-import { classifyRange, POINT_CLASSES, type GridView } from './classifier';
+import { classifyRange, POINT_CLASSES, type LocatedGrid } from './classifier';
 
 const OFF_BOARD_CLASS = POINT_CLASSES.indexOf('offBoard');
 /** The window moves when that takes this much off-board probability per point out of it. */
 const MIN_IMPROVEMENT = 0.1;
 
 /** The mean off-board probability of the rows `top` and `top + 1`. */
-function rateRowPair(view: GridView, size: number, top: number): number[] {
+function rateRowPair(view: LocatedGrid, size: number, top: number): number[] {
   const range = { left: 0, top, columnCount: size, rowCount: 2 };
   const ratings = [0, 0];
   classifyRange(classifierModel, view, range).forEach((logits, index) => {
@@ -21,7 +21,7 @@ function rateRowPair(view: GridView, size: number, top: number): number[] {
 }
 
 /** The number of rows, from -1 to 1, by which the window should move down. */
-function findRowShift(view: GridView, size: number): number {
+function findRowShift(view: LocatedGrid, size: number): number {
   const [above, first] = rateRowPair(view, size, -1);
   const [last, below] = rateRowPair(view, size, size - 1);
   if (first - below > MIN_IMPROVEMENT) {
@@ -34,11 +34,12 @@ function findRowShift(view: GridView, size: number): number {
  * Moves a window that took a row of prisoners or lettering for its outermost
  * line. The classifier sees color and more context than the locator.
  */
-export function verifyWindow(view: GridView, size: number): Projection {
-  const transpose = ({ x, y }: Point): Point => view.project({ x: y, y: x });
+export function correctWindow(view: LocatedGrid, size: number): Projection {
+  const projectTransposed = ({ x, y }: Point): Point =>
+    view.projectToPixels({ x: y, y: x });
   const shift = {
-    x: findRowShift({ ...view, project: transpose }, size),
+    x: findRowShift({ ...view, projectToPixels: projectTransposed }, size),
     y: findRowShift(view, size),
   };
-  return point => view.project(addPoints(point, shift));
+  return point => view.projectToPixels(addPoints(point, shift));
 }

@@ -1,7 +1,6 @@
 import {
   createRandom,
   createRandomPosition,
-  NEGATIVE_KINDS,
   renderBoardScene,
   renderDiagramScene,
   renderNegativeScene,
@@ -14,7 +13,7 @@ import type { RgbaImage } from '../../../src/types/image';
 import { createPixelProjection } from '../../../src/vision/gridProjection';
 import { ImagePyramid } from '../../../src/vision/imagePyramid';
 import { loadImage, openImage } from '../../support/loadImage';
-import { loadScenes, type Scene } from '../photos/scenes';
+import { loadScenes, TRAINING_NEGATIVE_KINDS, type Scene } from '../scenes';
 import { SCENE_COUNTS } from './settings';
 
 export interface CornerScene extends Scene {
@@ -99,7 +98,7 @@ async function renderDiagram(seed: number): Promise<CornerScene> {
   const cellSize =
     minCellSize * (MAX_CELL_SIZE / minCellSize) ** random.getFloat();
   const hasNeighbors = random.getBoolean(0.25);
-  const { image, edges, project } = renderDiagramScene({
+  const { image, edges, projectToPixels } = renderDiagramScene({
     board,
     corner: random.pickItem(CORNERS),
     isWholeBoard: random.getBoolean(0.15),
@@ -117,7 +116,7 @@ async function renderDiagram(seed: number): Promise<CornerScene> {
       await simulateCameraProcessing(cropImage(image, random), random),
     ),
     rows: formatBoard(board).split('\n'),
-    project,
+    projectToPixels,
     edges: [edges.left, edges.right, edges.top, edges.bottom],
     hasNeighbors,
   };
@@ -142,7 +141,7 @@ async function renderBoardCorner(seed: number): Promise<CornerScene> {
     kind: 'board',
     pyramid: new ImagePyramid(await simulateCameraProcessing(image, random)),
     rows: formatBoard(board).split('\n'),
-    project: createPixelProjection(grid, image),
+    projectToPixels: createPixelProjection(grid, image),
     edges: ALL_EDGES,
     hasNeighbors: false,
   };
@@ -150,10 +149,7 @@ async function renderBoardCorner(seed: number): Promise<CornerScene> {
 
 async function renderNegativeImage(seed: number): Promise<CornerScene> {
   const random = createRandom(seed, LAYOUT_STREAM);
-  // Locally, graph paper is an empty diagram; only its extent tells them apart.
-  const kind = random.pickItem(
-    NEGATIVE_KINDS.filter(name => name !== 'graphPaper'),
-  );
+  const kind = random.pickItem(TRAINING_NEGATIVE_KINDS);
   const image = renderNegativeScene({
     kind,
     seed,
@@ -166,7 +162,7 @@ async function renderNegativeImage(seed: number): Promise<CornerScene> {
     kind: 'negative',
     pyramid: new ImagePyramid(await simulateCameraProcessing(image, random)),
     rows: [],
-    project: point => point,
+    projectToPixels: point => point,
     edges: ALL_EDGES,
     hasNeighbors: false,
   };

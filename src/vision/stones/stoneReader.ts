@@ -1,20 +1,15 @@
-import { createEmptyBoard } from '../../go/board';
 import type { Point } from '../../types/board';
-import { isInsideImage } from '../diagram/modelInput';
-import { DIRECTIONS } from '../lattice/locator';
+import { DIRECTIONS, isInsideImage } from '../geometry';
 import type { GridReading, GridSize } from '../types';
-import classifierModel from '../weights/classifier.json';
-import { classifyRange, type GridView } from './classifier';
+import type { LocatedGrid } from './classifier';
 import { addColorEvidence } from './colorEvidence';
-import { refineUncertainPoints } from './refineUncertainPoints';
+import { collectEvidence } from './pointEvidence';
 import {
   createGridReading,
   interpretLogits,
   UNKNOWN_POINT,
 } from './pointReading';
-
-/** The weight of the fast classifier's logits, relative to one view of the refiner. */
-export const CLASSIFIER_WEIGHT = 0.5;
+import { refineUncertainPoints } from './refineUncertainPoints';
 
 /** Softens the final logits; the networks are overconfident on unfamiliar boards. */
 const TEMPERATURE = 1.6;
@@ -22,13 +17,16 @@ const TEMPERATURE = 1.6;
 /** Part of a stone still shows when its point is this far outside the image, in cells. */
 const VISIBLE_MARGIN = 0.25;
 
-function isPointVisible({ pyramid, project }: GridView, point: Point): boolean {
+function isPointVisible(
+  { pyramid, projectToPixels }: LocatedGrid,
+  point: Point,
+): boolean {
   return (
-    isInsideImage(pyramid, project(point)) ||
+    isInsideImage(pyramid, projectToPixels(point)) ||
     DIRECTIONS.some(({ x, y }) =>
       isInsideImage(
         pyramid,
-        project({
+        projectToPixels({
           x: point.x + VISIBLE_MARGIN * x,
           y: point.y + VISIBLE_MARGIN * y,
         }),
@@ -54,24 +52,16 @@ export interface StoneReader {
 }
 
 /** Classifies every point with the fast network; the costlier steps run on request. */
-export function readStones(view: GridView, size: GridSize): StoneReader {
-  const { columnCount } = size;
-  const points = classifyRange(classifierModel, view, {
-    left: 0,
-    top: 0,
-    ...size,
-  }).map((logits, index) => {
-    const point = {
-      x: index % columnCount,
-      y: Math.floor(index / columnCount),
-    };
-    return {
-      point,
-      logits,
-      weight: CLASSIFIER_WEIGHT,
-      isVisible: isPointVisible(view, point),
-    };
-  });
+export function createStoneReader(
+  view: LocatedGrid,
+  size: GridSize,
+): StoneReader {
+  const points = collectEvidence(view, { left: 0, top: 0, ...size }).map(
+    evidence => ({
+      ...evidence,
+      isVisible: isPointVisible(view, evidence.point),
+    }),
+  );
   const createReading = (): GridReading => {
     const readings = points.map(({ logits, isVisible }) =>
       isVisible
@@ -89,13 +79,4 @@ export function readStones(view: GridView, size: GridSize): StoneReader {
       return createReading();
     },
   };
-}
-
-/** An empty board with a confidence of 0 everywhere, for a grid that cannot be read. */
-export function createUnknownReading({
-  columnCount,
-  rowCount,
-}: GridSize): GridReading {
-  const board = createEmptyBoard(columnCount, rowCount);
-  return { board, confidences: board.map(row => row.map(() => 0)) };
 }

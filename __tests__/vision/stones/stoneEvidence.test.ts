@@ -1,16 +1,18 @@
-import { createRandomPosition, renderBoardScene } from '../../dev/synthetic';
-import { listPoints } from '../../src/go/board';
-import { createPixelProjection } from '../../src/vision/gridProjection';
-import { ImagePyramid } from '../../src/vision/imagePyramid';
-import { addColorEvidence } from '../../src/vision/stones/colorEvidence';
-import { interpretLogits } from '../../src/vision/stones/pointReading';
-import { refineUncertainPoints } from '../../src/vision/stones/refineUncertainPoints';
-import { verifyWindow } from '../../src/vision/stones/verifyWindow';
-import { CONFIDENCE_THRESHOLD } from '../../src/vision/types';
+import { createRandomPosition, renderBoardScene } from '../../../dev/synthetic';
+import { listPoints } from '../../../src/go/board';
+import { createPixelProjection } from '../../../src/vision/gridProjection';
+import { ImagePyramid } from '../../../src/vision/imagePyramid';
+import { addColorEvidence } from '../../../src/vision/stones/colorEvidence';
+import { correctWindow } from '../../../src/vision/stones/correctWindow';
+import {
+  interpretLogits,
+  POINT_STATES,
+} from '../../../src/vision/stones/pointReading';
+import { refineUncertainPoints } from '../../../src/vision/stones/refineUncertainPoints';
+import { CONFIDENCE_THRESHOLD } from '../../../src/vision/types';
 
 const SEED = 50_003;
 const SIZE = 9;
-const STATES = [null, 'B', 'W'];
 const board = createRandomPosition({
   seed: SEED,
   columnCount: SIZE,
@@ -24,12 +26,12 @@ const { image, grid } = renderBoardScene({
 });
 const view = {
   pyramid: new ImagePyramid(image),
-  project: createPixelProjection(grid, image),
+  projectToPixels: createPixelProjection(grid, image),
 };
 
 /** Every point is certain and right, except the first with `state`, which is undecided. */
 function createEvidence(state) {
-  const points = STATES.flatMap((pointState, classIndex) =>
+  const points = POINT_STATES.flatMap((pointState, classIndex) =>
     listPoints(board, pointState).map(point => ({
       point,
       logits: [0, 1, 2, 3, 4].map(index => (index === classIndex ? 20 : 0)),
@@ -43,13 +45,13 @@ function createEvidence(state) {
   return { points, undecided };
 }
 
-test.each(STATES)('the refiner decides a point with state %s', state => {
+test.each(POINT_STATES)('the refiner decides a point with state %s', state => {
   const { points, undecided } = createEvidence(state);
   refineUncertainPoints(view, points);
   expect(interpretLogits(undecided.logits).state).toBe(state);
 });
 
-test.each(STATES)(
+test.each(POINT_STATES)(
   'the colors of other points decide a point with state %s',
   state => {
     const { points, undecided } = createEvidence(state);
@@ -71,10 +73,10 @@ test.each([
 ])(
   'a window that is off by (%i, %i) cells ends on the board',
   (shiftX, shiftY) => {
-    const project = ({ x, y }) =>
-      view.project({ x: x + shiftX, y: y + shiftY });
-    expect(verifyWindow({ ...view, project }, SIZE)({ x: 4, y: 4 })).toEqual(
-      view.project({ x: 4, y: 4 }),
-    );
+    const projectToPixels = ({ x, y }) =>
+      view.projectToPixels({ x: x + shiftX, y: y + shiftY });
+    expect(
+      correctWindow({ ...view, projectToPixels }, SIZE)({ x: 4, y: 4 }),
+    ).toEqual(view.projectToPixels({ x: 4, y: 4 }));
   },
 );

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { runModel } from '../../src/vision/network/inference';
-import { ACTIVATION_SCALE } from '../../src/vision/network/types';
+import { runModel } from '../../../src/vision/network/inference';
+import { ACTIVATION_SCALE } from '../../../src/vision/network/types';
 
 const CHANNEL_COUNT = 16;
 const SCALE = 1 / 256;
