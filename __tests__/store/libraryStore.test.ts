@@ -1,11 +1,13 @@
 import { buildRecord } from '../../dev/samples/records';
-import { startScope } from '../support/storage';
+import { createAppScope } from '../../src/store';
+import { flushPromises, startScope } from '../support/storage';
 
 const listIds = scope => scope.getLibrary().summaries.map(({ id }) => id);
-const setInfo = changes => record => ({
+const createInfoEdit = changes => record => ({
   ...record,
   info: { ...record.info, ...changes },
 });
+const removePhoto = record => ({ ...record, photoUri: null });
 
 async function startWithRecords(...ids) {
   const scope = await startScope();
@@ -47,8 +49,8 @@ test('concurrent edits of one record both apply', async () => {
   const { getLibrary } = await startWithRecords('a');
 
   await Promise.all([
-    getLibrary().updateRecord('a', setInfo({ blackName: 'Ada' })),
-    getLibrary().updateRecord('a', setInfo({ whiteName: 'Jun' })),
+    getLibrary().updateRecord('a', createInfoEdit({ blackName: 'Ada' })),
+    getLibrary().updateRecord('a', createInfoEdit({ whiteName: 'Jun' })),
   ]);
 
   expect((await getLibrary().loadRecord('a')).info).toMatchObject({
@@ -61,7 +63,7 @@ test('refuses to write a record that could not be read back', async () => {
   const { getLibrary } = await startWithRecords('a');
 
   await expect(
-    getLibrary().updateRecord('a', setInfo({ komi: NaN })),
+    getLibrary().updateRecord('a', createInfoEdit({ komi: NaN })),
   ).rejects.toThrow();
 
   expect((await getLibrary().loadRecord('a')).info.komi).toBe(7.5);
@@ -87,12 +89,57 @@ test('deleting a record removes its keys and photos', async () => {
   expect(services.fileSystem.files.size).toBe(0);
 });
 
+test('deletes more records than one SQLite query accepts keys', async () => {
+  const ids = Array.from({ length: 300 }, (_, index) => `record-${index}`);
+  const { getLibrary, services } = await startWithRecords(...ids);
+  const removeMany = jest.spyOn(services.keyValueStorage, 'removeMany');
+
+  await getLibrary().deleteRecords(ids);
+
+  expect(services.keyValueStorage.values.size).toBe(0);
+  for (const [keys] of removeMany.mock.calls) {
+    expect(keys.length).toBeLessThanOrEqual(999);
+  }
+});
+
 test('start-up removes a photo that its record no longer refers to', async () => {
   const { getLibrary, services } = await startWithRecords('a');
-  await getLibrary().updateRecord('a', record => ({
-    ...record,
-    photoUri: null,
-  }));
+  await getLibrary().updateRecord('a', removePhoto);
+
+  await startScope(services);
+
+  expect(services.fileSystem.files.size).toBe(0);
+});
+
+test('start-up continues after a photo that cannot be removed', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  const { services } = await startScope();
+  await services.fileSystem.copyToDocuments('memory:a.jpg', 'photos/a/1.jpg');
+  await services.fileSystem.copyToDocuments('memory:b.jpg', 'photos/b/1.jpg');
+  let writeCount = 0;
+  services.failWrites(() => writeCount++ === 0);
+
+  await startScope(services);
+
+  expect([...services.fileSystem.files.keys()]).toEqual(['photos/a/1.jpg']);
+});
+
+test('an edit during the clean-up leaves no photo after the next start-up', async () => {
+  const { services } = await startWithRecords('a');
+  const library = createAppScope(services).libraryStore.getState();
+  const { removeMany } = services.keyValueStorage;
+  let editing;
+  jest
+    .spyOn(services.keyValueStorage, 'removeMany')
+    .mockImplementationOnce(async keys => {
+      editing = library.updateRecord('a', removePhoto);
+      await flushPromises();
+      return removeMany(keys);
+    });
+  await library.loadLibrary();
+  await flushPromises();
+  await editing;
+  await flushPromises();
 
   await startScope(services);
 

@@ -2,7 +2,7 @@ import { createFakeServices } from '../../dev/fakeServices';
 import { createAppScope } from '../../src/store';
 
 /** Lets the background photo clean-up finish. */
-function flushPromises() {
+export function flushPromises() {
   return new Promise(resolve => setImmediate(resolve));
 }
 

@@ -1,10 +1,13 @@
+/** Each key is one SQL variable, and SQLite before 3.32 accepts 999 in a query. */
+export const MAX_KEYS_PER_QUERY = 900;
+
 /** Writes reject with `storageFull` when the disk is full. */
 export interface KeyValueStorage {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   /** Writes all `entries` or none. */
   setMany(entries: Record<string, string>): Promise<void>;
-  /** Removes all `keys` or none. */
+  /** Removes all `keys` or none. Takes at most `MAX_KEYS_PER_QUERY`. */
   removeMany(keys: string[]): Promise<void>;
 }
 

@@ -1,7 +1,4 @@
 import type { AppServices } from '../services';
-import type { GameRecord } from '../types/record';
-import { getKey, listRecordIds } from './recordKeys';
-import type { RecordRepository } from './recordRepository';
 
 /** Also named in Android's backup rules. */
 export const PHOTO_DIRECTORY = 'photos';
@@ -9,36 +6,29 @@ export const PHOTO_DIRECTORY = 'photos';
 export interface PhotoRepository {
   /** Copies a temporary photo; resolves with the path to store in the record. */
   importPhoto(recordId: string, sourceUri: string): Promise<string>;
+  /** The ids that have a photo directory, whether or not their record exists. */
+  listRecordIds(): Promise<string[]>;
+  /** The paths of the files on disk, oldest first. */
+  listPhotos(recordId: string): Promise<string[]>;
   removePhotos(recordId: string): Promise<void>;
-  /** Removes the photos that no record refers to. */
-  removeOrphanedPhotos(): Promise<void>;
+  /** Removes the photos of `recordId` that are not in `keptPaths`. */
+  removeOtherPhotos(recordId: string, keptPaths: string[]): Promise<void>;
 }
 
 function getRecordDirectory(recordId: string): string {
   return `${PHOTO_DIRECTORY}/${recordId}`;
 }
 
-function listPhotoPaths(record: GameRecord): Array<string | null> {
-  return [record.photoUri, ...record.moves.map(move => move.photoUri)];
-}
-
-export function createPhotoRepository(
-  {
-    clock,
-    fileSystem,
-    keyValueStorage,
-  }: Pick<AppServices, 'clock' | 'fileSystem' | 'keyValueStorage'>,
-  records: RecordRepository,
-): PhotoRepository {
-  // Photos imported since start-up may precede their record, so clean-up skips them.
-  const importedRecordIds = new Set<string>();
+export function createPhotoRepository({
+  clock,
+  fileSystem,
+}: Pick<AppServices, 'clock' | 'fileSystem'>): PhotoRepository {
   let importCount = 0;
 
   async function importPhoto(
     recordId: string,
     sourceUri: string,
   ): Promise<string> {
-    importedRecordIds.add(recordId);
     importCount += 1;
     const fileName = `${clock.now().getTime()}-${importCount}.jpg`;
     const path = `${getRecordDirectory(recordId)}/${fileName}`;
@@ -46,43 +36,26 @@ export function createPhotoRepository(
     return path;
   }
 
-  function removePhotos(recordId: string): Promise<void> {
-    return fileSystem.removePath(getRecordDirectory(recordId));
-  }
-
-  async function removeUnreferencedPhotos(recordId: string): Promise<void> {
+  async function listPhotos(recordId: string): Promise<string[]> {
     const directory = getRecordDirectory(recordId);
     const fileNames = await fileSystem.listDirectory(directory);
-    const record = await records.loadRecord(recordId);
-    if (record.status !== 'loaded' || importedRecordIds.has(recordId)) {
-      return;
-    }
-    const referencedPaths = new Set(listPhotoPaths(record.value));
-    for (const path of fileNames.map(name => `${directory}/${name}`)) {
-      if (!referencedPaths.has(path)) {
-        await fileSystem.removePath(path);
-      }
-    }
-    await keyValueStorage.removeMany([getKey('photoCheck', recordId)]);
+    // Each name starts with its time of import.
+    return fileNames.map(name => `${directory}/${name}`).sort();
   }
 
-  async function removeOrphanedPhotos(): Promise<void> {
-    const directoryNames = await fileSystem.listDirectory(PHOTO_DIRECTORY);
-    const keys = await keyValueStorage.getAllKeys();
-    const recordIds = new Set(listRecordIds('record', keys));
-    const liveRecordIds = new Set(listRecordIds('live', keys));
-    const uncheckedIds = new Set(listRecordIds('photoCheck', keys));
-    for (const recordId of directoryNames) {
-      if (importedRecordIds.has(recordId) || liveRecordIds.has(recordId)) {
-        continue;
-      }
-      if (!recordIds.has(recordId)) {
-        await removePhotos(recordId);
-      } else if (uncheckedIds.has(recordId)) {
-        await removeUnreferencedPhotos(recordId);
-      }
-    }
-  }
-
-  return { importPhoto, removePhotos, removeOrphanedPhotos };
+  return {
+    importPhoto,
+    listPhotos,
+    listRecordIds: () => fileSystem.listDirectory(PHOTO_DIRECTORY),
+    removePhotos: recordId =>
+      fileSystem.removePath(getRecordDirectory(recordId)),
+    async removeOtherPhotos(recordId, keptPaths) {
+      const paths = await listPhotos(recordId);
+      await Promise.all(
+        paths
+          .filter(path => !keptPaths.includes(path))
+          .map(path => fileSystem.removePath(path)),
+      );
+    },
+  };
 }

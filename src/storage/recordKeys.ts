@@ -1,6 +1,12 @@
+import { MAX_KEYS_PER_QUERY } from '../services/persistence';
+
 /** Each record owns at most one key of each kind; see docs/storage.md. */
 const KEY_KINDS = ['record', 'summary', 'live', 'photoCheck'] as const;
 type KeyKind = (typeof KEY_KINDS)[number];
+
+export const MAX_RECORDS_PER_REMOVAL = Math.floor(
+  MAX_KEYS_PER_QUERY / KEY_KINDS.length,
+);
 
 export function getKey(kind: KeyKind, recordId: string): string {
   return `${kind}:${recordId}`;

@@ -26,7 +26,11 @@ export interface RecordRepository {
     liveSession?: LiveSession,
   ): Promise<RecordSummary>;
   removeLiveSession(recordId: string): Promise<void>;
+  /** Takes at most `MAX_RECORDS_PER_REMOVAL` ids. */
   removeRecords(recordIds: string[]): Promise<void>;
+  /** The records that were not saved since their `markPhotosChecked`. */
+  listPhotoCheckedIds(): Promise<string[]>;
+  markPhotosChecked(recordId: string): Promise<void>;
 }
 
 export function createRecordRepository(
@@ -104,10 +108,19 @@ export function createRecordRepository(
     return summary;
   }
 
+  async function listPhotoCheckedIds(): Promise<string[]> {
+    const keys = await storage.getAllKeys();
+    const uncheckedIds = new Set(listRecordIds('photoCheck', keys));
+    return listRecordIds('record', keys).filter(id => !uncheckedIds.has(id));
+  }
+
   return {
     loadLibrary,
     loadRecord,
     saveRecord,
+    listPhotoCheckedIds,
+    markPhotosChecked: recordId =>
+      storage.removeMany([getKey('photoCheck', recordId)]),
     loadLiveSession: async recordId =>
       parseValue(liveSessionSchema, await readText(getKey('live', recordId))),
     removeLiveSession: recordId =>

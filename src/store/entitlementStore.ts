@@ -39,7 +39,10 @@ export function createEntitlementStore(
       enqueue(async () => {
         const stored = (await repository.loadValue()) ?? [];
         const entitlements = computeEntitlements([...stored, ...purchases]);
-        await repository.saveValue(entitlements);
+        // `buy` and `onPurchase` both report a purchase; the second must not fail on a full disk.
+        if (entitlements.length > stored.length) {
+          await repository.saveValue(entitlements);
+        }
         set({ entitlements });
       }),
   }));

@@ -31,7 +31,7 @@ export interface AppScope {
 export function createAppScope(services: AppServices): AppScope {
   const { clock, keyValueStorage } = services;
   const records = createRecordRepository(keyValueStorage);
-  const photos = createPhotoRepository(services, records);
+  const photos = createPhotoRepository(services);
   return {
     services,
     records,

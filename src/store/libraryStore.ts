@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import { reconcileScore } from '../go/reconcileScore';
 import type { Clock } from '../services/device';
 import type { PhotoRepository } from '../storage/photoRepository';
+import { MAX_RECORDS_PER_REMOVAL } from '../storage/recordKeys';
 import type {
   LibraryContents,
   RecordRepository,
@@ -9,6 +10,7 @@ import type {
 import type { LiveSession } from '../types/liveSession';
 import type { GameRecord } from '../types/record';
 import type { RecordSummary } from '../types/recordSummary';
+import { logCleanupFailure, removeOrphanedPhotos } from './photoCleanup';
 import { createSerialQueue } from './serialQueue';
 
 /** Every write changes the state only after storage has accepted it. */
@@ -65,11 +67,6 @@ function upsertSummary(
   return result;
 }
 
-/** Photos left by a failed clean-up are removed at the next start-up. */
-function logCleanupFailure(error: unknown): void {
-  console.warn('Photo clean-up failed', error);
-}
-
 export function createLibraryStore({
   records,
   photos,
@@ -90,6 +87,20 @@ export function createLibraryStore({
       });
     }
 
+    async function deleteBatch(recordIds: string[]): Promise<void> {
+      await records.removeRecords(recordIds);
+      const deletedIds = new Set(recordIds);
+      const isKept = (id: string): boolean => !deletedIds.has(id);
+      set(state => ({
+        summaries: state.summaries.filter(({ id }) => isKept(id)),
+        unreadableIds: state.unreadableIds.filter(isKept),
+        liveRecordIds: state.liveRecordIds.filter(isKept),
+      }));
+      await Promise.all(recordIds.map(photos.removePhotos)).catch(
+        logCleanupFailure,
+      );
+    }
+
     return {
       status: 'loading',
       summaries: [],
@@ -104,7 +115,9 @@ export function createLibraryStore({
             const contents = await records.loadLibrary();
             contents.summaries.sort(compareNewestFirst);
             set({ ...contents, status: 'ready' });
-            photos.removeOrphanedPhotos().catch(logCleanupFailure);
+            removeOrphanedPhotos({ records, photos }, enqueue).catch(
+              logCleanupFailure,
+            );
           } catch (error) {
             console.warn('Loading the library failed', error);
             set({ status: 'failed' });
@@ -158,17 +171,10 @@ export function createLibraryStore({
 
       deleteRecords: recordIds =>
         enqueue(async () => {
-          await records.removeRecords(recordIds);
-          const deletedIds = new Set(recordIds);
-          const isKept = (id: string): boolean => !deletedIds.has(id);
-          set(state => ({
-            summaries: state.summaries.filter(({ id }) => isKept(id)),
-            unreadableIds: state.unreadableIds.filter(isKept),
-            liveRecordIds: state.liveRecordIds.filter(isKept),
-          }));
-          await Promise.all(recordIds.map(photos.removePhotos)).catch(
-            logCleanupFailure,
-          );
+          const pendingIds = [...recordIds];
+          while (pendingIds.length > 0) {
+            await deleteBatch(pendingIds.splice(0, MAX_RECORDS_PER_REMOVAL));
+          }
         }),
     };
   });

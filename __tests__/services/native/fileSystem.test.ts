@@ -77,6 +77,17 @@ test('removes a directory tree, and accepts a second removal', async () => {
   expect(await fileSystem.listDirectory('photos')).toEqual([]);
 });
 
+test('continues after a stale file that cannot be removed', async () => {
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+  jest.spyOn(RNFS, 'unlink').mockRejectedValueOnce(new Error('EBUSY'));
+  writeTemporaryFile('a.jpg');
+  writeTemporaryFile('b.jpg');
+
+  await removeStaleTemporaryFiles(new Date(Date.now() + 60_000));
+
+  expect(readdirSync(RNFS.TemporaryDirectoryPath)).toHaveLength(1);
+});
+
 test('removes only the images and exports of earlier launches', async () => {
   await writeExportFiles([{ name: 'game.sgf', text: '(;)' }]);
   writeTemporaryFile('stale.jpg');

@@ -38,6 +38,26 @@ describe('photos', () => {
     ]);
   });
 
+  test('a move keeps its photo when the temporary file cannot be removed', async () => {
+    const { services, showGame } = await startGame();
+    services.failWrites(operation => operation === 'removeTemporaryFile');
+    await showGame('E5');
+
+    const { record } = await loadStored(services);
+    expect(record.moves[0].photoUri).not.toBeNull();
+  });
+
+  test('a move keeps its photo when the photos cannot be listed', async () => {
+    const { services, showGame } = await startGame();
+    jest
+      .spyOn(services.fileSystem, 'listDirectory')
+      .mockRejectedValue(new Error('EIO'));
+    await showGame('E5');
+
+    const { record } = await loadStored(services);
+    expect(record.moves[0].photoUri).not.toBeNull();
+  });
+
   test('a full disk drops the photo and keeps the move', async () => {
     const { services, getState, showGame } = await startGame();
     services.failWrites(operation => operation === 'copyToDocuments');

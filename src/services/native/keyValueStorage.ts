@@ -1,10 +1,8 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import type { KeyValueStorage } from '../persistence';
+import { MAX_KEYS_PER_QUERY, type KeyValueStorage } from '../persistence';
 import { rethrowStorageError } from './storageErrors';
 
 const DATABASE_NAME = 'kifulight';
-/** Each key is one SQL variable, and SQLite before 3.32 accepts 999 in a query. */
-const MAX_KEYS_PER_READ = 900;
 
 export function createKeyValueStorage(): KeyValueStorage {
   const storage = createAsyncStorage(DATABASE_NAME);
@@ -12,8 +10,8 @@ export function createKeyValueStorage(): KeyValueStorage {
     getAllKeys: () => storage.getAllKeys(),
     async getMany(keys) {
       const values: Record<string, string | null> = {};
-      for (let start = 0; start < keys.length; start += MAX_KEYS_PER_READ) {
-        const batch = keys.slice(start, start + MAX_KEYS_PER_READ);
+      for (let start = 0; start < keys.length; start += MAX_KEYS_PER_QUERY) {
+        const batch = keys.slice(start, start + MAX_KEYS_PER_QUERY);
         Object.assign(values, await storage.getMany(batch));
       }
       return values;

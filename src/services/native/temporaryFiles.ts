@@ -36,7 +36,9 @@ export async function removeStaleTemporaryFiles(
     const isAppFile =
       name.startsWith(EXPORT_DIRECTORY_PREFIX) || IMAGE_NAME_PATTERN.test(name);
     if (isAppFile && mtime && mtime < launchedAt) {
-      await RNFS.unlink(path);
+      await RNFS.unlink(path).catch(error =>
+        console.warn(`Removing ${path} failed`, error),
+      );
     }
   }
 }

@@ -22,13 +22,15 @@ interface RecordingStorageOptions {
 
 export interface RecordingStorage {
   saveProgress(live: LiveState, isPaused: boolean): Promise<void>;
+  /** Like `saveProgress`, but rejects on a full disk instead of evicting photos. */
+  saveWithoutEviction(live: LiveState, isPaused: boolean): Promise<void>;
   /** Stores the final record, ends the session and removes unused photos. */
   saveFinishedGame(live: LiveState): Promise<void>;
 }
 
-function clearRemovedPhotos(live: LiveState, photos: MovePhotos): LiveState {
+function clearMissingPhotos(live: LiveState, paths: Set<string>): LiveState {
   const clearPhoto = (move: Move): Move =>
-    move.photoUri === null || photos.hasPhoto(move.photoUri)
+    move.photoUri === null || paths.has(move.photoUri)
       ? move
       : { ...move, photoUri: null };
   const { moves, proposal } = live;
@@ -53,9 +55,11 @@ export function createRecordingStorage({
   // A write that is repeated after an eviction must not overtake a later one.
   const enqueue = createSerialQueue();
 
-  function writeGame(live: LiveState, isPaused: boolean): Promise<void> {
-    const storedLive = clearRemovedPhotos(live, photos);
-    return library.saveLiveProgress(
+  async function writeGame(live: LiveState, isPaused: boolean): Promise<void> {
+    // The disk decides, because an eviction may date from before a restart.
+    const paths = await photos.listPhotos();
+    const storedLive = paths ? clearMissingPhotos(live, new Set(paths)) : live;
+    await library.saveLiveProgress(
       applyRecordingToRecord(record, storedLive),
       createLiveSession(storedLive, { id, recordId, intervalSec, isPaused }),
     );
@@ -81,6 +85,9 @@ export function createRecordingStorage({
   return {
     saveProgress: (live, isPaused) =>
       enqueue(() => writeWithEviction(() => writeGame(live, isPaused))),
+
+    saveWithoutEviction: (live, isPaused) =>
+      enqueue(() => writeGame(live, isPaused)),
 
     saveFinishedGame: live =>
       enqueue(async () => {

@@ -8,7 +8,6 @@ import {
   finishRecording,
   interruptRecording,
   isPhotoNeeded,
-  listPhotoUris,
   resumeRecording,
   undoLastMove,
   type LiveState,
@@ -62,8 +61,7 @@ export function createRecordingStore(
   { record, session }: { record: GameRecord; session: LiveSession },
 ): RecordingStore {
   const { analyzer, clock, haptics } = scope.services;
-  const initialLive = resumeRecording(session, record);
-  const photos = createMovePhotos(scope, record.id, listPhotoUris(initialLive));
+  const photos = createMovePhotos(scope, record.id);
   let pendingPhoto = Promise.resolve();
   let isFinishing = false;
   let hasEvictedPhotos = false;
@@ -145,7 +143,7 @@ export function createRecordingStore(
     });
 
     return {
-      live: initialLive,
+      live: resumeRecording(session, record),
       isPaused: session.state === 'paused',
       hasFrameFailure: false,
       hasPhotoFailure: false,
@@ -155,8 +153,12 @@ export function createRecordingStore(
         const stopFrameLoop = startFrameLoop(readFrame);
         return () => {
           stopFrameLoop();
-          // The write keeps the tracked grid, which changes without a move.
-          applyEdit(interruptRecording);
+          setLive(interruptRecording(get().live));
+          // This stores the tracked grid, which changes without a move. The screen
+          // may be closing, so it could not report an eviction.
+          writer.requestWrite(() =>
+            storage.saveWithoutEviction(get().live, get().isPaused),
+          );
         };
       },
 

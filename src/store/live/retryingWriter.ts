@@ -8,8 +8,8 @@ interface WriterOptions {
 }
 
 export interface RetryingWriter {
-  /** Writes now, and repeats until a write succeeds. Never rejects. */
-  requestWrite(): Promise<void>;
+  /** Writes now, with `firstAttempt` if given, and repeats `write` until it succeeds. Never rejects. */
+  requestWrite(firstAttempt?: () => Promise<void>): Promise<void>;
   /** While suspended, requests are ignored and no retry runs. */
   setSuspended(isSuspended: boolean): void;
   /** Suspends the writer permanently. */
@@ -20,26 +20,26 @@ export function createRetryingWriter({
   write,
   onResult,
 }: WriterOptions): RetryingWriter {
-  let status: 'active' | 'suspended' | 'closed' = 'active';
+  let status: 'active' | 'suspended' | 'stopped' = 'active';
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function requestWrite(): Promise<void> {
+  async function requestWrite(firstAttempt = write): Promise<void> {
     if (status !== 'active') {
       return;
     }
-    const error = await write().then(
+    const error = await firstAttempt().then(
       () => null,
       (rejection: unknown) => rejection,
     );
     clearTimeout(retryTimer);
     if (error !== null && status === 'active') {
-      retryTimer = setTimeout(requestWrite, RETRY_DELAY_MS);
+      retryTimer = setTimeout(() => requestWrite(), RETRY_DELAY_MS);
     }
     onResult(error);
   }
 
   function setStatus(nextStatus: typeof status): void {
-    if (status !== 'closed') {
+    if (status !== 'stopped') {
       status = nextStatus;
     }
     clearTimeout(retryTimer);
@@ -49,6 +49,6 @@ export function createRetryingWriter({
     requestWrite,
     setSuspended: isSuspended =>
       setStatus(isSuspended ? 'suspended' : 'active'),
-    stopWrites: () => setStatus('closed'),
+    stopWrites: () => setStatus('stopped'),
   };
 }
