@@ -6,7 +6,7 @@ import {
   relocateMove,
   swapMoves,
 } from '../../src/go/moveEditing';
-import { EMPTY_BOARD, formatMoves, parsePoint } from '../live/helpers';
+import { EMPTY_BOARD, formatMoves, parsePoint } from './notation';
 
 const TIMESTAMP = '2026-01-01T00:00:00.000Z';
 
