@@ -1,1 +1,0 @@
-export { EMPTY_BOARD, formatMoves, parsePoint } from '../go/notation';
