@@ -4,7 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/CrashBoundary';
 import { PreferencesProvider } from './src/components/PreferencesProvider';
 import { StartupGate } from './src/components/StartupGate';
-import { ToastHost } from './src/components/ToastHost';
+import { ToastTimer } from './src/components/ToastTimer';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { AppServices } from './src/services';
 import { AppScopeContext, createAppScope } from './src/store';
@@ -21,7 +21,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
                 <RootNavigator />
               </StartupGate>
             </CrashBoundary>
-            <ToastHost />
+            <ToastTimer />
           </PreferencesProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -7,23 +7,24 @@ export interface ToastContent {
 
 export interface ToastState {
   toast: ToastContent | null;
-  /** The mounted hosts, topmost last; only the topmost shows the toast. */
-  hostIds: string[];
+  /** The open modals, topmost last. The topmost shows the toast in place of the screen. */
+  modalIds: string[];
   showToast(toast: ToastContent): void;
   hideToast(): void;
-  /** Returns a function that removes the host. */
-  addHost(hostId: string): () => void;
+  /** Returns a function that removes the modal. */
+  addModal(modalId: string): () => void;
 }
 
 export function createToastStore(): StoreApi<ToastState> {
   return createStore<ToastState>((set, get) => ({
     toast: null,
-    hostIds: [],
+    modalIds: [],
     showToast: toast => set({ toast }),
     hideToast: () => set({ toast: null }),
-    addHost(hostId) {
-      set({ hostIds: [...get().hostIds, hostId] });
-      return () => set({ hostIds: get().hostIds.filter(id => id !== hostId) });
+    addModal(modalId) {
+      set({ modalIds: [...get().modalIds, modalId] });
+      return () =>
+        set({ modalIds: get().modalIds.filter(id => id !== modalId) });
     },
   }));
 }

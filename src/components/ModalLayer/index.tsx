@@ -10,7 +10,7 @@ import {
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { brandColors } from '../../theme';
-import { ToastHost } from '../ToastHost';
+import { ModalToastHost } from '../ToastHost';
 
 interface ModalLayerProps {
   isVisible: boolean;
@@ -53,8 +53,7 @@ export function ModalLayer({
           style={styles.scrim}
         />
         {children}
-        {/* A modal covers the app's own toast host. At the top, a toast hides no control of a sheet. */}
-        {isVisible && <ToastHost edge="top" />}
+        {isVisible && <ModalToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );

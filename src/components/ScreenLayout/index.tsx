@@ -1,13 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import {
-  MAX_CONTENT_WIDTH,
-  SCREEN_MARGIN,
-  space,
-  useAppearance,
-} from '../../theme';
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN, space } from '../../theme';
 import { Backdrop } from '../Backdrop';
+import { ScreenToastHost, type ToastEdge } from '../ToastHost';
 
 interface ScreenLayoutProps {
   header?: ReactNode;
@@ -16,17 +12,19 @@ interface ScreenLayoutProps {
   footer?: ReactNode;
   /** An `ActionBar`, which reaches the screen edges. */
   actionBar?: ReactNode;
+  /** Where in the body a toast shows; `top` suits a body that ends in controls. */
+  toastEdge?: ToastEdge;
 }
 
-/** The background, status bar and safe areas that every screen shares. */
+/** The background, safe areas and toast that every screen shares. */
 export function ScreenLayout({
   header,
   children,
   footer,
   actionBar,
+  toastEdge = 'bottom',
 }: ScreenLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isDark = useAppearance() === 'dark';
   const safeAreaPadding = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -36,10 +34,12 @@ export function ScreenLayout({
   return (
     <View style={styles.fill}>
       <Backdrop />
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <View style={[styles.fill, safeAreaPadding]}>
         {header}
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>
+          {children}
+          <ScreenToastHost edge={toastEdge} />
+        </View>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
       {actionBar}
