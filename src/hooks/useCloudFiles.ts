@@ -25,7 +25,13 @@ export function useCloudFiles(): LinkedCloudFiles {
       if ((await cloudFiles.link()) === 'cancelled') {
         return false;
       }
-      await updateSettings({ cloudLinked: true });
+      try {
+        await updateSettings({ cloudLinked: true });
+      } catch (error) {
+        // Settings would offer no way to remove the stored token.
+        await cloudFiles.unlink();
+        throw error;
+      }
       return true;
     },
 

@@ -12,8 +12,13 @@ import { FailureScreen } from '../FailureScreen';
 /** Loads stored data and renders `children` once settings and unlocks are known. */
 export function StartupGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
-  const { services, entitlementStore, libraryStore, settingsStore } =
-    useAppScope();
+  const {
+    services,
+    entitlementStore,
+    libraryStore,
+    settingsStore,
+    toastStore,
+  } = useAppScope();
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>(
     'loading',
   );
@@ -39,11 +44,14 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
         entitlementStore
           .getState()
           .addPurchases([purchase])
-          .catch(error =>
-            console.warn(`Storing purchase ${purchase.source} failed`, error),
-          );
+          .catch(error => {
+            console.warn(`Storing purchase ${purchase.source} failed`, error);
+            toastStore
+              .getState()
+              .showToast({ kind: 'error', text: t('store.notStored') });
+          });
       }),
-    [services, entitlementStore],
+    [services, entitlementStore, toastStore, t],
   );
 
   if (status === 'failed') {

@@ -8,7 +8,7 @@ import { TitleBar } from '../../components/TitleBar';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useServices } from '../../store';
+import { useServices, useToastStore } from '../../store';
 import type {
   FinishOptions,
   RecordingStore,
@@ -34,6 +34,7 @@ export function RecordingView({
 }: RecordingViewProps): ReactElement {
   const { t } = useTranslation();
   const { analyzer } = useServices();
+  const showToast = useToastStore(state => state.showToast);
   const recording = useStore(store);
   const camera = useFrameCamera();
   const { frame, openReview, closeReview } = useFrameReview();
@@ -53,6 +54,10 @@ export function RecordingView({
   const finish = useAsyncAction(async (options: FinishOptions) => {
     setIsFinishSheetOpen(false);
     await recording.finishGame(options);
+    // The screen's own notice is gone once the record opens.
+    if (store.getState().hasPhotoFailure) {
+      showToast({ kind: 'error', text: t('live.notice.photoFailed') });
+    }
     guard.allowLeave();
     onFinished();
   });
