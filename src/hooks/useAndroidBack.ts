@@ -1,22 +1,26 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 /** While `isActive` on the focused screen, Android back calls `onBack` instead of leaving. */
 export function useAndroidBack(isActive: boolean, onBack: () => void): void {
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
+  // Focus is read at the event, so that opening another screen does not render this one.
   const handleBack = useEffectEvent(() => {
-    onBack();
-    return true;
+    const isHandled = navigation.isFocused();
+    if (isHandled) {
+      onBack();
+    }
+    return isHandled;
   });
 
   useEffect(() => {
-    if (isActive && isFocused && Platform.OS === 'android') {
+    if (isActive && Platform.OS === 'android') {
       const subscription = BackHandler.addEventListener(
         'hardwareBackPress',
         () => handleBack(),
       );
       return () => subscription.remove();
     }
-  }, [isActive, isFocused]);
+  }, [isActive]);
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
@@ -47,7 +47,12 @@ interface PlayerProps {
   detail: string;
 }
 
-function Player({ color, name, rank, detail }: PlayerProps): ReactElement {
+const Player = memo(function PlayerComponent({
+  color,
+  name,
+  rank,
+  detail,
+}: PlayerProps): ReactElement {
   const { t } = useTranslation();
   const isWhite = color === 'W';
   return (
@@ -79,7 +84,7 @@ function Player({ color, name, rank, detail }: PlayerProps): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

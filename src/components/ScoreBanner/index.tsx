@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Equal from 'lucide-react-native/icons/equal';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { formatScoreResult } from '../../go/scoring';
@@ -17,7 +17,11 @@ const STONE_SIZE = 40;
 const MAX_RESULT_SCALE = 1.5;
 
 /** The result; tapping it opens the explanation. */
-export function ScoreBanner({ score }: { score: ScoreResult }): ReactElement {
+export const ScoreBanner = memo(function ScoreBannerComponent({
+  score,
+}: {
+  score: ScoreResult;
+}): ReactElement {
   const { t } = useTranslation();
   const [isExplaining, setIsExplaining] = useState(false);
   const { winner, margin } = score;
@@ -72,7 +76,7 @@ export function ScoreBanner({ score }: { score: ScoreResult }): ReactElement {
       />
     </>
   );
-}
+});
 
 /** Holds the banner's position while dead stones are being estimated. */
 export function PendingScoreBanner(): ReactElement {

@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { DeferredContent } from '../../components/DeferredContent';
 import { IconButton } from '../../components/IconButton';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -65,6 +66,7 @@ export function Viewfinder({
 
   return (
     <ScreenLayout
+      toastEdge="top"
       header={
         <TitleBar
           title={t('capture.title')}
@@ -79,38 +81,40 @@ export function Viewfinder({
         />
       }
     >
-      <View style={isLandscape ? styles.columns : styles.fill}>
-        <View style={styles.fill}>
-          {access.isAvailable && (
-            <camera.View
-              ref={cameraRef}
-              output="photo"
-              isActive={access.isActive}
-              isTorchOn={isTorchOn}
-              onReady={setCapabilities}
-              onFailure={access.reportFailure}
-              style={StyleSheet.absoluteFill}
+      <DeferredContent>
+        <View style={isLandscape ? styles.columns : styles.fill}>
+          <View style={styles.fill}>
+            {access.isAvailable && (
+              <camera.View
+                ref={cameraRef}
+                output="photo"
+                isActive={access.isActive}
+                isTorchOn={isTorchOn}
+                onReady={setCapabilities}
+                onFailure={access.reportFailure}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+            {renderOverlay()}
+          </View>
+          <ScrollContent
+            alwaysBounceVertical={false}
+            style={[styles.panel, isLandscape && styles.sidePanel]}
+            contentContainerStyle={styles.panelContent}
+          >
+            {optionsPicker}
+            <ShutterBar
+              isBusy={actions.isBusy}
+              isCameraReady={capabilities !== null}
+              torch={capabilities?.hasTorch ? torch : null}
+              onImport={actions.importPhoto}
+              onShutter={() =>
+                cameraRef.current && actions.takePhoto(cameraRef.current)
+              }
             />
-          )}
-          {renderOverlay()}
+          </ScrollContent>
         </View>
-        <ScrollContent
-          alwaysBounceVertical={false}
-          style={[styles.panel, isLandscape && styles.sidePanel]}
-          contentContainerStyle={styles.panelContent}
-        >
-          {optionsPicker}
-          <ShutterBar
-            isBusy={actions.isBusy}
-            isCameraReady={capabilities !== null}
-            torch={capabilities?.hasTorch ? torch : null}
-            onImport={actions.importPhoto}
-            onShutter={() =>
-              cameraRef.current && actions.takePhoto(cameraRef.current)
-            }
-          />
-        </ScrollContent>
-      </View>
+      </DeferredContent>
     </ScreenLayout>
   );
 }

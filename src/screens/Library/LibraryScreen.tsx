@@ -43,9 +43,10 @@ export function LibraryScreen(): ReactElement {
   const { selectedIds, selectRecords, toggleRecord, endSelection } =
     useSelection();
 
-  // The list follows a moment later, so that the tabs and typing respond at once.
+  // The list follows a moment later, so that the tabs, typing and the header respond at once.
   const appliedType = useDeferredValue(typeFilter);
   const appliedQuery = useDeferredValue(query ?? '');
+  const appliedSelectedIds = useDeferredValue(selectedIds);
   const matches = useMemo(
     () => filterSummaries(summaries, appliedType, appliedQuery),
     [summaries, appliedType, appliedQuery],
@@ -141,7 +142,7 @@ export function LibraryScreen(): ReactElement {
     return (
       <RecordList
         summaries={matches}
-        selectedIds={selectedIds}
+        selectedIds={appliedSelectedIds}
         onSelect={toggleRecord}
         onDelete={askToDelete}
       />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CameraProblemView } from '../../components/CameraProblemView';
+import { DeferredContent } from '../../components/DeferredContent';
 import { DiscardDialog } from '../../components/DiscardDialog';
 import { useFrameCamera } from '../../components/FrameCamera';
 import { FrameReview, useFrameReview } from '../../components/FrameReview';
@@ -125,20 +126,24 @@ export function LiveSetupScreen({
   );
   return isWide ? (
     <ScreenLayout header={header}>
-      <View style={styles.columns}>
-        <ScrollContent style={styles.column}>
-          {boardCard}
-          {startControls}
-        </ScrollContent>
-        <ScrollContent style={styles.column}>{fields}</ScrollContent>
-      </View>
+      <DeferredContent>
+        <View style={styles.columns}>
+          <ScrollContent style={styles.column}>
+            {boardCard}
+            {startControls}
+          </ScrollContent>
+          <ScrollContent style={styles.column}>{fields}</ScrollContent>
+        </View>
+      </DeferredContent>
     </ScreenLayout>
   ) : (
     <ScreenLayout header={header} footer={startControls}>
-      <ScrollContent>
-        {boardCard}
-        {fields}
-      </ScrollContent>
+      <DeferredContent>
+        <ScrollContent>
+          {boardCard}
+          {fields}
+        </ScrollContent>
+      </DeferredContent>
     </ScreenLayout>
   );
 }

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -19,7 +19,10 @@ interface InfoCardProps {
   photoPath: string | null;
 }
 
-export function InfoCard({ record, photoPath }: InfoCardProps): ReactElement {
+export const InfoCard = memo(function InfoCardComponent({
+  record,
+  photoPath,
+}: InfoCardProps): ReactElement {
   const { t, i18n } = useTranslation();
   const palette = usePalette();
   const { info, score, type } = record;
@@ -60,7 +63,7 @@ export function InfoCard({ record, photoPath }: InfoCardProps): ReactElement {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: space.sm, paddingVertical: space.md },

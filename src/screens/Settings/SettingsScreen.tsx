@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '../../components/DeferredContent';
 import { RowSection } from '../../components/RowSection';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -13,14 +14,16 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenLayout header={<TitleBar title={t('settings.title')} />}>
-      <ScrollContent>
-        <DefaultsSection />
-        <RowSection title={t('settings.section.unlocks')}>
-          <StoreRow />
-          <CloudRow />
-        </RowSection>
-        <AppSection />
-      </ScrollContent>
+      <DeferredContent>
+        <ScrollContent>
+          <DefaultsSection />
+          <RowSection title={t('settings.section.unlocks')}>
+            <StoreRow />
+            <CloudRow />
+          </RowSection>
+          <AppSection />
+        </ScrollContent>
+      </DeferredContent>
     </ScreenLayout>
   );
 }

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { DeferredContent } from '../../components/DeferredContent';
 import { NoticeBanner } from '../../components/NoticeBanner';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -64,28 +65,30 @@ export function StoreScreen({
       header={<TitleBar title={t('store.title')} />}
       footer={renderNotice()}
     >
-      <ScrollContent>
-        {products.map(product => (
-          <ProductCard
-            key={product}
-            product={product}
-            offersQuery={offersQuery}
-            isBuying={activeRequest === product}
-            isDisabled={activeRequest !== null}
-            onBuy={() => sendRequest(product)}
+      <DeferredContent>
+        <ScrollContent>
+          {products.map(product => (
+            <ProductCard
+              key={product}
+              product={product}
+              offersQuery={offersQuery}
+              isBuying={activeRequest === product}
+              isDisabled={activeRequest !== null}
+              onBuy={() => sendRequest(product)}
+            />
+          ))}
+          <AppText variant="secondary" color="textSecondary" align="center">
+            {t('store.note')}
+          </AppText>
+          <Button
+            variant="plain"
+            label={t('store.restore')}
+            isLoading={activeRequest === 'restore'}
+            isDisabled={isUnavailable || activeRequest !== null}
+            onPress={() => sendRequest('restore')}
           />
-        ))}
-        <AppText variant="secondary" color="textSecondary" align="center">
-          {t('store.note')}
-        </AppText>
-        <Button
-          variant="plain"
-          label={t('store.restore')}
-          isLoading={activeRequest === 'restore'}
-          isDisabled={isUnavailable || activeRequest !== null}
-          onPress={() => sendRequest('restore')}
-        />
-      </ScrollContent>
+        </ScrollContent>
+      </DeferredContent>
     </ScreenLayout>
   );
 }
