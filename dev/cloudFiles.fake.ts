@@ -1,6 +1,7 @@
 import type { CloudFiles } from '../src/services/cloudFiles';
 import { ServiceError } from '../src/services/ServiceError';
 import type { TextFile } from '../src/services/sharing';
+import { waitForDelay } from '../src/services/waitForDelay';
 
 export const CLOUD_MODES = [
   'succeed',
@@ -15,6 +16,8 @@ const SLOW_UPLOAD_MS = 1000;
 
 export interface FakeCloudFiles extends CloudFiles {
   files: TextFile[];
+  /** Whether a `link` has succeeded since the last `unlink`. */
+  hasToken(): boolean;
   setMode(mode: CloudMode): void;
 }
 
@@ -22,6 +25,7 @@ export interface FakeCloudFiles extends CloudFiles {
 export function createFakeCloudFiles(): FakeCloudFiles {
   const files: TextFile[] = [];
   let mode: CloudMode = 'succeed';
+  let hasToken = false;
 
   function assertAvailable(): void {
     if (mode === 'offline') {
@@ -36,12 +40,19 @@ export function createFakeCloudFiles(): FakeCloudFiles {
     files,
     async link() {
       assertAvailable();
-      return mode === 'cancel' ? 'cancelled' : 'linked';
+      if (mode === 'cancel') {
+        return 'cancelled';
+      }
+      hasToken = true;
+      return 'linked';
     },
-    unlink: async () => undefined,
+    async unlink() {
+      hasToken = false;
+    },
+    hasToken: () => hasToken,
     async upload(name, text) {
       if (mode === 'slow') {
-        await new Promise<void>(resolve => setTimeout(resolve, SLOW_UPLOAD_MS));
+        await waitForDelay(SLOW_UPLOAD_MS);
       }
       assertAvailable();
       files.push({ name, text });
