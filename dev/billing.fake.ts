@@ -1,6 +1,7 @@
 import type { Billing, ProductOffer } from '../src/services/billing';
 import type { Clock } from '../src/services/device';
 import { ServiceError } from '../src/services/ServiceError';
+import { waitForDelay } from '../src/services/waitForDelay';
 import type { Purchase } from '../src/types/entitlement';
 import { createListeners } from './listeners';
 
@@ -30,7 +31,7 @@ export function createFakeBilling({ clock }: { clock: Clock }): FakeBilling {
 
   async function waitForResponse(): Promise<void> {
     if (mode === 'slow') {
-      await new Promise<void>(resolve => setTimeout(resolve, SLOW_RESPONSE_MS));
+      await waitForDelay(SLOW_RESPONSE_MS);
     }
     if (mode === 'unreachable') {
       throw new ServiceError('offline', 'No connection — try again later');

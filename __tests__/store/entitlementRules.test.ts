@@ -6,18 +6,23 @@ import {
 } from '../../src/store/entitlementRules';
 
 const DAY_MS = 86_400_000;
-const getDate = day => new Date(Date.UTC(2027, 0, 10) + day * DAY_MS);
-const buildPurchase = (product, day) => ({
+const getDateAfterDays = dayCount =>
+  new Date(Date.UTC(2027, 0, 10) + dayCount * DAY_MS);
+const buildPurchase = (product, dayCount) => ({
   product,
-  purchasedAt: getDate(day).toISOString(),
-  source: `${product}-${day}`,
+  purchasedAt: getDateAfterDays(dayCount).toISOString(),
+  source: `${product}-${dayCount}`,
 });
 
 test('an unlock is active until just before 365 days have passed', () => {
   const entitlements = computeEntitlements([buildPurchase('scoring', 0)]);
 
-  expect(isUnlocked(entitlements, 'scoring', getDate(364.999))).toBe(true);
-  expect(isUnlocked(entitlements, 'scoring', getDate(365))).toBe(false);
+  expect(isUnlocked(entitlements, 'scoring', getDateAfterDays(364.999))).toBe(
+    true,
+  );
+  expect(isUnlocked(entitlements, 'scoring', getDateAfterDays(365))).toBe(
+    false,
+  );
 });
 
 test('simultaneous purchases give the same expiry in either order', () => {
@@ -35,7 +40,7 @@ test('buying again while active extends from the current expiry', () => {
     buildPurchase('scoring', 100),
   ]);
 
-  expect(getExpiry(entitlements, 'scoring')).toEqual(getDate(730));
+  expect(getExpiry(entitlements, 'scoring')).toEqual(getDateAfterDays(730));
 });
 
 test('buying again after expiry counts from the purchase', () => {
@@ -44,7 +49,7 @@ test('buying again after expiry counts from the purchase', () => {
     buildPurchase('scoring', 400),
   ]);
 
-  expect(getExpiry(entitlements, 'scoring')).toEqual(getDate(765));
+  expect(getExpiry(entitlements, 'scoring')).toEqual(getDateAfterDays(765));
 });
 
 test('Recording includes Scoring', () => {
@@ -52,7 +57,7 @@ test('Recording includes Scoring', () => {
     isUnlocked(
       computeEntitlements([buildPurchase('recording', 0)]),
       'scoring',
-      getDate(1),
+      getDateAfterDays(1),
     ),
   ).toBe(true);
 });
@@ -62,7 +67,7 @@ test('Scoring does not include Recording', () => {
     isUnlocked(
       computeEntitlements([buildPurchase('scoring', 0)]),
       'recording',
-      getDate(1),
+      getDateAfterDays(1),
     ),
   ).toBe(false);
 });
@@ -73,13 +78,13 @@ test('Scoring bought during Recording starts when Recording ends', () => {
     buildPurchase('scoring', 100),
   ]);
 
-  expect(getExpiry(entitlements, 'scoring')).toEqual(getDate(730));
+  expect(getExpiry(entitlements, 'scoring')).toEqual(getDateAfterDays(730));
 });
 
 test('the order and repetition of purchases do not change the entitlements', () => {
   const purchaseArbitrary = fc
     .tuple(fc.constantFrom('scoring', 'recording'), fc.nat(900))
-    .map(([product, day]) => buildPurchase(product, day));
+    .map(([product, dayCount]) => buildPurchase(product, dayCount));
   const historyArbitrary = fc.uniqueArray(purchaseArbitrary, {
     selector: purchase => purchase.purchasedAt,
     maxLength: 6,

@@ -167,33 +167,33 @@ describe.each([
   let scope;
 
   beforeEach(async () => {
-    const { services } = await startWithRecords('bad', 'good');
-    services.keyValueStorage.values.set('record:bad', storedText);
-    services.keyValueStorage.values.set('summary:bad', storedText);
+    const { services } = await startWithRecords('unreadable', 'readable');
+    services.keyValueStorage.values.set('record:unreadable', storedText);
+    services.keyValueStorage.values.set('summary:unreadable', storedText);
     scope = await startScope(services);
   });
 
   test('the other records load', () => {
-    expect(listIds(scope)).toEqual(['good']);
+    expect(listIds(scope)).toEqual(['readable']);
   });
 
   test('it is listed as unreadable', () => {
-    expect(scope.getLibrary().unreadableIds).toEqual(['bad']);
+    expect(scope.getLibrary().unreadableIds).toEqual(['unreadable']);
   });
 
   test('an edit does not overwrite it', async () => {
     await expect(
-      scope.getLibrary().updateRecord('bad', record => record),
+      scope.getLibrary().updateRecord('unreadable', record => record),
     ).rejects.toThrow('unreadable');
 
-    expect(scope.services.keyValueStorage.values.get('record:bad')).toBe(
+    expect(scope.services.keyValueStorage.values.get('record:unreadable')).toBe(
       storedText,
     );
   });
 
   test('its photo is kept', async () => {
     expect(
-      await scope.services.fileSystem.listDirectory('photos/bad'),
+      await scope.services.fileSystem.listDirectory('photos/unreadable'),
     ).toHaveLength(1);
   });
 });

@@ -13,7 +13,7 @@ import {
 const RECORD_ID = 'game';
 export const INTERVAL_MS = 4000;
 
-export async function loadStored(services) {
+export async function loadStoredRecording(services) {
   const { records } = createAppScope(services);
   return {
     record: (await records.loadRecord(RECORD_ID)).value,
@@ -25,7 +25,7 @@ export async function loadStored(services) {
 export async function openRecording(services) {
   const store = createRecordingStore(
     createAppScope(services),
-    await loadStored(services),
+    await loadStoredRecording(services),
   );
   const readFrame = jest.fn(async () => services.camera.store.getState().scene);
   store.getState().watchFrames(readFrame);
@@ -41,7 +41,7 @@ export async function openRecording(services) {
     await jest.advanceTimersByTimeAsync(INTERVAL_MS + 1000);
   }
   const getStoredMoves = async () =>
-    formatMoves((await loadStored(services)).record);
+    formatMoves((await loadStoredRecording(services)).record);
   return {
     services,
     getState: store.getState,

@@ -5,20 +5,24 @@ import { createFakeFileSystem, listPathsUnder } from '../fileSystem.fake';
 /** The in-memory file system, with its files also kept in IndexedDB. */
 export async function createBrowserFileSystem(): Promise<FileSystem> {
   const database = createStore('kifulight-files', 'files');
-  const { files, ...memory } = createFakeFileSystem();
+  const { files, ...memoryFileSystem } = createFakeFileSystem();
   for (const [path, blob] of await entries<string, Blob>(database)) {
     files.set(path, URL.createObjectURL(blob));
   }
   return {
-    ...memory,
+    ...memoryFileSystem,
     async copyToDocuments(sourceUri, path) {
       const blob = await (await fetch(sourceUri)).blob();
       await set(path, blob, database);
       files.set(path, URL.createObjectURL(blob));
     },
     async removePath(path) {
-      await delMany(listPathsUnder(files, path), database);
-      await memory.removePath(path);
+      const filePaths = listPathsUnder(files, path);
+      await delMany(filePaths, database);
+      for (const filePath of filePaths) {
+        URL.revokeObjectURL(memoryFileSystem.getDocumentUri(filePath));
+      }
+      await memoryFileSystem.removePath(path);
     },
     removeTemporaryFile: async uri => URL.revokeObjectURL(uri),
   };

@@ -4,7 +4,7 @@ import { WORKING_IMAGE_SIZE } from '../../src/vision/types';
 
 const JPEG_QUALITY = 0.88;
 
-function drawReduced(
+function drawReducedImage(
   bitmap: ImageBitmap,
   maxSize: number,
 ): OffscreenCanvasRenderingContext2D {
@@ -23,11 +23,13 @@ function drawReduced(
   return context;
 }
 
+/** Closes `bitmap`. */
 async function writeJpeg(
   bitmap: ImageBitmap,
   maxSize: number,
 ): Promise<string> {
-  const { canvas } = drawReduced(bitmap, maxSize);
+  const { canvas } = drawReducedImage(bitmap, maxSize);
+  bitmap.close();
   return URL.createObjectURL(
     await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }),
   );
@@ -46,7 +48,7 @@ async function loadBitmap(uri: string): Promise<ImageBitmap> {
 export const browserImageCodec: ImageCodec = {
   async decodePhoto(uri) {
     const bitmap = await loadBitmap(uri);
-    const context = drawReduced(bitmap, WORKING_IMAGE_SIZE);
+    const context = drawReducedImage(bitmap, WORKING_IMAGE_SIZE);
     const { width, height } = context.canvas;
     const { data } = context.getImageData(0, 0, width, height);
     return {

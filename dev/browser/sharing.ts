@@ -16,7 +16,7 @@ async function downloadFiles(files: TextFile[]): Promise<SharingOutcome> {
   return 'completed';
 }
 
-/** Hands over shared and mailed files as downloads. */
+/** Downloads shared and mailed files. */
 export const browserSharing: Sharing = {
   shareFiles: downloadFiles,
   composeMail: ({ files }) => downloadFiles(files),

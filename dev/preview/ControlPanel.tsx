@@ -7,9 +7,9 @@ import {
 } from './controls';
 
 const MOVE_BUTTONS = [
-  { label: 'Play a move', moveCount: 1 },
-  { label: 'Play two', moveCount: 2 },
-  { label: 'Take back', moveCount: -1 },
+  { label: 'Play a move', moveOffset: 1 },
+  { label: 'Play two', moveOffset: 2 },
+  { label: 'Take back', moveOffset: -1 },
 ];
 
 function buildAppUrl(controls: ControlValues): string {
@@ -38,7 +38,7 @@ export function ControlPanel({
   }
 
   return (
-    <div className="workbench">
+    <div className="preview-layout">
       <iframe
         ref={frameRef}
         className="phone"
@@ -67,12 +67,12 @@ export function ControlPanel({
         ))}
         {controls.livePace === 'manual' && (
           <div role="group" aria-label="Live moves" className="moves">
-            {MOVE_BUTTONS.map(({ label, moveCount }) => (
+            {MOVE_BUTTONS.map(({ label, moveOffset }) => (
               <button
                 key={label}
                 type="button"
                 onClick={() =>
-                  frameRef.current?.contentWindow?.playLiveMoves?.(moveCount)
+                  frameRef.current?.contentWindow?.playLiveMoves?.(moveOffset)
                 }
               >
                 {label}

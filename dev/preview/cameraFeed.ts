@@ -8,7 +8,7 @@ interface CameraFeed {
   /** The app's analyzer; each live frame that it receives advances the game. */
   analyzer: Analyzer;
   applyControls(): void;
-  playLiveMoves(count: number): void;
+  playLiveMoves(moveOffset: number): void;
 }
 
 /** Shows the fake camera the chosen scene for photos, and a game in play for frames. */

@@ -1,7 +1,7 @@
 import { BILLING_MODES } from '../billing.fake';
 import { CLOUD_MODES } from '../cloudFiles.fake';
 import { LIVE_GAME_NAMES } from './liveCamera/games';
-import { LIVE_VIEWS } from './liveCamera/shots';
+import { LIVE_VIEWS } from './liveCamera/frameContent';
 import { READ_MODES } from './readFaults';
 import { SCENE_NAMES } from './scenes';
 
@@ -63,7 +63,7 @@ declare global {
   interface Window {
     /** Changes controls of the running app; the panel and the browser tests call it. */
     setPreviewControls?(changes: Partial<ControlValues>): void;
-    /** Plays `count` moves of the live game at once; a negative count takes moves back. */
-    playLiveMoves?(count: number): void;
+    /** Plays `moveOffset` moves of the live game at once; a negative value takes moves back. */
+    playLiveMoves?(moveOffset: number): void;
   }
 }

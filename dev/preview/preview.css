@@ -41,7 +41,7 @@ svg {
   flex-shrink: 0;
 }
 
-.workbench {
+.preview-layout {
   display: flex;
   flex: 1;
   min-height: 0;

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../../src/services/persistence';
+import { waitForDelay } from '../../src/services/waitForDelay';
 
 export const READ_MODES = [
   'succeed',
@@ -19,7 +20,7 @@ export function addReadFaults(
     ...storage,
     async getAllKeys() {
       if (getMode() === 'slowLibrary') {
-        await new Promise(resolve => setTimeout(resolve, SLOW_READ_MS));
+        await waitForDelay(SLOW_READ_MS);
       }
       if (getMode() === 'failLibrary') {
         throw new Error('injected failure of getAllKeys');

@@ -5,13 +5,13 @@ import { SAMPLE_PROBLEM } from '../samples/records';
 import { renderBoardScene, renderDiagramScene } from '../synthetic';
 import { renderEmptyTable } from './emptyTable';
 
-const SIZE = { width: 768, height: 1024 };
+const IMAGE_SIZE = { width: 768, height: 1024 };
 
 function renderBoard(boardSize: BoardSize, seed: number): RgbaImage {
   return renderBoardScene({
     board: createSampleBoard(boardSize),
     seed,
-    ...SIZE,
+    ...IMAGE_SIZE,
   }).image;
 }
 
@@ -24,9 +24,9 @@ const SCENES = {
       board: SAMPLE_PROBLEM,
       corner: 'tl',
       seed: 4,
-      ...SIZE,
+      ...IMAGE_SIZE,
     }).image,
-  noBoard: () => renderEmptyTable(SIZE),
+  noBoard: () => renderEmptyTable(IMAGE_SIZE),
 } satisfies Record<string, () => RgbaImage>;
 
 export type SceneName = keyof typeof SCENES;

@@ -1,10 +1,10 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
-import { seedStorage } from '../samples/seedStorage';
 import { createCameraFeed } from './cameraFeed';
 import type { ControlValues } from './controls';
 import { createPreviewServices, type PreviewServices } from './previewServices';
 import { addReadFaults } from './readFaults';
+import { seedPreviewStorage } from './seedPreviewStorage';
 
 function applyControls(
   services: PreviewServices,
@@ -28,7 +28,7 @@ export async function startApp(
   initialControls: ControlValues,
 ): Promise<void> {
   const services = await createPreviewServices(initialControls);
-  await seedStorage(services, initialControls);
+  await seedPreviewStorage(services, initialControls);
 
   let controls = initialControls;
   const cameraFeed = createCameraFeed(services, () => controls);

@@ -17,7 +17,7 @@ import type { ImageCodec, PhotoPicker } from './images';
 import type { FileSystem, KeyValueStorage } from './persistence';
 import type { Clipboard, Sharing } from './sharing';
 
-/** Every outside dependency of the app; an entry point passes these to `<App>`. */
+/** Every external dependency of the app; an entry point passes these to `<App>`. */
 export interface AppServices {
   analyzer: Analyzer;
   billing: Billing;

@@ -58,19 +58,19 @@ export function useServices(): AppServices {
 }
 
 export function useEntitlementStore<T>(
-  select: (state: EntitlementState) => T,
+  selector: (state: EntitlementState) => T,
 ): T {
-  return useStore(useAppScope().entitlementStore, select);
+  return useStore(useAppScope().entitlementStore, selector);
 }
 
-export function useLibraryStore<T>(select: (state: LibraryState) => T): T {
-  return useStore(useAppScope().libraryStore, select);
+export function useLibraryStore<T>(selector: (state: LibraryState) => T): T {
+  return useStore(useAppScope().libraryStore, selector);
 }
 
-export function useSettingsStore<T>(select: (state: SettingsState) => T): T {
-  return useStore(useAppScope().settingsStore, select);
+export function useSettingsStore<T>(selector: (state: SettingsState) => T): T {
+  return useStore(useAppScope().settingsStore, selector);
 }
 
-export function useToastStore<T>(select: (state: ToastState) => T): T {
-  return useStore(useAppScope().toastStore, select);
+export function useToastStore<T>(selector: (state: ToastState) => T): T {
+  return useStore(useAppScope().toastStore, selector);
 }

@@ -54,17 +54,21 @@ function upsertSummary(
   summaries: RecordSummary[],
   summary: RecordSummary,
 ): RecordSummary[] {
-  const result = [...summaries];
+  const updatedSummaries = [...summaries];
   const index = summaries.findIndex(({ id }) => id === summary.id);
   if (index >= 0) {
-    result[index] = summary;
-    return result;
+    updatedSummaries[index] = summary;
+    return updatedSummaries;
   }
   const olderIndex = summaries.findIndex(
     ({ createdAt }) => createdAt <= summary.createdAt,
   );
-  result.splice(olderIndex >= 0 ? olderIndex : result.length, 0, summary);
-  return result;
+  updatedSummaries.splice(
+    olderIndex >= 0 ? olderIndex : summaries.length,
+    0,
+    summary,
+  );
+  return updatedSummaries;
 }
 
 export function createLibraryStore({

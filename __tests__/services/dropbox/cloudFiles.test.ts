@@ -8,6 +8,7 @@ global.URLSearchParams = jest.requireActual(
 
 let server;
 let secrets;
+let secureStorage;
 
 function createCloudFiles({
   openUrl = server.approveAuthorization,
@@ -17,11 +18,7 @@ function createCloudFiles({
     appKey: 'app-key',
     endpoints: server.endpoints,
     browser: { openUrl: async url => openUrl(url) },
-    secureStorage: {
-      getSecret: async key => secrets.get(key) ?? null,
-      setSecret: async (key, value) => void secrets.set(key, value),
-      removeSecret: async key => void secrets.delete(key),
-    },
+    secureStorage,
     ...overrides,
   });
 }
@@ -41,6 +38,11 @@ const createErrorReply = (status, tag) => ({
 beforeEach(async () => {
   server = await startMockDropboxServer();
   secrets = new Map();
+  secureStorage = {
+    getSecret: async key => secrets.get(key) ?? null,
+    setSecret: jest.fn(async (key, value) => void secrets.set(key, value)),
+    removeSecret: jest.fn(async key => void secrets.delete(key)),
+  };
 });
 afterEach(() => server.stop());
 
@@ -103,6 +105,12 @@ describe('link', () => {
       expect(server.state.requests).toEqual([]);
     },
   );
+
+  test('rejects when the token cannot be stored', async () => {
+    secureStorage.setSecret.mockRejectedValue(new Error('keychain is locked'));
+
+    await expect(createCloudFiles().link()).rejects.toThrow('keychain');
+  });
 
   test('rejects a token response that is not JSON', async () => {
     server.state.queuedReplies.push({ status: 200, body: '<html>' });
@@ -186,6 +194,19 @@ describe('upload', () => {
       expect(secrets.size).toBe(0);
     },
   );
+
+  test('reports a revoked token that cannot be removed as cloudLinkExpired', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    const cloudFiles = await createLinkedCloudFiles();
+    server.state.refreshToken = null;
+    secureStorage.removeSecret.mockRejectedValue(
+      new Error('keychain is locked'),
+    );
+
+    await expect(cloudFiles.upload('a.sgf', '(;)')).rejects.toMatchObject({
+      code: 'cloudLinkExpired',
+    });
+  });
 
   test('rejects with cloudLinkExpired while unlinked', async () => {
     await expect(

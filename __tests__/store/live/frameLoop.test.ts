@@ -31,9 +31,9 @@ test('reads no frame while the previous one is analyzed', async () => {
 
 test('a restart waits for the analysis that is still running', async () => {
   const { counts, watchFrames, readFrame } = createSlowLoop();
-  const stop = watchFrames(readFrame);
+  const stopLoop = watchFrames(readFrame);
   await jest.advanceTimersByTimeAsync(1);
-  stop();
+  stopLoop();
   watchFrames(readFrame);
   await jest.advanceTimersByTimeAsync(ANALYSIS_MS + 1);
   expect(readFrame).toHaveBeenCalledTimes(2);
@@ -42,9 +42,9 @@ test('a restart waits for the analysis that is still running', async () => {
 
 test('reads nothing after a stop', async () => {
   const { watchFrames, readFrame } = createSlowLoop();
-  const stop = watchFrames(readFrame);
+  const stopLoop = watchFrames(readFrame);
   await jest.advanceTimersByTimeAsync(1);
-  stop();
+  stopLoop();
   await jest.advanceTimersByTimeAsync(60_000);
   expect(readFrame).toHaveBeenCalledTimes(1);
 });

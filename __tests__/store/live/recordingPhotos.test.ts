@@ -1,6 +1,6 @@
 import {
   INTERVAL_MS,
-  loadStored,
+  loadStoredRecording,
   startGame,
 } from '../../support/recordingStore';
 
@@ -20,7 +20,7 @@ describe('photos', () => {
     await showGame('E5 C3');
 
     const { files } = services.fileSystem;
-    const { record } = await loadStored(services);
+    const { record } = await loadStoredRecording(services);
     expect(record.moves.map(move => move.photoUri)).toEqual([...files.keys()]);
     expect(removeTemporaryFile.mock.calls.flat()).toEqual([...files.values()]);
   });
@@ -32,7 +32,7 @@ describe('photos', () => {
     getState().undoLastMove();
     await getState().finishGame({ isProposalAccepted: false });
 
-    const { record } = await loadStored(services);
+    const { record } = await loadStoredRecording(services);
     expect([...services.fileSystem.files.keys()]).toEqual([
       record.moves[0].photoUri,
     ]);
@@ -43,7 +43,7 @@ describe('photos', () => {
     services.failWrites(operation => operation === 'removeTemporaryFile');
     await showGame('E5');
 
-    const { record } = await loadStored(services);
+    const { record } = await loadStoredRecording(services);
     expect(record.moves[0].photoUri).not.toBeNull();
   });
 
@@ -54,7 +54,7 @@ describe('photos', () => {
       .mockRejectedValue(new Error('EIO'));
     await showGame('E5');
 
-    const { record } = await loadStored(services);
+    const { record } = await loadStoredRecording(services);
     expect(record.moves[0].photoUri).not.toBeNull();
   });
 
@@ -63,7 +63,7 @@ describe('photos', () => {
     services.failWrites(operation => operation === 'copyToDocuments');
     await showGame('E5');
 
-    const { record } = await loadStored(services);
+    const { record } = await loadStoredRecording(services);
     expect(record.moves).toMatchObject([{ color: 'B', photoUri: null }]);
     expect(getState()).toMatchObject({
       hasPhotoFailure: true,
@@ -102,7 +102,7 @@ describe('when the disk has no space for the record', () => {
     limitFileCount(services, 1);
     await showGame('E5 C3 G7');
 
-    const { record } = await loadStored(services);
+    const { record } = await loadStoredRecording(services);
     expect(record.moves.map(move => move.photoUri)).toEqual([
       null,
       newestPath,
@@ -117,7 +117,7 @@ describe('when the disk has no space for the record', () => {
     getState().setPaused(true);
     await jest.advanceTimersByTimeAsync(0);
 
-    const { session } = await loadStored(services);
+    const { session } = await loadStoredRecording(services);
     expect(session.proposal.moves).toMatchObject([
       { photoUri: null },
       { photoUri: null },
@@ -139,7 +139,7 @@ describe('when the disk has no space for the record', () => {
     const { services, getState } = await recordTwoMoves();
     limitFileCount(services, 0);
     await getState().finishGame({ isProposalAccepted: false });
-    expect(await loadStored(services)).toMatchObject({
+    expect(await loadStoredRecording(services)).toMatchObject({
       record: { moves: [{ photoUri: null }, { photoUri: null }] },
       session: undefined,
     });
@@ -151,6 +151,6 @@ describe('when the disk has no space for the record', () => {
     getState().setPaused(true);
     await getState().finishGame({ isProposalAccepted: false });
     await jest.advanceTimersByTimeAsync(INTERVAL_MS);
-    expect((await loadStored(services)).session).toBeUndefined();
+    expect((await loadStoredRecording(services)).session).toBeUndefined();
   });
 });

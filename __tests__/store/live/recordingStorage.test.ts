@@ -1,6 +1,6 @@
 import {
   INTERVAL_MS,
-  loadStored,
+  loadStoredRecording,
   openRecording,
   startGame,
 } from '../../support/recordingStore';
@@ -86,7 +86,7 @@ describe('storage', () => {
     const { services, getState, showGame } = await startGame();
     await getState().finishGame({ isProposalAccepted: false });
     await showGame('E5');
-    expect(await loadStored(services)).toMatchObject({
+    expect(await loadStoredRecording(services)).toMatchObject({
       record: { moves: [] },
       session: undefined,
     });

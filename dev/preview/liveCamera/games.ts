@@ -12,7 +12,7 @@ export interface LiveGame {
 
 const IN_PROGRESS_MOVE_COUNT = 60;
 const HANDICAP_GAME_MOVE_COUNT = 40;
-/** Free placement, clear of the sample game's moves. */
+/** Free placement on points that the sample game does not use. */
 const HANDICAP_COORDINATES = 'Q16 K10 D13';
 
 function createSampleGame(boardSize: BoardSize, startIndex = 0): LiveGame {

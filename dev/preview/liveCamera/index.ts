@@ -4,12 +4,17 @@ import { listRecordIds } from '../../../src/storage/recordKeys';
 import type { RgbaImage } from '../../../src/types/image';
 import type { ControlValues } from '../controls';
 import { getLiveGame } from './games';
-import { createHand, createShot, type renderShot, type Shot } from './shots';
+import {
+  createHand,
+  createFrameContent,
+  type renderFrameContent,
+  type FrameContent,
+} from './frameContent';
 
 /** A turn is a frame with the player's hand and two that confirm the stone. */
 const FRAMES_PER_TURN = 3;
 const MOVES_PER_TURN = { steady: 1, twoQuickMoves: 2, manual: 0 };
-/** Survives a reload, so that a resumed recording finds the board as it left it. */
+/** Survives a reload, so that a resumed recording continues from the same position. */
 const MOVE_COUNT_KEY = 'previewLiveMoveCount';
 
 type LiveControls = Pick<ControlValues, 'liveGame' | 'livePace' | 'liveView'>;
@@ -18,23 +23,23 @@ export interface LiveCamera {
   renderFrame(): Promise<RgbaImage>;
   /** Advances the game by one frame. */
   advanceFrame(): void;
-  /** Plays `count` moves at once; a negative count takes moves back. */
-  playMoves(count: number): void;
+  /** Plays `moveOffset` moves at once; a negative value takes moves back. */
+  playMoves(moveOffset: number): void;
 }
 
-/** Two players under the fake camera. They keep pace with the recording, not with the clock. */
+/** Simulates a game for the fake camera. It advances by analyzed frames, not by elapsed time. */
 export function createLiveCamera(
   storage: KeyValueStorage,
   getControls: () => LiveControls,
 ): LiveCamera {
-  let renderInWorker: Remote<typeof renderShot> | null = null;
+  let renderInWorker: Remote<typeof renderFrameContent> | null = null;
   let lastFrame: { key: string; image: Promise<RgbaImage> } | null = null;
   let moveCount = Number(localStorage.getItem(MOVE_COUNT_KEY));
   let turnFrameIndex = FRAMES_PER_TURN - 1;
 
-  function playMoves(count: number): void {
+  function playMoves(moveOffset: number): void {
     const { moves } = getLiveGame(getControls().liveGame);
-    moveCount = Math.max(0, Math.min(moves.length, moveCount + count));
+    moveCount = Math.max(0, Math.min(moves.length, moveCount + moveOffset));
     localStorage.setItem(MOVE_COUNT_KEY, String(moveCount));
   }
 
@@ -49,7 +54,7 @@ export function createLiveCamera(
     }
   }
 
-  function getCurrentShot(): Shot {
+  function getCurrentContent(): FrameContent {
     const { liveGame, liveView } = getControls();
     const game = getLiveGame(liveGame);
     const playedCount = Math.min(moveCount, game.moves.length);
@@ -58,7 +63,7 @@ export function createLiveCamera(
           board: game.boards[playedCount],
           hand: createHand(game.moves[playedCount - 1]),
         }
-      : createShot(game, playedCount, liveView);
+      : createFrameContent(game, playedCount, liveView);
   }
 
   async function renderFrame(): Promise<RgbaImage> {
@@ -66,15 +71,15 @@ export function createLiveCamera(
       playMoves(-moveCount);
       turnFrameIndex = FRAMES_PER_TURN - 1;
     }
-    const shot = getCurrentShot();
-    const key = JSON.stringify(shot);
+    const content = getCurrentContent();
+    const key = JSON.stringify(content);
     if (lastFrame?.key !== key) {
-      renderInWorker ??= wrap<typeof renderShot>(
+      renderInWorker ??= wrap<typeof renderFrameContent>(
         new Worker(new URL('./render.worker.ts', import.meta.url), {
           type: 'module',
         }),
       );
-      lastFrame = { key, image: renderInWorker(shot) };
+      lastFrame = { key, image: renderInWorker(content) };
     }
     return lastFrame.image;
   }

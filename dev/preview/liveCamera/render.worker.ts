@@ -1,4 +1,4 @@
 import { expose } from 'comlink';
-import { renderShot } from './shots';
+import { renderFrameContent } from './frameContent';
 
-expose(renderShot);
+expose(renderFrameContent);

@@ -55,7 +55,10 @@ export function createDropboxCloudFiles(config: DropboxConfig): CloudFiles {
         });
       } catch (error) {
         if (hasErrorCode(error, 'cloudLinkExpired')) {
-          await session.removeTokens();
+          // The caller must see `cloudLinkExpired` to offer a new link.
+          await session
+            .removeTokens()
+            .catch(cause => console.warn('Removing the token failed', cause));
         }
         throw error;
       }

@@ -1,11 +1,12 @@
 import { ServiceError } from '../ServiceError';
+import { waitForDelay } from '../waitForDelay';
 import { authorizeUser, refreshAccessToken } from './authorization';
 import type { DropboxConfig } from './config';
 import { createResponseError, hasErrorTag } from './errors';
 import { type HttpResponse, sendPost } from './http';
 
 const REFRESH_TOKEN_KEY = 'dropboxRefreshToken';
-/** A longer Retry-After is reported instead of keeping the user waiting. */
+/** A longer Retry-After rejects with `cloudRateLimited` instead of a retry. */
 const MAX_RETRY_AFTER_SECONDS = 5;
 
 interface ApiRequest {
@@ -79,7 +80,7 @@ export function createDropboxSession(config: DropboxConfig): DropboxSession {
       }
       const retryDelayMs = getRetryDelayMs(response);
       if (retryDelayMs !== null) {
-        await new Promise<void>(resolve => setTimeout(resolve, retryDelayMs));
+        await waitForDelay(retryDelayMs);
         response = await sendWithToken(request);
       }
       if (response.status !== 200) {

@@ -11,8 +11,8 @@ export interface MovePhotos {
   savePhoto(image: RgbaImage): Promise<string | null>;
   /** Resolves with the paths on disk, oldest first, or null when the read failed. */
   listPhotos(): Promise<string[] | null>;
-  /** Removes up to `count` photos; resolves with how many were removed. */
-  removeOldestPhotos(count: number): Promise<number>;
+  /** Removes up to `photoCount` photos; resolves with how many were removed. */
+  removeOldestPhotos(photoCount: number): Promise<number>;
   /** Removes the photos that are not in `keptPaths`. */
   removeOtherPhotos(keptPaths: string[]): Promise<void>;
 }
@@ -49,8 +49,8 @@ export function createMovePhotos(
         return null;
       }),
 
-    async removeOldestPhotos(count) {
-      const oldestPaths = (await listPhotos())?.slice(0, count) ?? [];
+    async removeOldestPhotos(photoCount) {
+      const oldestPaths = (await listPhotos())?.slice(0, photoCount) ?? [];
       const results = await Promise.allSettled(
         oldestPaths.map(path => fileSystem.removePath(path)),
       );

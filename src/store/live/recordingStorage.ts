@@ -66,10 +66,12 @@ export function createRecordingStorage({
   }
 
   /** Each `storageFull` evicts twice as many photos as the one before. */
-  async function writeWithEviction(write: () => Promise<void>): Promise<void> {
+  async function writeWithEviction(
+    writeState: () => Promise<void>,
+  ): Promise<void> {
     for (let photoCount = 1; ; photoCount *= 2) {
       try {
-        return await write();
+        return await writeState();
       } catch (error) {
         if (
           !hasErrorCode(error, 'storageFull') ||

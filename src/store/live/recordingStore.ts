@@ -78,7 +78,7 @@ export function createRecordingStore(
       },
     });
     const writer = createRetryingWriter({
-      write: () => storage.saveProgress(get().live, get().isPaused),
+      writeState: () => storage.saveProgress(get().live, get().isPaused),
       onResult: saveError => set({ saveError }),
     });
 
@@ -89,8 +89,8 @@ export function createRecordingStore(
       set({ live });
     }
 
-    function applyEdit(edit: (live: LiveState) => LiveState): void {
-      setLive(edit(get().live));
+    function applyEdit(editState: (live: LiveState) => LiveState): void {
+      setLive(editState(get().live));
       writer.requestWrite();
     }
 

@@ -2,13 +2,13 @@ const RETRY_DELAY_MS = 3000;
 
 interface WriterOptions {
   /** Stores the latest state. */
-  write(): Promise<void>;
+  writeState(): Promise<void>;
   /** Receives the rejection of each write, or null after a success. */
   onResult(error: unknown): void;
 }
 
 export interface RetryingWriter {
-  /** Writes now, with `firstAttempt` if given, and repeats `write` until it succeeds. Never rejects. */
+  /** Writes now, with `firstAttempt` if given, and repeats `writeState` until it succeeds. Never rejects. */
   requestWrite(firstAttempt?: () => Promise<void>): Promise<void>;
   /** While suspended, requests are ignored and no retry runs. */
   setSuspended(isSuspended: boolean): void;
@@ -17,13 +17,13 @@ export interface RetryingWriter {
 }
 
 export function createRetryingWriter({
-  write,
+  writeState,
   onResult,
 }: WriterOptions): RetryingWriter {
   let status: 'active' | 'suspended' | 'stopped' = 'active';
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function requestWrite(firstAttempt = write): Promise<void> {
+  async function requestWrite(firstAttempt = writeState): Promise<void> {
     if (status !== 'active') {
       return;
     }

@@ -40,8 +40,13 @@ async function createImage(pipeline) {
     async toRawPixelDataAsync() {
       const bytes = new Uint8Array(await openPixels().raw().toBuffer());
       const pixelFormat = Platform.OS === 'ios' ? 'BGRA' : 'RGBA';
-      for (let i = 0; pixelFormat === 'BGRA' && i < bytes.length; i += 4) {
-        [bytes[i], bytes[i + 2]] = [bytes[i + 2], bytes[i]];
+      if (pixelFormat === 'BGRA') {
+        for (let offset = 0; offset < bytes.length; offset += 4) {
+          [bytes[offset], bytes[offset + 2]] = [
+            bytes[offset + 2],
+            bytes[offset],
+          ];
+        }
       }
       return { buffer: bytes.buffer, width, height, pixelFormat };
     },

@@ -1,5 +1,11 @@
 // react-native-fs on a temporary directory, with iOS's refusal to overwrite.
-import { constants, existsSync, mkdirSync, mkdtempSync } from 'node:fs';
+import {
+  constants,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  writeFileSync,
+} from 'node:fs';
 import fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 
@@ -31,6 +37,11 @@ const RNFS = {
     );
   },
 };
+
+export function writeTemporaryFile(name, text = '') {
+  writeFileSync(`${RNFS.TemporaryDirectoryPath}${name}`, text);
+  return `file://${RNFS.TemporaryDirectoryPath}${name}`;
+}
 
 beforeEach(() => {
   mkdirSync(RNFS.DocumentDirectoryPath, { recursive: true });

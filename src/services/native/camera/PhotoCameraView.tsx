@@ -19,11 +19,14 @@ export function PhotoCameraView({
     ref,
     () => ({
       takePhoto: () =>
-        runInImageScope(async track => {
-          const photo = track(
+        runInImageScope(async trackResource => {
+          const photo = trackResource(
             await photoOutput.capturePhoto({ flashMode: 'off' }, {}),
           );
-          return createDecodedPhoto(track(await photo.toImageAsync()), track);
+          return createDecodedPhoto(
+            trackResource(await photo.toImageAsync()),
+            trackResource,
+          );
         }),
       readFrame: () =>
         Promise.reject(new Error('readFrame requires output="frames"')),

@@ -61,8 +61,8 @@ export function createFrameReader(): FrameReader {
 
   function readFrame(): Promise<RgbaImage> {
     // Overlapping calls share one frame.
-    pendingRead ??= runInImageScope(async track =>
-      readWorkingImage(track(await requestImage()), track),
+    pendingRead ??= runInImageScope(async trackResource =>
+      readWorkingImage(trackResource(await requestImage()), trackResource),
     ).finally(() => {
       pendingRead = null;
     });

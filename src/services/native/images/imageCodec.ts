@@ -15,18 +15,18 @@ import { convertToRawPixelData } from './pixels';
 
 async function loadUprightImage(
   uri: string,
-  track: TrackResource,
+  trackResource: TrackResource,
 ): Promise<Image> {
   try {
     const content = atob(await RNFS.readFile(uri, 'base64'));
     if (isTruncated(content)) {
       throw new Error(`File ends after ${content.length} bytes`);
     }
-    const source = track(await Images.loadFromFileAsync(uri));
-    const reduced = await reduceImage(source, STORED_PHOTO_SIZE, track);
+    const source = trackResource(await Images.loadFromFileAsync(uri));
+    const reduced = await reduceImage(source, STORED_PHOTO_SIZE, trackResource);
     // UIImage applies the EXIF orientation itself; BitmapFactory ignores it.
     return Platform.OS === 'android' && isJpeg(content)
-      ? await applyExifOrientation(reduced, content, track)
+      ? await applyExifOrientation(reduced, content, trackResource)
       : reduced;
   } catch (cause) {
     throw new ServiceError('imageUnreadable', `Cannot decode ${uri}`, {
@@ -37,14 +37,19 @@ async function loadUprightImage(
 
 export const imageCodec: ImageCodec = {
   decodePhoto: uri =>
-    runInImageScope(async track =>
-      createDecodedPhoto(await loadUprightImage(uri, track), track),
+    runInImageScope(async trackResource =>
+      createDecodedPhoto(
+        await loadUprightImage(uri, trackResource),
+        trackResource,
+      ),
     ),
   encodeJpeg: (image, maxSize) =>
-    runInImageScope(async track => {
-      const source = track(
+    runInImageScope(async trackResource => {
+      const source = trackResource(
         await Images.loadFromRawPixelDataAsync(convertToRawPixelData(image)),
       );
-      return saveTemporaryJpeg(await reduceImage(source, maxSize, track));
+      return saveTemporaryJpeg(
+        await reduceImage(source, maxSize, trackResource),
+      );
     }),
 };

@@ -15,7 +15,7 @@ const WHITE = { r: 1, g: 1, b: 1 };
 export async function reduceImage(
   source: Image,
   maxSize: number,
-  track: TrackResource,
+  trackResource: TrackResource,
 ): Promise<Image> {
   const { width, height } = source;
   const targetScale = maxSize / Math.max(width, height);
@@ -27,7 +27,7 @@ export async function reduceImage(
       Math.max(1, Math.round(width * scale)),
       Math.max(1, Math.round(height * scale)),
     );
-    image = track(resized);
+    image = trackResource(resized);
   }
   return image;
 }
@@ -38,14 +38,16 @@ export async function reduceImage(
  */
 async function flattenImage(
   image: Image,
-  track: TrackResource,
+  trackResource: TrackResource,
 ): Promise<Image> {
   const { width, height } = image;
   // Without an alpha channel, Android creates a 16-bit bitmap.
-  const canvas = track(
+  const canvas = trackResource(
     await Images.createBlankImageAsync(width, height, true, WHITE),
   );
-  return track(await canvas.renderIntoAsync(image, 0, 0, width, height));
+  return trackResource(
+    await canvas.renderIntoAsync(image, 0, 0, width, height),
+  );
 }
 
 export async function saveTemporaryJpeg(image: Image): Promise<string> {
@@ -57,20 +59,22 @@ export async function saveTemporaryJpeg(image: Image): Promise<string> {
 
 export async function readWorkingImage(
   source: Image,
-  track: TrackResource,
+  trackResource: TrackResource,
 ): Promise<RgbaImage> {
-  const reduced = await reduceImage(source, WORKING_IMAGE_SIZE, track);
-  const flattened = await flattenImage(reduced, track);
+  const reduced = await reduceImage(source, WORKING_IMAGE_SIZE, trackResource);
+  const flattened = await flattenImage(reduced, trackResource);
   return convertToRgbaImage(await flattened.toRawPixelDataAsync());
 }
 
 export async function createDecodedPhoto(
   source: Image,
-  track: TrackResource,
+  trackResource: TrackResource,
 ): Promise<DecodedPhoto> {
-  const reduced = await reduceImage(source, STORED_PHOTO_SIZE, track);
-  const image = await readWorkingImage(reduced, track);
+  const reduced = await reduceImage(source, STORED_PHOTO_SIZE, trackResource);
+  const image = await readWorkingImage(reduced, trackResource);
   // Written last, so that a failure above leaves no file.
-  const uri = await saveTemporaryJpeg(await flattenImage(reduced, track));
+  const uri = await saveTemporaryJpeg(
+    await flattenImage(reduced, trackResource),
+  );
   return { uri, image };
 }

@@ -12,7 +12,7 @@ export type TrackResource = <Resource extends NativeResource>(
  * freed earlier, because on Android a result can share its source's bitmap.
  */
 export async function runInImageScope<Result>(
-  operation: (track: TrackResource) => Promise<Result>,
+  operation: (trackResource: TrackResource) => Promise<Result>,
 ): Promise<Result> {
   const resources: NativeResource[] = [];
   try {

@@ -8,13 +8,13 @@ import type { TrackResource } from './imageScope';
 const HEADER_BYTES = 128 * 1024;
 
 /** A clockwise rotation, then an optional horizontal mirror. */
-interface Correction {
+interface Transform {
   degrees: number;
   isMirrored: boolean;
 }
 
-const NO_CORRECTION: Correction = { degrees: 0, isMirrored: false };
-const CORRECTIONS_BY_ORIENTATION: Record<number, Correction | undefined> = {
+const NO_TRANSFORM: Transform = { degrees: 0, isMirrored: false };
+const TRANSFORMS_BY_ORIENTATION: Record<number, Transform | undefined> = {
   2: { degrees: 0, isMirrored: true },
   3: { degrees: 180, isMirrored: false },
   4: { degrees: 180, isMirrored: true },
@@ -26,24 +26,26 @@ const CORRECTIONS_BY_ORIENTATION: Record<number, Correction | undefined> = {
 
 const exifReader = createReader({ formats: [jpeg], tags: [Orientation] });
 
-async function readCorrection(jpegContent: string): Promise<Correction> {
+async function readTransform(jpegContent: string): Promise<Transform> {
   const header = new Uint8Array(Math.min(jpegContent.length, HEADER_BYTES));
   for (let index = 0; index < header.length; index++) {
     header[index] = jpegContent.charCodeAt(index);
   }
   const tags = await exifReader.load(header.buffer);
   const orientation = Number(tags.exif?.Orientation?.value);
-  return CORRECTIONS_BY_ORIENTATION[orientation] ?? NO_CORRECTION;
+  return TRANSFORMS_BY_ORIENTATION[orientation] ?? NO_TRANSFORM;
 }
 
 /** Turns `source` upright; `jpegContent` is its file, one character for each byte. */
 export async function applyExifOrientation(
   source: Image,
   jpegContent: string,
-  track: TrackResource,
+  trackResource: TrackResource,
 ): Promise<Image> {
-  const { degrees, isMirrored } = await readCorrection(jpegContent);
+  const { degrees, isMirrored } = await readTransform(jpegContent);
   const rotated =
-    degrees === 0 ? source : track(await source.rotateAsync(degrees));
-  return isMirrored ? track(await rotated.mirrorHorizontallyAsync()) : rotated;
+    degrees === 0 ? source : trackResource(await source.rotateAsync(degrees));
+  return isMirrored
+    ? trackResource(await rotated.mirrorHorizontallyAsync())
+    : rotated;
 }

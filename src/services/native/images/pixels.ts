@@ -1,5 +1,6 @@
 import type { RawPixelData } from 'react-native-nitro-image';
 import type { RgbaImage } from '../../../types/image';
+import { waitForDelay } from '../../waitForDelay';
 
 const BYTES_PER_PIXEL = 4;
 /** Reordering one chunk takes a few milliseconds, so touches are handled in between. */
@@ -40,7 +41,7 @@ export async function convertToRgbaImage({
   if (pixelFormat !== 'RGBA') {
     for (let start = 0; start < data.length; start += BYTES_PER_CHUNK) {
       reorderToRgba(data.subarray(start, start + BYTES_PER_CHUNK), pixelFormat);
-      await new Promise<void>(resolve => setTimeout(resolve, 0));
+      await waitForDelay(0);
     }
   }
   return { width, height, data };

@@ -10,7 +10,7 @@ import { renderBoardScene, type Hand } from '../../synthetic';
 import { renderEmptyTable } from '../emptyTable';
 import type { LiveGame } from './games';
 
-const ROOM = { seed: 1, width: 600, height: 800 };
+const SCENE_OPTIONS = { seed: 1, width: 600, height: 800 };
 
 export const LIVE_VIEWS = [
   'game',
@@ -24,7 +24,10 @@ export const LIVE_VIEWS = [
 export type LiveView = (typeof LIVE_VIEWS)[number];
 
 /** What one frame shows. */
-export type Shot = { board: Board; hand?: Hand } | 'noBoard' | 'blackPicture';
+export type FrameContent =
+  | { board: Board; hand?: Hand }
+  | 'noBoard'
+  | 'blackPicture';
 
 /** The hand that plays `move`. */
 export function createHand(move: Move | undefined): Hand {
@@ -34,11 +37,11 @@ export function createHand(move: Move | undefined): Hand {
   };
 }
 
-export function createShot(
+export function createFrameContent(
   { boards, moves }: LiveGame,
   moveCount: number,
   view: LiveView,
-): Shot {
+): FrameContent {
   const board = boards[moveCount];
   switch (view) {
     case 'game':
@@ -65,12 +68,12 @@ export function createShot(
   }
 }
 
-export function renderShot(shot: Shot): RgbaImage {
-  if (shot === 'noBoard') {
-    return renderEmptyTable(ROOM);
+export function renderFrameContent(content: FrameContent): RgbaImage {
+  if (content === 'noBoard') {
+    return renderEmptyTable(SCENE_OPTIONS);
   }
-  if (shot === 'blackPicture') {
-    const { width, height } = ROOM;
+  if (content === 'blackPicture') {
+    const { width, height } = SCENE_OPTIONS;
     const data = new Uint8ClampedArray(4 * width * height);
     return {
       width,
@@ -78,5 +81,5 @@ export function renderShot(shot: Shot): RgbaImage {
       data: data.map((_, index) => (index % 4 === 3 ? 255 : 0)),
     };
   }
-  return renderBoardScene({ ...shot, ...ROOM }).image;
+  return renderBoardScene({ ...content, ...SCENE_OPTIONS }).image;
 }
