@@ -1,5 +1,5 @@
 import { listPoints } from '../../go/board';
-import { BOARD_SIZES, COLORS } from '../../types/board';
+import { COLORS } from '../../types/board';
 import type { Grid } from '../../types/image';
 import { createPixelProjection } from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
@@ -7,6 +7,7 @@ import { getLocalFrame } from '../localFrame';
 import type { GridReading, RecognitionResult } from '../types';
 import { findDiagram } from './findDiagram';
 import { estimatePoint } from './networks';
+import { isWholeBoard } from './verification';
 
 const MAX_SAMPLE_COUNT = 12;
 /** Mean log-odds from which stones count as printed. A wrong yes costs more than a wrong no. */
@@ -39,12 +40,8 @@ export function recognizePrintedBoard(
   if (!diagram) {
     return null;
   }
-  const { grid, reading, edgeScores } = diagram;
-  const isWholeBoard =
-    BOARD_SIZES.some(
-      size => size === grid.columnCount && size === grid.rowCount,
-    ) && Object.values(edgeScores).every(score => score > 0);
-  return isWholeBoard && hasPrintedStones(pyramid, diagram)
+  const { grid, reading } = diagram;
+  return isWholeBoard(diagram) && hasPrintedStones(pyramid, diagram)
     ? { status: 'recognized', grid, reading, region: null }
     : null;
 }

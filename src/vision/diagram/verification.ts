@@ -1,6 +1,7 @@
 import { BOARD_SIZES } from '../../types/board';
 import { computeSoftmax } from '../network/logits';
 import { POINT_STATES } from '../stones/pointReading';
+import { CONFIDENCE_THRESHOLD } from '../types';
 import type { PointProbe } from './probe';
 import type { Diagram } from './types';
 
@@ -10,6 +11,8 @@ const MIN_CROSSING_RATIO = 0.1;
 /** The corner of a finished game has few bare points. */
 const SUFFICIENT_CROSSING_COUNT = 4;
 const MIN_CROSSING_PROBABILITY = 0.95;
+/** The pieces of other games read as neither stones nor empty points. */
+const MAX_FLAGGED_RATIO = 0.125;
 const EMPTY_CLASS = POINT_STATES.indexOf(null);
 
 /** Whether `probes` look like intersections, and enough of them like bare ones. */
@@ -35,12 +38,41 @@ function isBoardSpan(edgeScores: number[], lineCount: number): boolean {
   );
 }
 
-/** Without stones, only its edges tell a diagram from graph paper, a table or a sudoku. */
-export function isGoDiagram({ grid, reading, edgeScores }: Diagram): boolean {
-  const { left, right, top, bottom } = edgeScores;
+function hasFourEdges({ edgeScores }: Diagram): boolean {
+  return Object.values(edgeScores).every(score => score > 0);
+}
+
+/** Whether `diagram` is 9×9, 13×13 or 19×19 with an edge on every side. */
+export function isWholeBoard(diagram: Diagram): boolean {
+  const { columnCount, rowCount } = diagram.grid;
   return (
-    reading.board.some(row => row.some(state => state !== null)) ||
-    (isBoardSpan([left, right], grid.columnCount) &&
-      isBoardSpan([top, bottom], grid.rowCount))
+    hasFourEdges(diagram) &&
+    BOARD_SIZES.some(size => size === columnCount && size === rowCount)
   );
+}
+
+/** A closed grid of another shape with many unreadable points, such as half a xiangqi board. */
+function isOtherGameBoard(diagram: Diagram): boolean {
+  const confidences = diagram.reading.confidences.flat();
+  const flaggedCount = confidences.filter(
+    confidence => confidence < CONFIDENCE_THRESHOLD,
+  ).length;
+  return (
+    hasFourEdges(diagram) &&
+    !isWholeBoard(diagram) &&
+    flaggedCount > MAX_FLAGGED_RATIO * confidences.length
+  );
+}
+
+/** Without stones, only its edges tell a diagram from graph paper, a table or a sudoku. */
+export function isGoDiagram(diagram: Diagram): boolean {
+  const { grid, reading, edgeScores } = diagram;
+  const { left, right, top, bottom } = edgeScores;
+  const hasStones = reading.board.some(row =>
+    row.some(state => state !== null),
+  );
+  return hasStones
+    ? !isOtherGameBoard(diagram)
+    : isBoardSpan([left, right], grid.columnCount) &&
+        isBoardSpan([top, bottom], grid.rowCount);
 }
