@@ -1,5 +1,6 @@
 import { createRandomPosition, renderBoardScene } from '../../../dev/synthetic';
 import { listPoints } from '../../../src/go/board';
+import { COLORS } from '../../../src/types/board';
 import { createPixelProjection } from '../../../src/vision/gridProjection';
 import { ImagePyramid } from '../../../src/vision/imagePyramid';
 import { addColorEvidence } from '../../../src/vision/stones/colorEvidence';
@@ -59,6 +60,48 @@ test.each(POINT_STATES)(
     expect(interpretLogits(undecided.logits).state).toBe(state);
   },
 );
+
+describe('color conflicts', () => {
+  /** The first `count` points with `actualState` read as `readState`, confidently enough to be references. */
+  function findConflicts({ actualState, readState, count = 1 }) {
+    const { points } = createEvidence(null);
+    const selected = points
+      .filter(({ point }) => board[point.y][point.x] === actualState)
+      .slice(0, count);
+    for (const evidence of selected) {
+      evidence.logits = [
+        ...POINT_STATES.map(state => (state === readState ? 7 : 0)),
+        -20,
+        -20,
+      ];
+    }
+    return {
+      conflictingPoints: addColorEvidence(view, points),
+      selectedPoints: selected.map(({ point }) => point),
+    };
+  }
+
+  test.each([
+    ['an empty point read as white', { actualState: null, readState: 'W' }],
+    [
+      'six white stones read as black',
+      { actualState: 'W', readState: 'B', count: 6 },
+    ],
+  ])('reports %s', (_, misreading) => {
+    const { conflictingPoints, selectedPoints } = findConflicts(misreading);
+    expect(conflictingPoints).toEqual(selectedPoints);
+  });
+
+  test.each(COLORS)(
+    'does not report a %s stone that is read correctly',
+    color => {
+      expect(
+        findConflicts({ actualState: color, readState: color })
+          .conflictingPoints,
+      ).toEqual([]);
+    },
+  );
+});
 
 test('a hidden point reads as empty and is flagged', () => {
   const { state, confidence } = interpretLogits([0, 1, 2, 9, 0]);

@@ -32,6 +32,10 @@ const MIN_DENSITY = 0.01;
 /** The probability that glare gives an uncertain empty point the color of a white stone. */
 const GLARE_PROBABILITY = 0.5;
 const EVIDENCE_WEIGHT = 0.8;
+/** A stone has a color conflict when another state's density exceeds its own by this factor. */
+const MAX_DENSITY_RATIO = 4;
+/** So has a black stone above this luminance, from 0 for the median black stone to 1 for the median white one. */
+const MAX_BLACK_LUMINANCE = 0.75;
 
 /** A kernel estimate of how typical the color of `sample` is of `references`, most of all the near ones. */
 function estimateDensity(
@@ -56,14 +60,54 @@ function estimateDensity(
   return MIN_DENSITY + densitySum / weightSum;
 }
 
+/** Adds the densities of `POINT_STATES` to the logits of `POINT_CLASSES`. */
+function addDensities(
+  logits: readonly number[],
+  [bare, black, white]: readonly number[],
+): number[] {
+  const empty = bare + GLARE_PROBABILITY * white;
+  const likelihoods = [empty, black, white];
+  // The classes after the three states count as empty.
+  return logits.map(
+    (logit, index) =>
+      logit + EVIDENCE_WEIGHT * Math.log(likelihoods[index] ?? empty),
+  );
+}
+
+/** NaN when `samples` is empty. */
+function getMedianLuminance(samples: readonly ColorSample[]): number {
+  const luminances = samples
+    .map(({ color }) => color.luminance)
+    .sort((first, second) => first - second);
+  return luminances[luminances.length >> 1] ?? NaN;
+}
+
+/**
+ * Whether `sample` is a stone that lacks the color of its state. Several stones
+ * misread alike raise each other's density, so black ones are also compared with the medians.
+ */
+function hasColorConflict(
+  { state, color }: ColorSample,
+  densities: readonly number[],
+  maxBlackLuminance: number,
+): boolean {
+  const ownDensity = densities[POINT_STATES.indexOf(state)];
+  return (
+    (state !== null &&
+      Math.max(...densities) > MAX_DENSITY_RATIO * ownDensity) ||
+    (state === 'B' && color.luminance > maxBlackLuminance)
+  );
+}
+
 /**
  * Moves each uncertain point toward the state whose certain points on this
  * board have its color. That adapts to boards and stones unlike the training data.
+ * Returns the points that still read as a stone without having its color.
  */
 export function addColorEvidence(
   { pyramid, projectToPixels }: LocatedGrid,
   points: readonly PointEvidence[],
-): void {
+): Point[] {
   const createSample = ({ point, logits }: PointEvidence): ColorSample => ({
     ...interpretLogits(logits),
     point,
@@ -81,17 +125,22 @@ export function addColorEvidence(
   const referencesByState = POINT_STATES.map(state =>
     references.filter(sample => sample.state === state),
   );
+  const [blackLuminance, whiteLuminance] = referencesByState
+    .slice(1)
+    .map(getMedianLuminance);
+  const maxBlackLuminance =
+    blackLuminance + MAX_BLACK_LUMINANCE * (whiteLuminance - blackLuminance);
+  const conflictingPoints: Point[] = [];
   for (const evidence of selectUncertainPoints(points, SELECTION)) {
     const sample = createSample(evidence);
-    const [bare, black, white] = referencesByState.map(group =>
+    const densities = referencesByState.map(group =>
       estimateDensity(sample, group),
     );
-    const empty = bare + GLARE_PROBABILITY * white;
-    const densities = [empty, black, white];
-    // The classes after the three states count as empty.
-    evidence.logits = evidence.logits.map(
-      (logit, index) =>
-        logit + EVIDENCE_WEIGHT * Math.log(densities[index] ?? empty),
-    );
+    evidence.logits = addDensities(evidence.logits, densities);
+    const updatedSample = { ...sample, ...interpretLogits(evidence.logits) };
+    if (hasColorConflict(updatedSample, densities, maxBlackLuminance)) {
+      conflictingPoints.push(evidence.point);
+    }
   }
+  return conflictingPoints;
 }

@@ -14,6 +14,9 @@ import { refineUncertainPoints } from './refineUncertainPoints';
 /** Softens the final logits; the networks are overconfident on unfamiliar boards. */
 const TEMPERATURE = 1.6;
 
+/** The highest confidence of a stone that lacks the color of its state. */
+const MAX_CONFLICT_CONFIDENCE = 0.5;
+
 /** Part of a stone still shows when its point is this far outside the image, in cells. */
 const VISIBLE_MARGIN = 0.25;
 
@@ -75,8 +78,15 @@ export function createStoneReader(
     refineReading: () => {
       const visiblePoints = points.filter(({ isVisible }) => isVisible);
       refineUncertainPoints(view, visiblePoints);
-      addColorEvidence(view, visiblePoints);
-      return createReading();
+      const conflictingPoints = addColorEvidence(view, visiblePoints);
+      const { board, confidences } = createReading();
+      for (const { x, y } of conflictingPoints) {
+        confidences[y][x] = Math.min(
+          confidences[y][x],
+          MAX_CONFLICT_CONFIDENCE,
+        );
+      }
+      return { board, confidences };
     },
   };
 }
