@@ -101,3 +101,13 @@ captureState('solution-illegal-move', async page => {
   await openSolution(page);
   await tapPoints(page, ['A18']);
 });
+
+
+captureState('review-starting-stones', async page => {
+  await openPreview(page, { library: 'sample' });
+  await pressButton(page, /^Mina vs Tomas/);
+  await pressButton(page, 'First move');
+  await pressButton(page, 'Edit the starting stones');
+  await page.getByRole('heading', { name: 'Starting stones' }).waitFor();
+  await tapPoints(page, ['K10', 'Q16']);
+}, { isMainScreen: true });

@@ -14,6 +14,8 @@ interface EditorControlsProps {
   editor: DraftEditor;
   actions: EditorAction[];
   submission: Submission;
+  isSideFixed: boolean;
+  isBlocked: boolean;
 }
 
 /** The side to move and the actions; a single action shares its row with the side. */
@@ -21,6 +23,8 @@ export function EditorControls({
   editor: { draft, applyEdit },
   actions,
   submission,
+  isSideFixed,
+  isBlocked,
 }: EditorControlsProps): ReactElement {
   const { t } = useTranslation();
   const isSingleRow = actions.length === 1;
@@ -47,11 +51,14 @@ export function EditorControls({
       isLoading={
         submission.isRunning && submission.action?.label === action.label
       }
-      isDisabled={draft.isReadingPending || submission.isRunning}
+      isDisabled={isBlocked || draft.isReadingPending || submission.isRunning}
       onPress={() => submission.start(action)}
     />
   ));
 
+  if (isSideFixed) {
+    return <ButtonRow>{buttons}</ButtonRow>;
+  }
   return (
     <View style={styles.column}>
       {isSingleRow ? (

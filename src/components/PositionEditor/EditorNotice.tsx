@@ -14,6 +14,7 @@ import { NoticeBanner } from '../NoticeBanner';
 
 interface EditorNoticeProps {
   draft: PositionDraft;
+  blockerText: string | undefined;
   hasStonesWithoutLiberties: boolean;
   onCheckPoints(): void;
   /** Null when the size and the region are fixed. */
@@ -23,6 +24,7 @@ interface EditorNoticeProps {
 /** The most urgent notice. It is always one row, so an edit never moves the board. */
 export function EditorNotice({
   draft,
+  blockerText,
   hasStonesWithoutLiberties,
   onCheckPoints,
   onChangeShape,
@@ -44,6 +46,11 @@ export function EditorNotice({
           icon={ScanSearch}
           text={t('review.reading')}
         />
+      );
+    }
+    if (blockerText !== undefined) {
+      return (
+        <NoticeBanner tone="warning" icon={TriangleAlert} text={blockerText} />
       );
     }
     if (draft.flaggedPoints.length > 0) {

@@ -37,6 +37,10 @@ interface PositionEditorProps {
   actions: EditorAction[];
   /** Turns off rotation and changes of the size and the region. */
   isShapeFixed?: boolean;
+  /** Hides the choice of the side to move. */
+  isSideFixed?: boolean;
+  /** Why the draft cannot be submitted, and the point to mark. */
+  blocker?: { text: string; point: Point | null };
   /** Replaces leaving the route as the effect of the back button. */
   onBack?(): void;
   /** The caller's dialogs and sheets. */
@@ -49,6 +53,8 @@ export function PositionEditor({
   title,
   actions,
   isShapeFixed = false,
+  isSideFixed = false,
+  blocker,
   onBack,
   children,
 }: PositionEditorProps): ReactElement {
@@ -72,6 +78,14 @@ export function PositionEditor({
     // The sheet restarts when the array's identity changes.
     setPointsToCheck([...flaggedPoints]);
     setOpenSheet('points');
+  }
+
+  /** The points that the notice is about. */
+  function listMarkedPoints(): Point[] {
+    if (blocker?.point) {
+      return [blocker.point];
+    }
+    return flaggedPoints.length > 0 ? flaggedPoints : stonesWithoutLiberties;
   }
 
   const headerActions = (
@@ -122,6 +136,7 @@ export function PositionEditor({
       notice={
         <EditorNotice
           draft={draft}
+          blockerText={blocker?.text}
           hasStonesWithoutLiberties={stonesWithoutLiberties.length > 0}
           onCheckPoints={checkFlaggedPoints}
           onChangeShape={isShapeFixed ? null : () => setOpenSheet('shape')}
@@ -134,9 +149,7 @@ export function PositionEditor({
             board={board}
             region={region}
             hasCoordinates={false}
-            flaggedPoints={
-              flaggedPoints.length > 0 ? flaggedPoints : stonesWithoutLiberties
-            }
+            flaggedPoints={listMarkedPoints()}
             onSelectPoint={point =>
               applyEdit(current => cyclePoint(current, point))
             }
@@ -152,6 +165,8 @@ export function PositionEditor({
             editor={editor}
             actions={actions}
             submission={submission}
+            isSideFixed={isSideFixed}
+            isBlocked={blocker !== undefined}
           />
         )
       }

@@ -8,6 +8,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { usePalette } from '../../theme';
 import type { GameRecord } from '../../types/record';
 import { RecordEditor } from './RecordEditor';
+import { SetupEditor } from './SetupEditor';
 import { useStoredPhoto } from './useStoredPhoto';
 
 export function EditPositionScreen({
@@ -19,7 +20,13 @@ export function EditPositionScreen({
       recordId={route.params.recordId}
       title={t('review.title.edit.fullBoard')}
     >
-      {record => <PhotoLoader record={record} />}
+      {record =>
+        record.type === 'game' && record.moves.length > 0 ? (
+          <SetupEditor record={record} />
+        ) : (
+          <PhotoLoader record={record} />
+        )
+      }
     </RecordLoader>
   );
 }

@@ -8,7 +8,6 @@ import {
   type Game,
   type NewMove,
 } from '../../go/moveEditing';
-import { countCaptures } from '../../go/replay';
 import type { Color, Point } from '../../types/board';
 import type { GameRecord, Move } from '../../types/record';
 
@@ -108,21 +107,4 @@ export function getColorAfter(
   moveCount: number,
 ): Color {
   return moveCount === 0 ? toMove : getOpponent(moves[moveCount - 1].color);
-}
-
-/** Replaces the moves. Capture counts change by the difference, which keeps a manual adjustment. */
-export function replaceMoves(record: GameRecord, moves: Move[]): GameRecord {
-  const { info } = record;
-  const before = countCaptures(record.moves);
-  const after = countCaptures(moves);
-  return {
-    ...record,
-    moves,
-    toMove: moves[0]?.color ?? record.toMove,
-    info: {
-      ...info,
-      capturesBlack: Math.max(0, info.capturesBlack + after.B - before.B),
-      capturesWhite: Math.max(0, info.capturesWhite + after.W - before.W),
-    },
-  };
 }

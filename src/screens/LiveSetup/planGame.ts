@@ -1,4 +1,5 @@
 import { listPoints } from '../../go/board';
+import { detectHandicap } from '../../go/gameEditing';
 import {
   MIN_HANDICAP_STONE_COUNT,
   type Board,
@@ -6,7 +7,6 @@ import {
   type ByColor,
   type Color,
 } from '../../types/board';
-import { MAX_HANDICAP } from '../../types/gameInfo';
 
 /** What the player chose; an omitted field follows the board. */
 export interface GameChoices {
@@ -22,13 +22,14 @@ export interface GamePlan extends Required<GameChoices> {
   blocker: 'noBoard' | 'sizeMismatch' | 'handicapMismatch' | null;
 }
 
-function getOpening({ B, W }: ByColor<number>): GamePlan['opening'] {
+function getOpening(
+  { B, W }: ByColor<number>,
+  detectedHandicap: number,
+): GamePlan['opening'] {
   if (B + W === 0) {
     return 'empty';
   }
-  return W === 0 && B >= MIN_HANDICAP_STONE_COUNT && B <= MAX_HANDICAP
-    ? 'handicap'
-    : 'inProgress';
+  return detectedHandicap > 0 ? 'handicap' : 'inProgress';
 }
 
 /** Combines the player's choices with `board`, the position that the camera sees. */
@@ -41,13 +42,13 @@ export function planGame(
     B: listPoints(board ?? [], 'B').length,
     W: listPoints(board ?? [], 'W').length,
   };
-  const opening = getOpening(stoneCounts);
+  const detectedHandicap = detectHandicap(board ?? []);
+  const opening = getOpening(stoneCounts, detectedHandicap);
   const boardSize =
     choices.boardSize ??
     (board?.length as BoardSize | undefined) ??
     defaultSize;
-  const handicap =
-    choices.handicap ?? (opening === 'handicap' ? stoneCounts.B : 0);
+  const handicap = choices.handicap ?? detectedHandicap;
   const hasHandicapStones = handicap >= MIN_HANDICAP_STONE_COUNT;
   // In a game in progress, the surplus of black stones shows who moved last.
   const isWhiteNext =

@@ -31,7 +31,7 @@ export function RecordDetailScreen({
   );
 }
 
-/** Edits the shown move of a game, or the position of any record without game moves. */
+/** Edits the shown move of a game, and otherwise the record's starting position. */
 function EditButton({
   record,
   moveNumber,
@@ -42,8 +42,9 @@ function EditButton({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const recordId = record.id;
-  if (record.type === 'game' && record.moves.length > 0) {
-    const moveIndex = Math.max(0, moveNumber - 1);
+  const isGame = record.type === 'game';
+  if (isGame && moveNumber > 0) {
+    const moveIndex = moveNumber - 1;
     return (
       <IconButton
         icon={SquarePen}
@@ -55,7 +56,7 @@ function EditButton({
   return (
     <IconButton
       icon={SquarePen}
-      label={t('detail.editPosition')}
+      label={t(isGame ? 'detail.editSetup' : 'detail.editPosition')}
       onPress={() => navigation.navigate('EditPosition', { recordId })}
     />
   );
