@@ -7,6 +7,8 @@ import { SETTINGS_FLOWS } from './flows/settings';
 import { checkWriteFaults, runWithoutFaults } from './harness';
 
 jest.useFakeTimers();
+// React's development build captures a stack for each element, which slows down every run.
+Error.stackTraceLimit = 0;
 
 const FLOWS = {
   ...CAPTURE_FLOWS,
