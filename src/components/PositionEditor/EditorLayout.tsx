@@ -20,6 +20,7 @@ const BOARD_WIDTH_RATIO = 0.54;
 /** The notice row with the gaps and the padding of the stacked column. */
 const NOTICE_ALLOWANCE = MIN_TOUCH_SIZE + 2 * space.sm + 2 * space.xs;
 const HINT_ALLOWANCE = 40;
+const MIN_TABLET_WIDTH = 700;
 
 interface EditorLayoutProps {
   header: ReactNode;
@@ -38,7 +39,7 @@ function fitWidth({ width, height }: Size, aspectRatio: number): number {
   return Math.min(width, Math.max(MIN_BOARD_HEIGHT, height) * aspectRatio);
 }
 
-/** Stacks the photo and the board in portrait, and puts them side by side in landscape. */
+/** Stacks the photo and the board in portrait, and puts them side by side in landscape and on tablets. */
 export function EditorLayout({
   header,
   photo,
@@ -53,6 +54,8 @@ export function EditorLayout({
   const windowSize = useWindowDimensions();
   const [measuredSize, handleLayout] = useLayoutSize();
   const { width, height } = measuredSize ?? windowSize;
+  const isStacked =
+    !isLandscape && !(photo && board && windowSize.width >= MIN_TABLET_WIDTH);
   const photoPane = photo ? <View style={styles.photo}>{photo}</View> : null;
 
   function renderStacked(): ReactElement {
@@ -105,10 +108,40 @@ export function EditorLayout({
     );
   }
 
+  function renderUprightTablet(): ReactElement {
+    const side = (width - 2 * SCREEN_MARGIN - space.lg) / 2;
+    const pane = { width: side, height: side };
+    const boardWidth = fitWidth(pane, boardAspectRatio);
+    return (
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.tablet}
+      >
+        {notice}
+        <View style={styles.tabletPanes}>
+          <View style={pane}>{photo}</View>
+          <View style={{ width: boardWidth }}>{board}</View>
+        </View>
+        {controls}
+      </ScrollView>
+    );
+  }
+
+  function renderBody(): ReactElement {
+    if (isLandscape) {
+      return renderLandscape();
+    }
+    return isStacked ? renderStacked() : renderUprightTablet();
+  }
+
   return (
-    <ScreenLayout header={header} footer={!isLandscape && controls}>
+    <ScreenLayout
+      header={header}
+      footer={isStacked && controls}
+      toastEdge={isLandscape ? 'top' : 'bottom'}
+    >
       <View onLayout={handleLayout} style={styles.body}>
-        {isLandscape ? renderLandscape() : renderStacked()}
+        {renderBody()}
       </View>
       {children}
     </ScreenLayout>
@@ -131,4 +164,16 @@ const styles = StyleSheet.create({
   sideColumn: { flexGrow: 1, justifyContent: 'space-between', gap: space.sm },
   sideBoard: { justifyContent: 'center' },
   widePhoto: { flex: 1.5 },
+  tablet: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.lg,
+    padding: SCREEN_MARGIN,
+  },
+  tabletPanes: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.lg,
+  },
 });
