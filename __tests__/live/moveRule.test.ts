@@ -1,5 +1,5 @@
 import {
-  createCenteredGrid,
+  createSimulatedGrid,
   createObservation,
 } from '../../dev/simulation/observation';
 import {
@@ -203,7 +203,7 @@ describe('frames without the board', () => {
 
 test('rejects a grid of another size than the board', () => {
   const start = {
-    grid: createCenteredGrid(13),
+    grid: createSimulatedGrid(13),
     board: EMPTY_BOARD,
     firstColor: 'B',
   };

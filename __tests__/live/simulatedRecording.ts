@@ -1,5 +1,5 @@
 import {
-  createCenteredGrid,
+  createSimulatedGrid,
   createObservation,
 } from '../../dev/simulation/observation';
 import { applyFrameResult, startRecording } from '../../src/live';
@@ -14,7 +14,7 @@ export const TEN_MOVES =
 
 export function startGame(board = EMPTY_BOARD, firstColor = 'B') {
   return startRecording({
-    grid: createCenteredGrid(board.length),
+    grid: createSimulatedGrid(board.length),
     board,
     firstColor,
   });

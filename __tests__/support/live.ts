@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakeServices';
 import { parseMoves } from '../../dev/samples/games';
 import {
-  createCenteredGrid,
+  createSimulatedGrid,
   createObservation,
 } from '../../dev/simulation/observation';
 import { renderBoardScene } from '../../dev/synthetic';
@@ -57,7 +57,7 @@ const FAULTLESS_TASKS = {
     Array.isArray(content)
       ? {
           status: 'recognized',
-          grid: createCenteredGrid(content.length),
+          grid: createSimulatedGrid(content.length),
           reading: createReading(content),
           region: null,
         }

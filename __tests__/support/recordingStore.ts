@@ -1,5 +1,5 @@
 import { buildRecord } from '../../dev/samples/records';
-import { createCenteredGrid } from '../../dev/simulation/observation';
+import { createSimulatedGrid } from '../../dev/simulation/observation';
 import { createLiveSession, startRecording } from '../../src/live';
 import { createAppScope } from '../../src/store';
 import { createRecordingStore } from '../../src/store/live/recordingStore';
@@ -55,7 +55,7 @@ export async function openRecording(services) {
 export async function startGame() {
   const services = createLiveServices();
   const live = startRecording({
-    grid: createCenteredGrid(9),
+    grid: createSimulatedGrid(9),
     board: playBoard(''),
     firstColor: 'B',
   });

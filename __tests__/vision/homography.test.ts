@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import {
   createGridProjection,
+  isValidGrid,
+} from '../../src/vision/gridProjection';
+import {
   fitHomography,
   invertHomography,
-  isValidGrid,
   projectPoint,
 } from '../../src/vision/homography';
 

@@ -4,7 +4,7 @@ import { formatBoard } from '../../src/go/board';
 import {
   createGridProjection,
   listCornerPoints,
-} from '../../src/vision/homography';
+} from '../../src/vision/gridProjection';
 import { readBoard } from '../../src/vision/readBoard';
 
 const SEED = 50_002;

@@ -8,7 +8,7 @@ import {
 } from '../../src/vision/tracking/types';
 
 /** A grid that fills most of the image. */
-export function createCenteredGrid(size: number): Grid {
+export function createSimulatedGrid(size: number): Grid {
   return {
     corners: [
       { x: 0.1, y: 0.1 },
@@ -25,7 +25,7 @@ export function createCenteredGrid(size: number): Grid {
 export function createObservation(
   board: Board,
   {
-    grid = createCenteredGrid(board.length),
+    grid = createSimulatedGrid(board.length),
     hiddenPoints = [],
   }: { grid?: Grid; hiddenPoints?: readonly Point[] } = {},
 ): BoardObservation {

@@ -35,10 +35,10 @@ async function main(): Promise<void> {
     );
   }
 
-  const { evaluate }: { evaluate: Evaluator } = await import(
+  const { evaluateManifest }: { evaluateManifest: Evaluator } = await import(
     `./${kind}/index.ts`
   );
-  const { results, accuracy } = await evaluate({
+  const { results, accuracy } = await evaluateManifest({
     manifestPath: path.resolve(manifestPath),
     isJitless: values.jitless,
     idFilter: values.only,

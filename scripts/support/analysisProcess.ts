@@ -20,7 +20,7 @@ export interface AnalysisProcess {
     name: Name,
     input: AnalysisInput<Name>,
   ): Promise<TimedOutput<AnalysisOutput<Name>>>;
-  stop(): void;
+  stopProcess(): void;
 }
 
 /** Runs and times the app's analysis tasks in a child process. */
@@ -41,7 +41,7 @@ export function startAnalysisProcess(isJitless: boolean): AnalysisProcess {
         });
         child.send({ name, input });
       }),
-    stop: () => {
+    stopProcess: () => {
       // Disconnecting a child that has exited throws, which would hide the task's error.
       if (child.connected) {
         child.disconnect();

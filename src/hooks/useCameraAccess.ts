@@ -14,7 +14,7 @@ export interface CameraAccess {
   /** False while the screen is covered or the app is in the background. */
   isActive: boolean;
   reportFailure(failure: CameraFailure): void;
-  retry(): void;
+  retryCamera(): void;
 }
 
 /** Requests camera permission on mount and checks it again on each return to the app. */
@@ -51,6 +51,6 @@ export function useCameraAccess(): CameraAccess {
     problem: permission === 'denied' ? permission : failure,
     isActive: isFocused && !isInBackground,
     reportFailure: setFailure,
-    retry: () => setFailure(null),
+    retryCamera: () => setFailure(null),
   };
 }

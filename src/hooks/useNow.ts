@@ -10,9 +10,9 @@ export function useNow(): Date {
   const [, setRefreshCount] = useState(0);
 
   useEffect(() => {
-    const refresh = (): void => setRefreshCount(count => count + 1);
-    const timer = setInterval(refresh, REFRESH_INTERVAL_MS);
-    const subscription = AppState.addEventListener('change', refresh);
+    const refreshTime = (): void => setRefreshCount(count => count + 1);
+    const timer = setInterval(refreshTime, REFRESH_INTERVAL_MS);
+    const subscription = AppState.addEventListener('change', refreshTime);
     return () => {
       clearInterval(timer);
       subscription.remove();

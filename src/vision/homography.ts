@@ -1,7 +1,5 @@
 import type { Point } from '../types/board';
-import type { Grid, ImagePoint } from '../types/image';
 import { LeastSquares } from './linearSystem';
-import type { GridSize } from './types';
 
 /** A projective map of the plane, as a row-major 3×3 matrix. */
 export type Homography = readonly number[];
@@ -14,9 +12,6 @@ export interface Correspondence {
 }
 
 const IDENTITY: Homography = [1, 0, 0, 0, 1, 0, 0, 0, 1];
-
-/** Two adjacent sides of a valid grid span at least this fraction of the image area. */
-const MIN_CORNER_AREA = 1e-4;
 
 /** Maps `point` through `homography`. */
 export function projectPoint(homography: Homography, point: Point): Point {
@@ -96,64 +91,5 @@ export function fitHomography(
       invertHomography(targetScaling),
       composeHomographies([...solution, 1], sourceScaling),
     )
-  );
-}
-
-/** The grid coordinates of the outermost intersections, in the order of `GridCorners`. */
-export function listCornerPoints({
-  columnCount,
-  rowCount,
-}: GridSize): [Point, Point, Point, Point] {
-  return [
-    { x: 0, y: 0 },
-    { x: columnCount - 1, y: 0 },
-    { x: columnCount - 1, y: rowCount - 1 },
-    { x: 0, y: rowCount - 1 },
-  ];
-}
-
-/**
- * The homography from grid coordinates to image fractions. A collapsed grid
- * maps every point to its first corner.
- */
-export function getGridHomography(grid: Grid): Homography {
-  const { x, y } = grid.corners[0];
-  return (
-    fitHomography(
-      listCornerPoints(grid).map((source, index) => ({
-        source,
-        target: grid.corners[index],
-      })),
-    ) ?? [0, 0, x, 0, 0, y, 0, 0, 1]
-  );
-}
-
-/**
- * Returns the map from grid coordinates, which may be fractional, to image
- * fractions. It never throws, but is meaningful only when `isValidGrid(grid)`.
- */
-export function createGridProjection(grid: Grid): (point: Point) => ImagePoint {
-  const homography = getGridHomography(grid);
-  return point => projectPoint(homography, point);
-}
-
-/**
- * Whether `grid.corners` form a convex quadrilateral in either winding order,
- * so that they are neither crossed nor collapsed. Corners may lie outside the image.
- */
-export function isValidGrid({ corners, columnCount, rowCount }: Grid): boolean {
-  const signedAreas = corners.map((corner, index) => {
-    const next = corners[(index + 1) % 4];
-    const previous = corners[(index + 3) % 4];
-    return (
-      (next.x - corner.x) * (previous.y - corner.y) -
-      (next.y - corner.y) * (previous.x - corner.x)
-    );
-  });
-  return (
-    columnCount > 1 &&
-    rowCount > 1 &&
-    (signedAreas.every(area => area > MIN_CORNER_AREA) ||
-      signedAreas.every(area => area < -MIN_CORNER_AREA))
   );
 }

@@ -8,7 +8,8 @@ import {
   createEmptyDraft,
   rotateDraft,
 } from '../../../src/go/draft';
-import { isValidGrid, projectPoint } from '../../../src/vision/homography';
+import { isValidGrid } from '../../../src/vision/gridProjection';
+import { projectPoint } from '../../../src/vision/homography';
 
 const imageSize = { width: 768, height: 1024 };
 const viewSize = { width: 358, height: 220 };

@@ -18,7 +18,7 @@ import {
   rotateDraft,
 } from '../../../src/go/draft';
 import { CORNERS } from '../../../src/types/board';
-import { createGridProjection } from '../../../src/vision/homography';
+import { createGridProjection } from '../../../src/vision/gridProjection';
 
 const CELL_SIZE = 0.04;
 const PROBLEM = parseBoard(`

@@ -1,4 +1,4 @@
-import { createCenteredGrid } from '../../../dev/simulation/observation';
+import { createSimulatedGrid } from '../../../dev/simulation/observation';
 import { rotateDraft } from '../../../src/go/draft';
 import { startRecording } from '../../../src/live';
 import {
@@ -10,7 +10,7 @@ import { createFrame, createLiveServices, playBoard } from '../../support/live';
 const { analyzer } = createLiveServices();
 const board = playBoard('C3 G6 D7');
 const live = startRecording({
-  grid: createCenteredGrid(9),
+  grid: createSimulatedGrid(9),
   board,
   firstColor: 'W',
 });

@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { parseMoves } from '../../../dev/samples/games';
 import { buildRecord } from '../../../dev/samples/records';
-import { createCenteredGrid } from '../../../dev/simulation/observation';
+import { createSimulatedGrid } from '../../../dev/simulation/observation';
 import { createLiveSession, startRecording } from '../../../src/live';
 import { createAppScope } from '../../../src/store';
 import { createFrame, openLiveSetup, playBoard } from '../../support/live';
@@ -22,7 +22,7 @@ import {
 
 /** Covers the photo interval, the confirming frames and the retry of a write. */
 const WAIT_TIME_MS = 6000;
-const GRID = createCenteredGrid(9);
+const GRID = createSimulatedGrid(9);
 const GAME = buildRecord({
   id: 'game',
   type: 'game',

@@ -4,6 +4,7 @@ import type { RecognitionResult } from '../../../src/vision/types';
 import { startAnalysisProcess } from '../../support/analysisProcess';
 import { readImageManifest } from '../../support/imageManifest';
 import { loadImage } from '../../support/loadImage';
+import { selectEntries } from '../selectEntries';
 import type { Evaluator } from '../types';
 import { compareResult } from './compareResult';
 import { writeOverlay } from './overlay';
@@ -21,15 +22,11 @@ function serializeResult(result: RecognitionResult, outcome: Outcome): object {
 }
 
 /** The accuracy is the share of entries that are exactly right, with or without a board. */
-export const evaluate: Evaluator = async options => {
-  const entries = readImageManifest(options.manifestPath).filter(entry =>
-    entry.id.includes(options.idFilter),
+export const evaluateManifest: Evaluator = async options => {
+  const entries = selectEntries(
+    readImageManifest(options.manifestPath),
+    options.idFilter,
   );
-  if (entries.length === 0) {
-    throw new RangeError(
-      `no entry has an id that contains "${options.idFilter}"`,
-    );
-  }
   const analysis = startAnalysisProcess(options.isJitless);
   const outcomes: Outcome[] = [];
   const results: object[] = [];
@@ -53,7 +50,7 @@ export const evaluate: Evaluator = async options => {
       }
     }
   } finally {
-    analysis.stop();
+    analysis.stopProcess();
   }
   printImageReport(outcomes);
   const exactCount = outcomes.filter(outcome => outcome.isExact).length;

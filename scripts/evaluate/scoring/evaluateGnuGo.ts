@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { loadBoard, queryPoints, startGnuGo } from './gnuGo';
 import { getBoard, readManifest } from './manifest';
 import { printScoringReport, type Estimate } from './report';
+import { runMain } from '../../support/runMain';
 
 const USAGE = `usage: tsx scripts/evaluate/scoring/evaluateGnuGo.ts <manifest.json>
   --gnugo <path>  default gnugo`;
@@ -35,7 +36,4 @@ async function main(): Promise<void> {
   printScoringReport(estimates);
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runMain(main);

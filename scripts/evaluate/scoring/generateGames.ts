@@ -12,6 +12,7 @@ import { formatPoint } from '../../../src/go/coordinates';
 import { COLORS, type Board, type Color } from '../../../src/types/board';
 import { clearBoard, queryPoints, startGnuGo, type GnuGo } from './gnuGo';
 import { toCoordinatePairs, type ScoringEntry } from './manifest';
+import { runMain } from '../../support/runMain';
 
 const USAGE = `usage: tsx scripts/evaluate/scoring/generateGames.ts <manifest.json>
   --games <size:count,...>  default 9:60,13:20,19:5
@@ -120,7 +121,4 @@ async function main(): Promise<void> {
   engine.stopProcess();
 }
 
-main().catch((error: Error) => {
-  console.error(error.message);
-  process.exit(1);
-});
+runMain(main);

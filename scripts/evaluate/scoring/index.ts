@@ -9,7 +9,7 @@ import {
   type Estimate,
 } from './report';
 
-export const evaluate: Evaluator = async options => {
+export const evaluateManifest: Evaluator = async options => {
   const entries = selectEntries(
     await readManifest(options.manifestPath),
     options.idFilter,
@@ -23,7 +23,7 @@ export const evaluate: Evaluator = async options => {
     );
     estimates.push({ entry, deadStones: output, elapsedMs });
   }
-  analysisProcess.stop();
+  analysisProcess.stopProcess();
 
   printCountCheck(entries);
   printScoringReport(estimates);

@@ -40,7 +40,7 @@ async function recordSequence(
   };
 }
 
-export const evaluate: Evaluator = async options => {
+export const evaluateManifest: Evaluator = async options => {
   const sequences = selectEntries(
     listSequences(options.manifestPath),
     options.idFilter,
@@ -53,7 +53,7 @@ export const evaluate: Evaluator = async options => {
       printSummary(sequence.id, outcomes.slice(-1));
     }
   } finally {
-    analysis.stop();
+    analysis.stopProcess();
   }
   printSequenceReport(outcomes);
   return {

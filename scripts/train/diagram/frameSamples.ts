@@ -22,7 +22,7 @@ const MAX_ANGLE_ERROR = 0.42;
 const NEGATIVE_TARGETS = [0, NaN, NaN, NaN, NaN, NaN, NaN];
 
 /** The true frame, in the cells of a candidate whose errors are `errorScale` times the largest. */
-function createCorrection(random: Random, errorScale: number): LocalFrame {
+function createFrameCorrection(random: Random, errorScale: number): LocalFrame {
   const scale = Math.exp(
     errorScale * random.getFloat(-MAX_SCALE_ERROR, MAX_SCALE_ERROR),
   );
@@ -81,7 +81,10 @@ export function createFrameSample(
   const site = pickSite(random, scenes);
   const { scene, point } = site;
   const isWrongCandidate = random.getBoolean(0.25);
-  const correction = createCorrection(random, random.getBoolean(0.3) ? 0.3 : 1);
+  const correction = createFrameCorrection(
+    random,
+    random.getBoolean(0.3) ? 0.3 : 1,
+  );
   const candidate = composeFrames(
     getTrueFrame(site, pickSymmetry(random)),
     isWrongCandidate ? createWrongCandidate(random) : invertFrame(correction),

@@ -26,7 +26,7 @@ export interface FrameCameraControl {
   readCurrentFrame(): Promise<RgbaImage | null>;
   reportReady(): void;
   reportFailure(failure: CameraFailure): void;
-  retry(): void;
+  retryCamera(): void;
 }
 
 /** Camera access for an unattended phone: a failed camera restarts by itself. */
@@ -35,10 +35,10 @@ export function useFrameCamera(): FrameCameraControl {
   const readerRef = useRef<FrameReader | null>(null);
   const [lastFailure, setLastFailure] = useState<CameraFailure | null>(null);
 
-  const restart = useEffectEvent(access.retry);
+  const restartCamera = useEffectEvent(access.retryCamera);
   useEffect(() => {
     if (access.problem === 'cameraError') {
-      const timer = setTimeout(() => restart(), RESTART_DELAY_MS);
+      const timer = setTimeout(() => restartCamera(), RESTART_DELAY_MS);
       return () => clearTimeout(timer);
     }
   }, [access.problem]);
@@ -57,6 +57,6 @@ export function useFrameCamera(): FrameCameraControl {
       setLastFailure(failure);
       access.reportFailure(failure);
     },
-    retry: access.retry,
+    retryCamera: access.retryCamera,
   };
 }

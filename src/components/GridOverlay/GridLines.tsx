@@ -4,11 +4,8 @@ import Svg, { Path } from 'react-native-svg';
 import { boardColors, brandColors } from '../../theme';
 import type { Point } from '../../types/board';
 import type { Grid } from '../../types/image';
-import {
-  createGridProjection,
-  isValidGrid,
-  projectPoint,
-} from '../../vision/homography';
+import { createGridProjection, isValidGrid } from '../../vision/gridProjection';
+import { projectPoint } from '../../vision/homography';
 import type { Viewport } from './viewport';
 
 function buildPolyline(points: Point[]): string {
@@ -18,17 +15,17 @@ function buildPolyline(points: Point[]): string {
 }
 
 function buildInnerLines(grid: Grid, { matrix }: Viewport): string {
-  const project = createGridProjection(grid);
-  const locate = (x: number, y: number): Point =>
-    projectPoint(matrix, project({ x, y }));
+  const projectGridPoint = createGridProjection(grid);
+  const locatePoint = (x: number, y: number): Point =>
+    projectPoint(matrix, projectGridPoint({ x, y }));
   const right = grid.columnCount - 1;
   const bottom = grid.rowCount - 1;
   let path = '';
   for (let x = 1; x < right; x++) {
-    path += buildPolyline([locate(x, 0), locate(x, bottom)]);
+    path += buildPolyline([locatePoint(x, 0), locatePoint(x, bottom)]);
   }
   for (let y = 1; y < bottom; y++) {
-    path += buildPolyline([locate(0, y), locate(right, y)]);
+    path += buildPolyline([locatePoint(0, y), locatePoint(right, y)]);
   }
   return path;
 }

@@ -1,9 +1,9 @@
 import type { Size } from '../../hooks/useLayoutSize';
 import type { Point } from '../../types/board';
 import type { Grid, ImagePoint } from '../../types/image';
+import { listCornerPoints } from '../../vision/gridProjection';
 import {
   composeHomographies,
-  listCornerPoints,
   projectPoint,
   type Homography,
 } from '../../vision/homography';

@@ -7,7 +7,8 @@ import { brandColors, radius } from '../../theme';
 import type { Corner, Point } from '../../types/board';
 import type { Grid } from '../../types/image';
 import type { PhotoFile } from '../../types/position';
-import { isValidGrid, projectPoint } from '../../vision/homography';
+import { isValidGrid } from '../../vision/gridProjection';
+import { projectPoint } from '../../vision/homography';
 import { GridLines } from '../GridOverlay/GridLines';
 import { CornerHandle } from './CornerHandle';
 import {

@@ -52,7 +52,7 @@ export function EditorControls({
         submission.isRunning && submission.action?.label === action.label
       }
       isDisabled={isBlocked || draft.isReadingPending || submission.isRunning}
-      onPress={() => submission.start(action)}
+      onPress={() => submission.startAction(action)}
     />
   ));
 

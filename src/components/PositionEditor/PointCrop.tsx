@@ -6,7 +6,8 @@ import { boardColors, brandColors, radius } from '../../theme';
 import type { Point } from '../../types/board';
 import type { Grid } from '../../types/image';
 import type { PhotoFile } from '../../types/position';
-import { createGridProjection, projectPoint } from '../../vision/homography';
+import { createGridProjection } from '../../vision/gridProjection';
+import { projectPoint } from '../../vision/homography';
 import {
   fitViewport,
   getUprightRotation,
@@ -36,19 +37,19 @@ export function PointCrop({
   const { t } = useTranslation();
   const side = useIsWideLayout() ? LANDSCAPE_SIDE : PORTRAIT_SIDE;
   const viewSize = { width: side, height: side };
-  const project = createGridProjection(grid);
+  const projectGridPoint = createGridProjection(grid);
   const viewport = fitViewport({
     imageSize: photo,
     viewSize,
     rotation: getUprightRotation(grid, photo),
     points: IMAGE_CORNERS.map(({ x, y }) =>
-      project({
+      projectGridPoint({
         x: point.x + (x - 0.5) * CROP_SPAN,
         y: point.y + (y - 0.5) * CROP_SPAN,
       }),
     ),
   });
-  const center = projectPoint(viewport.matrix, project(point));
+  const center = projectPoint(viewport.matrix, projectGridPoint(point));
   const diameter = (side * RING_SPAN) / CROP_SPAN;
   const ringFrame = {
     left: center.x - diameter / 2,

@@ -19,8 +19,8 @@ export function WarningDialog({
       message={submission.warnings.join('\n\n')}
       confirmLabel={t('review.warning.confirm')}
       cancelLabel={t('common.discard.cancel')}
-      onConfirm={submission.confirm}
-      onCancel={submission.cancel}
+      onConfirm={submission.confirmWarnings}
+      onCancel={submission.cancelAction}
     />
   );
 }

@@ -39,7 +39,7 @@ export function useDraftEditor(
   const { showError } = useToastActions();
   // The current draft is first.
   const [history, setHistory] = useState(() => [createInitialDraft()]);
-  const [enqueue] = useState(createSerialQueue);
+  const [enqueueTask] = useState(createSerialQueue);
   const imageRef = useRef<RgbaImage | null>(null);
   const [draft] = history;
   const pendingGrid = getPendingGrid(draft);
@@ -73,7 +73,7 @@ export function useDraftEditor(
     }
     // One reading runs at a time, and requests superseded while waiting are skipped.
     let isSuperseded = false;
-    enqueue(async () => {
+    enqueueTask(async () => {
       if (!isSuperseded) {
         await readStones(photoUri, pendingGrid);
       }
@@ -81,7 +81,7 @@ export function useDraftEditor(
     return () => {
       isSuperseded = true;
     };
-  }, [enqueue, pendingGrid, photoUri]);
+  }, [enqueueTask, pendingGrid, photoUri]);
 
   const hasPhoto = photo !== null;
   const applyEdit = useCallback(

@@ -7,7 +7,7 @@ import type { PositionDraft } from '../../types/position';
 export interface EditorAction {
   label: string;
   /** Must leave the editor on success. A rejection is shown and keeps the draft. */
-  submit(draft: PositionDraft): Promise<void>;
+  submitDraft(draft: PositionDraft): Promise<void>;
   /** Consequences that the user must confirm first. */
   listWarnings?(draft: PositionDraft): string[];
 }
@@ -18,9 +18,9 @@ export interface Submission {
   warnings: string[];
   isConfirming: boolean;
   isRunning: boolean;
-  start(action: EditorAction): void;
-  confirm(): void;
-  cancel(): void;
+  startAction(action: EditorAction): void;
+  confirmWarnings(): void;
+  cancelAction(): void;
 }
 
 /** Runs at most one action to success, after the user has confirmed its warnings. */
@@ -35,7 +35,7 @@ export function useSubmission(draft: PositionDraft): Submission {
   const { runAction, isRunning } = useAsyncAction(
     async (chosen: EditorAction) => {
       if (!hasSucceeded.current) {
-        await chosen.submit(draft);
+        await chosen.submitDraft(draft);
         hasSucceeded.current = true;
       }
     },
@@ -46,7 +46,7 @@ export function useSubmission(draft: PositionDraft): Submission {
     warnings,
     isConfirming,
     isRunning,
-    start(chosen) {
+    startAction(chosen) {
       const messages = [
         ...(findStonesWithoutLiberties(draft.board).length > 0
           ? [t('review.warning.noLiberties')]
@@ -61,12 +61,12 @@ export function useSubmission(draft: PositionDraft): Submission {
         runAction(chosen);
       }
     },
-    confirm() {
+    confirmWarnings() {
       setIsConfirming(false);
       if (action !== null) {
         runAction(action);
       }
     },
-    cancel: () => setIsConfirming(false),
+    cancelAction: () => setIsConfirming(false),
   };
 }

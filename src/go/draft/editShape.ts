@@ -11,7 +11,7 @@ import {
   createGridProjection,
   isValidGrid,
   listCornerPoints,
-} from '../../vision/homography';
+} from '../../vision/gridProjection';
 import { applyChanges, createEmptyBoard, listPoints } from '../board';
 import { getRegionOrigin } from '../coordinates';
 import { getGridOrigin, getVisibleRegion, isInsideDraft } from './geometry';
@@ -127,9 +127,9 @@ export function changeCorner(
 /** The grid with the line spacing of `grid` that covers `region` from `offset`. */
 function extendGrid(grid: Grid, region: Region, offset: Point): Grid {
   const size = { columnCount: region.cols, rowCount: region.rows };
-  const project = createGridProjection(grid);
+  const projectGridPoint = createGridProjection(grid);
   const corners = listCornerPoints(size).map(({ x, y }) =>
-    project({ x: x + offset.x, y: y + offset.y }),
+    projectGridPoint({ x: x + offset.x, y: y + offset.y }),
   );
   return { ...size, corners: corners as GridCorners };
 }

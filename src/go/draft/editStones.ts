@@ -3,10 +3,9 @@ import type { Grid } from '../../types/image';
 import type { PositionDraft } from '../../types/position';
 import {
   getGridHomography,
-  invertHomography,
   listCornerPoints,
-  projectPoint,
-} from '../../vision/homography';
+} from '../../vision/gridProjection';
+import { invertHomography, projectPoint } from '../../vision/homography';
 import { CONFIDENCE_THRESHOLD, type GridReading } from '../../vision/types';
 import { applyChanges, includesPoint, isSamePoint } from '../board';
 import { getGridOrigin } from './geometry';

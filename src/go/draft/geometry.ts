@@ -1,7 +1,7 @@
 import type { Point, Region } from '../../types/board';
 import type { Grid, GridCorners } from '../../types/image';
 import type { PhotoFile, PositionDraft } from '../../types/position';
-import { listCornerPoints } from '../../vision/homography';
+import { listCornerPoints } from '../../vision/gridProjection';
 import { getRegionOrigin } from '../coordinates';
 
 /** The fraction of the photo's short side that a grid to be positioned by hand spans. */

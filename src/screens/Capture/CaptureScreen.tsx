@@ -44,7 +44,7 @@ export function CaptureScreen({ route }: ScreenProps<'Capture'>): ReactElement {
   }
   return (
     <ScreenLayout header={<TitleBar title={t('capture.title')} />}>
-      <CameraProblemView problem={access.problem} onRetry={access.retry}>
+      <CameraProblemView problem={access.problem} onRetry={access.retryCamera}>
         <AppText
           variant="secondary"
           color="textSecondary"

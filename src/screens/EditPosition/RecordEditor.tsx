@@ -49,7 +49,9 @@ export function RecordEditor({
     <PositionEditor
       editor={editor}
       title={title}
-      actions={[{ label: t('common.save'), submit: saveDraft, listWarnings }]}
+      actions={[
+        { label: t('common.save'), submitDraft: saveDraft, listWarnings },
+      ]}
     >
       <DiscardDialog guard={guard} />
     </PositionEditor>

@@ -51,7 +51,9 @@ export function SetupEditor({ record }: { record: GameRecord }): ReactElement {
     <PositionEditor
       editor={editor}
       title={t('review.setup.title')}
-      actions={[{ label: t('common.save'), submit: saveSetup, listWarnings }]}
+      actions={[
+        { label: t('common.save'), submitDraft: saveSetup, listWarnings },
+      ]}
       isShapeFixed
       isSideFixed
       blocker={blocker}

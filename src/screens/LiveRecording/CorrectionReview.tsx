@@ -31,7 +31,7 @@ export function CorrectionReview({
       : [];
   }
 
-  async function submit(draft: PositionDraft): Promise<void> {
+  async function submitDraft(draft: PositionDraft): Promise<void> {
     const { live, correctBoard } = store.getState();
     correctBoard(createCorrection(live, frame.draft, draft));
     onClose();
@@ -41,7 +41,7 @@ export function CorrectionReview({
     <FrameReview
       frame={frame}
       title={t('live.correct.title')}
-      action={{ label: t('live.correct.submit'), submit, listWarnings }}
+      action={{ label: t('live.correct.submit'), submitDraft, listWarnings }}
       onClose={onClose}
     />
   );

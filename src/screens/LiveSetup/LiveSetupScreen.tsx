@@ -76,7 +76,7 @@ export function LiveSetupScreen({
       <FrameReview
         frame={frame}
         title={t('live.setup.reviewTitle')}
-        action={{ label: t('live.setup.useBoard'), submit: applyReview }}
+        action={{ label: t('live.setup.useBoard'), submitDraft: applyReview }}
         onClose={closeReview}
       />
     );
@@ -90,7 +90,10 @@ export function LiveSetupScreen({
   if (camera.problem === 'denied' || camera.problem === 'noCamera') {
     return (
       <ScreenLayout header={header}>
-        <CameraProblemView problem={camera.problem} onRetry={camera.retry} />
+        <CameraProblemView
+          problem={camera.problem}
+          onRetry={camera.retryCamera}
+        />
       </ScreenLayout>
     );
   }

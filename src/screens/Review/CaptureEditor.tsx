@@ -53,10 +53,10 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactElement {
     navigation.popTo('Capture', { toMove: draft.toMove });
   }
 
-  const save = { label: t('common.save'), submit: saveAndOpen };
+  const save = { label: t('common.save'), submitDraft: saveAndOpen };
   const saveAndNext = {
     label: t('review.saveAndNext'),
-    submit: saveAndContinue,
+    submitDraft: saveAndContinue,
   };
 
   return (

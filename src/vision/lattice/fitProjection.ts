@@ -63,7 +63,7 @@ function smoothRows(values: Float64Array, columnCount: number): Float64Array {
 }
 
 /** A smooth field through `residuals`, interpolated between the points of the grid. */
-function createCorrection(
+function createResidualCorrection(
   residuals: readonly Residual[],
   { columnCount, rowCount }: GridSize,
 ): (point: Point) => Point {
@@ -116,7 +116,7 @@ export function fitProjection(
   if (!homography) {
     return null;
   }
-  const correctPoint = createCorrection(
+  const correctPoint = createResidualCorrection(
     listResiduals(homography, matches),
     size,
   );

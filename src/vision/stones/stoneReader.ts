@@ -20,7 +20,7 @@ const MAX_CONFLICT_CONFIDENCE = 0.5;
 /** Part of a stone still shows when its point is this far outside the image, in cells. */
 const VISIBLE_MARGIN = 0.25;
 
-function isPointVisible(
+function isPointInImage(
   { pyramid, projectToPixels }: LocatedGrid,
   point: Point,
 ): boolean {
@@ -62,7 +62,7 @@ export function createStoneReader(
   const points = collectEvidence(view, { left: 0, top: 0, ...size }).map(
     evidence => ({
       ...evidence,
-      isVisible: isPointVisible(view, evidence.point),
+      isVisible: isPointInImage(view, evidence.point),
     }),
   );
   const createReading = (): GridReading => {
