@@ -11,7 +11,7 @@ export const brandColors = {
   warningTint: 'rgba(255, 152, 0, 0.2)',
   errorTint: 'rgba(198, 40, 40, 0.14)',
   scrim: 'rgba(0, 0, 0, 0.6)',
-  photoBackground: '#121212',
+  photoBackground: '#000000',
 };
 
 export const lightPalette = {

@@ -10,11 +10,13 @@ import type { BoardMarks } from './types';
 
 const LAST_MOVE_RADIUS = 0.25 * CELL;
 const TERRITORY_SIDE = 0.34 * CELL;
+const TERRITORY_CORNER_RADIUS = 0.05 * CELL;
 const FLAG_RADIUS = 0.62 * CELL;
 const LABEL_SIZE = 0.52 * CELL;
 
+/** The squares without their stroke, which rounds the corners. */
 function buildSquaresPath(points: Point[]): string {
-  const side = TERRITORY_SIDE;
+  const side = TERRITORY_SIDE - 2 * TERRITORY_CORNER_RADIUS;
   return points
     .map(
       ({ x, y }) =>
@@ -49,6 +51,9 @@ export function MarkLayer({
             key={color}
             d={buildSquaresPath(listPoints(territory, color))}
             fill={boardColors.territory[color]}
+            stroke={boardColors.territory[color]}
+            strokeWidth={2 * TERRITORY_CORNER_RADIUS}
+            strokeLinejoin="round"
           />
         ))}
       {lastMove && (

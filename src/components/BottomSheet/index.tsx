@@ -125,7 +125,7 @@ const useStyles = createThemedStyles(palette => ({
     borderTopRightRadius: radius.sheet,
     backgroundColor: palette.card,
   },
-  header: { gap: space.xs, paddingHorizontal: 20, paddingBottom: space.sm },
+  header: { gap: space.xs, paddingHorizontal: 20, paddingBottom: space.md },
   grip: {
     alignSelf: 'center',
     width: 36,

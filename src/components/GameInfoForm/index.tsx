@@ -40,7 +40,6 @@ export function GameInfoForm({
   const guard = useLeaveGuard(form.formState.isDirty);
 
   async function saveInfo(editedInfo: GameInfo): Promise<void> {
-    // The keyboard would cover the toast of a failed save.
     Keyboard.dismiss();
     const changes = diffGameInfo(initialInfo, editedInfo);
     await onSave?.(changes);

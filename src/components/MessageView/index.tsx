@@ -36,7 +36,7 @@ export function MessageView({
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
-      <AppText color="textSecondary" align="center">
+      <AppText color="textSecondary" align="center" style={styles.message}>
         {message}
       </AppText>
       {children}
@@ -50,6 +50,7 @@ const useStyles = createThemedStyles(palette => ({
     justifyContent: 'center',
     paddingHorizontal: space.xxl,
   },
+  message: { marginBottom: space.sm },
   badge: {
     alignSelf: 'center',
     marginBottom: space.md,

@@ -48,8 +48,8 @@ export const ScoreBanner = memo(function ScoreBannerComponent({
         ) : (
           <StoneIcon color={winner} size={STONE_SIZE} />
         )}
-        <View style={styles.text}>
-          <View style={styles.resultLine}>
+        <View style={styles.content}>
+          <View style={styles.result}>
             <AppText
               variant="result"
               color="accent"
@@ -57,16 +57,16 @@ export const ScoreBanner = memo(function ScoreBannerComponent({
             >
               {result}
             </AppText>
-            <View style={styles.action}>
-              <AppText variant="secondary" color="onNavy">
-                {t('scoring.how')}
-              </AppText>
-              <ChevronRight size={18} color={brandColors.onNavy} />
-            </View>
+            <AppText variant="secondary" color="onNavySecondary">
+              {description}
+            </AppText>
           </View>
-          <AppText variant="secondary" color="onNavySecondary">
-            {description}
-          </AppText>
+          <View style={styles.action}>
+            <AppText variant="secondary" color="onNavy">
+              {t('scoring.how')}
+            </AppText>
+            <ChevronRight size={18} color={brandColors.onNavy} />
+          </View>
         </View>
       </PressTarget>
       <ScoreExplanation
@@ -107,12 +107,16 @@ const styles = StyleSheet.create({
     backgroundColor: brandColors.navy,
   },
   text: { flex: 1 },
-  resultLine: {
+  // In a narrow banner the action wraps below the result.
+  content: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: space.sm,
   },
+  // The fixed basis keeps a changing score from changing the banner's height.
+  result: { flexGrow: 1, flexShrink: 1, flexBasis: 176 },
   action: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

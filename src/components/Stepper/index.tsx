@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MIN_TOUCH_SIZE } from '../../theme';
+import { MIN_TOUCH_SIZE, space } from '../../theme';
 import { LiveText } from '../LiveText';
 import { StepButton } from './StepButton';
 
@@ -61,5 +61,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: MIN_TOUCH_SIZE },
+  value: { minWidth: MIN_TOUCH_SIZE, paddingHorizontal: space.xs },
 });

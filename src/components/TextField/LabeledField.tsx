@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radius, space } from '../../theme';
+import { createThemedStyles, MIN_TOUCH_SIZE, radius, space } from '../../theme';
 import { AppText } from '../AppText';
 import { LiveText } from '../LiveText';
 
-export const FIELD_HEIGHT = 46;
+/** The height of a segmented control or stepper, which can share a row with a field. */
+export const FIELD_HEIGHT = MIN_TOUCH_SIZE;
 
 interface LabeledFieldProps {
   ref?: Ref<View>;

@@ -77,7 +77,9 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: FIELD_HEIGHT - 2,
+    // Covers the box's border, so that the whole box takes a tap.
+    minHeight: FIELD_HEIGHT,
+    marginVertical: -1,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     // No line height: with one, iOS moves the text of a single-line input off center.

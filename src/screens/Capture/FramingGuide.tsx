@@ -11,6 +11,8 @@ import type { CaptureMode } from '../../types/position';
 const PICTURE_ASPECT_RATIO = 3 / 4;
 /** The side of the outline, as a part of the picture's short side. */
 const OUTLINE_SPANS = { fullBoard: 0.92, corner: 0.74 };
+/** One line of the instruction with its gap. */
+const INSTRUCTION_HEIGHT = 36;
 
 /** A square outline inside the camera's picture, with an instruction. */
 export function FramingGuide({ mode }: { mode: CaptureMode }): ReactElement {
@@ -21,15 +23,18 @@ export function FramingGuide({ mode }: { mode: CaptureMode }): ReactElement {
   const pictureSide = isLandscape
     ? Math.min(height, width * PICTURE_ASPECT_RATIO)
     : Math.min(width, height * PICTURE_ASPECT_RATIO);
-  const side = pictureSide * OUTLINE_SPANS[mode];
+  const side = Math.min(
+    pictureSide * OUTLINE_SPANS[mode],
+    height - 2 * INSTRUCTION_HEIGHT,
+  );
   return (
     <View onLayout={handleLayout} style={styles.guide}>
-      {size && <View style={[styles.outline, { width: side, height: side }]} />}
       <View style={styles.instruction}>
         <AppText variant="captionStrong" align="center">
           {t(`capture.guide.${mode}`)}
         </AppText>
       </View>
+      {size && <View style={[styles.outline, { width: side, height: side }]} />}
     </View>
   );
 }
@@ -39,6 +44,9 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: space.sm,
+    // Balances the instruction, so that the outline is centered in the picture.
+    paddingBottom: INSTRUCTION_HEIGHT,
     pointerEvents: 'none',
   },
   outline: {
@@ -48,8 +56,6 @@ const styles = StyleSheet.create({
     boxShadow: `0 0 2px ${brandColors.scrim}`,
   },
   instruction: {
-    position: 'absolute',
-    top: space.md,
     maxWidth: '90%',
     paddingHorizontal: space.md,
     paddingVertical: 6,

@@ -162,20 +162,22 @@ export function LibraryScreen(): ReactElement {
         )
       }
     >
-      <View style={[contentStyles.column, styles.toolbar]}>
-        {hasRecords && (
-          <SegmentedControl
-            label={t('library.filter.label')}
-            options={TYPE_FILTERS.map(value => ({
-              value,
-              label: t(`library.filter.${value}`),
-            }))}
-            value={typeFilter}
-            onChange={setTypeFilter}
-          />
-        )}
-        <LibraryNotices />
-      </View>
+      {status !== 'loading' && (
+        <View style={[contentStyles.column, styles.toolbar]}>
+          {hasRecords && (
+            <SegmentedControl
+              label={t('library.filter.label')}
+              options={TYPE_FILTERS.map(value => ({
+                value,
+                label: t(`library.filter.${value}`),
+              }))}
+              value={typeFilter}
+              onChange={setTypeFilter}
+            />
+          )}
+          <LibraryNotices />
+        </View>
+      )}
       {renderRecords()}
       <DeleteRecordsDialog
         recordIds={idsToDelete}

@@ -76,19 +76,18 @@ export function RecordCard({
             {[date, summary.event].filter(Boolean).join(' · ')}
           </AppText>
         </View>
-        <View>
-          {isSelected !== null ? (
-            <SelectionIcon
-              size={26}
-              color={isSelected ? palette.onSelected : palette.textSecondary}
-              fill={isSelected ? palette.selected : 'none'}
-            />
-          ) : (
-            summary.result !== '' && (
-              <StatusPill tone="result" text={summary.result} />
-            )
-          )}
-        </View>
+        {isSelected !== null && (
+          <SelectionIcon
+            size={26}
+            color={isSelected ? palette.onSelected : palette.textSecondary}
+            fill={isSelected ? palette.selected : 'none'}
+          />
+        )}
+        {isSelected === null && summary.result !== '' && (
+          <View>
+            <StatusPill tone="result" text={summary.result} />
+          </View>
+        )}
       </PressTarget>
     </Card>
   );

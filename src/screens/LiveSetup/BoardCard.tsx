@@ -1,3 +1,4 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import Check from 'lucide-react-native/icons/check';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -26,9 +27,16 @@ const STATUS_STYLES = {
   found: { tone: 'success', icon: Check },
   manual: { tone: 'success', icon: Check },
   notFound: { tone: 'warning', icon: TriangleAlert },
+  noPicture: { tone: 'warning', icon: CameraOff },
 } as const;
 
-function getStatus(finder: BoardFinderState): keyof typeof STATUS_STYLES {
+function getStatus(
+  finder: BoardFinderState,
+  camera: FrameCameraControl,
+): keyof typeof STATUS_STYLES {
+  if (camera.problem !== null) {
+    return 'noPicture';
+  }
   if (finder.detection === null) {
     return isBoardMissing(finder) ? 'notFound' : 'looking';
   }
@@ -52,7 +60,7 @@ export function BoardCard({
   onReview,
 }: BoardCardProps): ReactElement {
   const { t } = useTranslation();
-  const status = getStatus(finder);
+  const status = getStatus(finder, camera);
   const statusText = t(`live.setup.status.${status}`);
   useAnnouncement(statusText);
   return (

@@ -55,34 +55,26 @@ export function ProductCard({
       <View style={styles.header}>
         <IconTile icon={PRODUCT_ICONS[product]} size={52} />
         <View style={styles.summary}>
-          <View style={styles.summaryLine}>
+          <View style={styles.product}>
             <AppText role="heading" variant="title">
               {t(`store.${product}.name`)}
             </AppText>
-            {offersQuery.status === 'loading' && (
-              <SkeletonBlock style={styles.priceSkeleton} />
-            )}
-            {offer && (
-              <AppText variant="heading" style={styles.price}>
-                {offer.price}
-              </AppText>
-            )}
-          </View>
-          <View style={styles.summaryLine}>
             <StatusPill
               tone={isActive ? 'success' : 'neutral'}
               text={statusText}
             />
-            {offer && (
-              <AppText
-                variant="caption"
-                color="textSecondary"
-                style={styles.price}
-              >
+          </View>
+          {offersQuery.status === 'loading' && (
+            <SkeletonBlock style={styles.priceSkeleton} />
+          )}
+          {offer && (
+            <View accessible style={styles.price}>
+              <AppText variant="heading">{offer.price}</AppText>
+              <AppText variant="caption" color="textSecondary" align="right">
                 {t('store.duration')}
               </AppText>
-            )}
-          </View>
+            </View>
+          )}
         </View>
       </View>
       <View style={styles.benefits}>
@@ -111,15 +103,15 @@ export function ProductCard({
 const styles = StyleSheet.create({
   card: { gap: space.md },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
-  summary: { flex: 1, gap: 2 },
-  summaryLine: {
+  // In a narrow card the price wraps below the product.
+  summary: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'space-between',
-    columnGap: space.sm,
+    gap: space.sm,
   },
-  // Stays at the trailing edge when it wraps to a line of its own.
+  product: { flexShrink: 1, gap: space.xs },
   price: { marginLeft: 'auto' },
   priceSkeleton: { width: 56, height: 20, marginVertical: 3 },
   benefits: { gap: space.sm },
