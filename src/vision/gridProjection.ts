@@ -1,6 +1,13 @@
 import type { Point } from '../types/board';
-import type { Grid, ImagePoint } from '../types/image';
-import { fitHomography, projectPoint, type Homography } from './homography';
+import type { Grid, GridCorners, ImagePoint } from '../types/image';
+import type { ImageSize } from './geometry';
+import {
+  composeHomographies,
+  fitHomography,
+  projectPoint,
+  type Homography,
+} from './homography';
+import type { Projection } from './localFrame';
 import type { GridSize } from './types';
 
 /** Two adjacent sides of a valid grid span at least this fraction of the image area. */
@@ -63,4 +70,29 @@ export function isValidGrid({ corners, columnCount, rowCount }: Grid): boolean {
     (signedAreas.every(area => area > MIN_CORNER_AREA) ||
       signedAreas.every(area => area < -MIN_CORNER_AREA))
   );
+}
+
+/** The map from the coordinates of `grid` to image pixels. */
+export function createPixelProjection(
+  grid: Grid,
+  { width, height }: ImageSize,
+): Projection {
+  const homography = composeHomographies(
+    [width, 0, 0, 0, height, 0, 0, 0, 1],
+    getGridHomography(grid),
+  );
+  return point => projectPoint(homography, point);
+}
+
+/** The inverse of `createPixelProjection`: the grid with the corners that `projectToPixels` gives. */
+export function createGrid(
+  projectToPixels: Projection,
+  size: GridSize,
+  image: ImageSize,
+): Grid {
+  const corners = listCornerPoints(size)
+    .map(projectToPixels)
+    .map(({ x, y }) => ({ x: x / image.width, y: y / image.height }));
+  const { columnCount, rowCount } = size;
+  return { corners: corners as GridCorners, columnCount, rowCount };
 }

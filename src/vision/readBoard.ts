@@ -1,7 +1,6 @@
 import { hasPrintedStones } from './diagram/printedBoard';
 import { readDiagram } from './diagram/readDiagram';
-import { createPixelProjection } from './gridProjection';
-import { isValidGrid } from './gridProjection';
+import { createPixelProjection, isValidGrid } from './gridProjection';
 import { ImagePyramid } from './imagePyramid';
 import { createLocator } from './lattice/locator';
 import { refineProjection } from './lattice/refineProjection';

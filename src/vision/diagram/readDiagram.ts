@@ -1,7 +1,6 @@
 import type { Point } from '../../types/board';
 import { addPoints, averageOffsets, subtractPoints } from '../geometry';
-import { createPixelProjection } from '../gridProjection';
-import { isValidGrid } from '../gridProjection';
+import { createPixelProjection, isValidGrid } from '../gridProjection';
 import { ImagePyramid } from '../imagePyramid';
 import { getLocalFrame, type LocalFrame } from '../localFrame';
 import { createUnknownReading } from '../stones/pointReading';

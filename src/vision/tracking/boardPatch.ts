@@ -1,7 +1,10 @@
 import type { Point } from '../../types/board';
 import type { Grid, GridCorners } from '../../types/image';
-import { createPixelProjection } from '../gridProjection';
-import { createGridProjection, listCornerPoints } from '../gridProjection';
+import {
+  createPixelProjection,
+  createGridProjection,
+  listCornerPoints,
+} from '../gridProjection';
 import type { ImagePyramid } from '../imagePyramid';
 import { sampleProjectedPatch, type Patch } from '../patchSampler';
 
