@@ -1,9 +1,9 @@
-import { memo, useId, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Board, Point } from '../../types/board';
-import { BoardLayer } from './BoardLayer';
-import { listColumns, listRows, type BoardGeometry } from './geometry';
-import { getPointKey, toPointKeySet } from './pointKey';
-import { StonePaints, StoneShape } from './StoneShape';
+import { listRows, type BoardGeometry } from './geometry';
+import { StoneBand } from './StoneBand';
+
+const ROWS_PER_BAND = 5;
 
 interface StoneLayerProps {
   geometry: BoardGeometry;
@@ -11,36 +11,26 @@ interface StoneLayerProps {
   deadStones?: readonly Point[];
 }
 
-export const StoneLayer = memo(function StoneLayerComponent({
+/** A phone redraws a whole SVG when any shape in it changes, so the stones are split into bands. */
+export function StoneLayer({
   geometry,
   board,
   deadStones,
 }: StoneLayerProps): ReactElement {
-  const paintId = useId();
-  const deadKeys = toPointKeySet(deadStones);
-  const columns = listColumns(geometry);
-  const stones = listRows(geometry).flatMap(y =>
-    columns.map(x => {
-      const color = board[y][x];
-      const key = getPointKey({ x, y });
-      return (
-        color && (
-          <StoneShape
-            key={key}
-            x={x}
-            y={y}
-            color={color}
-            isDead={deadKeys.has(key)}
-            paintId={paintId}
-          />
-        )
-      );
-    }),
-  );
+  const endY = geometry.last.y + 1;
   return (
-    <BoardLayer geometry={geometry}>
-      <StonePaints paintId={paintId} />
-      {stones}
-    </BoardLayer>
+    <>
+      {listRows(geometry)
+        .filter((_, index) => index % ROWS_PER_BAND === 0)
+        .map(firstY => (
+          <StoneBand
+            key={firstY}
+            geometry={geometry}
+            firstY={firstY}
+            rows={board.slice(firstY, Math.min(firstY + ROWS_PER_BAND, endY))}
+            deadStones={deadStones}
+          />
+        ))}
+    </>
   );
-});
+}

@@ -104,7 +104,7 @@ export function findNearestPoint(
 
 type Percentage = `${number}%`;
 
-export interface CellFrame {
+export interface Frame {
   position: 'absolute';
   left: Percentage;
   top: Percentage;
@@ -112,18 +112,29 @@ export interface CellFrame {
   height: Percentage;
 }
 
-/** The style that lays a view over the cell of `point`. */
-export function getCellFrame(
+type Area = Pick<BoardGeometry, 'left' | 'top' | 'width' | 'height'>;
+
+/** The style that lays a view over `area`, which is in SVG units. */
+export function getFrame(
   { left, top, width, height }: BoardGeometry,
-  { x, y }: Point,
-): CellFrame {
+  area: Area,
+): Frame {
   return {
     position: 'absolute',
-    left: `${(100 * ((x - 0.5) * CELL - left)) / width}%`,
-    top: `${(100 * ((y - 0.5) * CELL - top)) / height}%`,
-    width: `${(100 * CELL) / width}%`,
-    height: `${(100 * CELL) / height}%`,
+    left: `${(100 * (area.left - left)) / width}%`,
+    top: `${(100 * (area.top - top)) / height}%`,
+    width: `${(100 * area.width) / width}%`,
+    height: `${(100 * area.height) / height}%`,
   };
+}
+
+export function getCellFrame(geometry: BoardGeometry, { x, y }: Point): Frame {
+  return getFrame(geometry, {
+    left: (x - 0.5) * CELL,
+    top: (y - 0.5) * CELL,
+    width: CELL,
+    height: CELL,
+  });
 }
 
 /** One path for a circle on each of `points`. */

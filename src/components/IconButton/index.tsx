@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TOUCH_SIZE, usePalette, type Palette } from '../../theme';
 import { PressTarget } from '../PressTarget';
@@ -13,8 +13,19 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({
+/** `onPress` is usually a new function at each render; the drawing need not follow it. */
+const Glyph = memo(function GlyphComponent({
   icon: Icon,
+  color,
+}: {
+  icon: LucideIcon;
+  color: string;
+}): ReactElement {
+  return <Icon size={24} color={color} />;
+});
+
+export function IconButton({
+  icon,
   label,
   onPress,
   color = 'text',
@@ -29,7 +40,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, style]}
     >
-      <Icon size={24} color={palette[color]} />
+      <Glyph icon={icon} color={palette[color]} />
     </PressTarget>
   );
 }
