@@ -38,7 +38,7 @@ export function detectHandicap(board: Board): number {
 
 /**
  * Replays the game from `setup`, or names the first move that becomes illegal.
- * A handicap that matched the old stones follows the new ones.
+ * When White moves first, a handicap that matched the old stones follows the new ones.
  */
 export function replaceSetup(record: GameRecord, setup: Board): SetupResult {
   const result = recomputeMoves({ setup, moves: record.moves });
@@ -47,7 +47,9 @@ export function replaceSetup(record: GameRecord, setup: Board): SetupResult {
   }
   const edited = replaceMoves(record, result.moves);
   const { info } = edited;
-  const followsStones = info.handicap === detectHandicap(getSetupBoard(record));
+  const followsStones =
+    record.toMove === 'W' &&
+    info.handicap === detectHandicap(getSetupBoard(record));
   return {
     status: 'edited',
     record: {

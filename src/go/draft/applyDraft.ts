@@ -47,8 +47,6 @@ export function applyDraft(
   return {
     ...record,
     ...getRecordFields(draft),
-    // A game without moves stays a game.
-    type: record.type,
     moves: fitSolution(record, draft),
   };
 }

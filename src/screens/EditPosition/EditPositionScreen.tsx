@@ -21,7 +21,7 @@ export function EditPositionScreen({
       title={t('review.title.edit.fullBoard')}
     >
       {record =>
-        record.type === 'game' && record.moves.length > 0 ? (
+        record.type === 'game' ? (
           <SetupEditor record={record} />
         ) : (
           <PhotoLoader record={record} />

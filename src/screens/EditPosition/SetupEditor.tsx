@@ -11,7 +11,18 @@ import { reconcileScore } from '../../go/reconcileScore';
 import { getSetupBoard } from '../../go/replay';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLibraryStore } from '../../store';
+import type { Board } from '../../types/board';
 import type { GameRecord } from '../../types/record';
+
+function applySetup(record: GameRecord, setup: Board): GameRecord {
+  const result = replaceSetup(record, setup);
+  if (result.status === 'conflict') {
+    throw new RangeError(
+      `setup blocks the move at index ${result.blockedMove.index}`,
+    );
+  }
+  return result.record;
+}
 
 /** Edits the stones that a game starts from, and keeps its moves. */
 export function SetupEditor({ record }: { record: GameRecord }): ReactElement {
@@ -24,7 +35,6 @@ export function SetupEditor({ record }: { record: GameRecord }): ReactElement {
   const guard = useLeaveGuard(editor.isEdited);
   const { board } = editor.draft;
   const result = useMemo(() => replaceSetup(record, board), [record, board]);
-  const editedRecord = result.status === 'edited' ? result.record : record;
   const blocker =
     result.status === 'conflict'
       ? {
@@ -38,12 +48,12 @@ export function SetupEditor({ record }: { record: GameRecord }): ReactElement {
   function listWarnings(): string[] {
     const removesScore =
       record.score !== null &&
-      reconcileScore(record, editedRecord).score === null;
+      reconcileScore(record, applySetup(record, board)).score === null;
     return removesScore ? [t('review.warning.scoreRemoved')] : [];
   }
 
   async function saveSetup(): Promise<void> {
-    await updateRecord(record.id, () => editedRecord);
+    await updateRecord(record.id, stored => applySetup(stored, board));
     guard.leaveAfterSave();
   }
 
