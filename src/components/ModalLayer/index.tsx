@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { brandColors } from '../../theme';
 import { ModalToastHost } from '../ToastHost';
+import { TouchShield } from './TouchShield';
 
 interface ModalLayerProps {
   isVisible: boolean;
@@ -53,6 +54,7 @@ export function ModalLayer({
           style={styles.scrim}
         />
         {children}
+        <TouchShield />
         {isVisible && <ModalToastHost />}
       </GestureHandlerRootView>
     </Modal>
