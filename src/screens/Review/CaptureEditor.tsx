@@ -36,6 +36,10 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactElement {
 
   async function saveAndOpen(draft: PositionDraft): Promise<void> {
     const recordId = await saveRecord(draft);
+    // The user may have left during the write.
+    if (!navigation.isFocused()) {
+      return;
+    }
     // Reusing the key keeps the Library mounted.
     const [{ key }] = navigation.getState().routes;
     navigation.reset({
@@ -50,7 +54,9 @@ export function CaptureEditor({ capture }: { capture: Capture }): ReactElement {
   async function saveAndContinue(draft: PositionDraft): Promise<void> {
     await saveRecord(draft);
     showSuccess(t('review.problemSaved'));
-    navigation.popTo('Capture', { toMove: draft.toMove });
+    if (navigation.isFocused()) {
+      navigation.popTo('Capture', { toMove: draft.toMove });
+    }
   }
 
   const save = { label: t('common.save'), submitDraft: saveAndOpen };
