@@ -18,6 +18,7 @@ function getShownBoard(live: LiveState): Board {
 /**
  * The shown position, updated from `image` where the board is in plain view.
  * Each update is flagged, so that a misreading cannot rewrite a move unnoticed.
+ * An ignored stone, such as an undone move, is flagged and left out.
  */
 export async function createCorrectionDraft(
   analyzer: Analyzer,
@@ -42,7 +43,10 @@ export async function createCorrectionDraft(
   const reading = await analyzer.runTask('readBoard', { image, grid });
   const ignoredPoints = live.ignoredReadings.map(({ point }) => point);
   const board = mergeReading(shownBoard, reading, ignoredPoints);
-  const flaggedPoints = diffBoards(shownBoard, board).map(({ point }) => point);
+  const seenBoard = mergeReading(shownBoard, reading, []);
+  const flaggedPoints = diffBoards(shownBoard, seenBoard).map(
+    ({ point }) => point,
+  );
   return { ...draft, board, flaggedPoints };
 }
 
