@@ -8,6 +8,11 @@ function cleanLine(text: string): string {
   return text.replace(/[\r\n\t]+/g, ' ').trim();
 }
 
+/** Other Go apps read a rank such as 1d only in half-width characters. */
+function cleanRank(text: string): string {
+  return cleanLine(text.normalize('NFKC'));
+}
+
 /** A parser returns null for invalid text, which `schema` then rejects. */
 function createInputSchema<Value>(
   parseText: (text: string) => Value | null,
@@ -19,9 +24,9 @@ function createInputSchema<Value>(
 /** Converts typed text to `GameInfo`, whose own schema holds the limits. */
 export const formSchema = gameInfoSchema.extend({
   blackName: createInputSchema(cleanLine, shape.blackName),
-  blackRank: createInputSchema(cleanLine, shape.blackRank),
+  blackRank: createInputSchema(cleanRank, shape.blackRank),
   whiteName: createInputSchema(cleanLine, shape.whiteName),
-  whiteRank: createInputSchema(cleanLine, shape.whiteRank),
+  whiteRank: createInputSchema(cleanRank, shape.whiteRank),
   capturesBlack: createInputSchema(parseCount, shape.capturesBlack),
   capturesWhite: createInputSchema(parseCount, shape.capturesWhite),
   komi: createInputSchema(parseKomi, shape.komi),
