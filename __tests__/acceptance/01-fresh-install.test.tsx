@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 test('a fresh install shows the empty message and no records', async () => {
   await renderApp();
 

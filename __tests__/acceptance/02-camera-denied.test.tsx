@@ -3,6 +3,8 @@ import { createFakeServices } from '../../dev/fakeServices';
 import { openCapture } from '../support/capture';
 import { pressButton } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 test('without camera permission, New Capture offers the settings and Import', async () => {
   const services = createFakeServices();
   services.camera.store.setState({ permission: 'denied' });

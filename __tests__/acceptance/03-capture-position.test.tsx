@@ -5,6 +5,8 @@ import { renderBoardScene } from '../../dev/synthetic';
 import { copySgf, NINE_STONES, takePhoto } from '../support/capture';
 import { pressButton } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 test('a photo of a 9×9 board becomes a record and SGF with its nine stones', async () => {
   const services = createFakeServices();
   const { image } = renderBoardScene({

@@ -5,6 +5,8 @@ import { parseBoard } from '../../src/go/board';
 import { copySgf, takePhoto } from '../support/capture';
 import { loadStoredRecords, pressButton } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 const PROBLEM = parseBoard(`
   . O . . X . .
   . O O X . . .

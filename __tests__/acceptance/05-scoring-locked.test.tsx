@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton, renderApp } from '../support/renderApp';
+import { openRecord, pressButton } from '../support/renderApp';
 import { buildFinishedRecord } from '../support/scoring';
 
+jest.useFakeTimers();
+
 test('without an unlock, Score opens the Store instead of Scoring', async () => {
-  await renderApp({ records: [buildFinishedRecord()] });
-  await pressButton(/^Untitled/);
+  await openRecord(buildFinishedRecord());
 
   await pressButton('Score, locked');
 

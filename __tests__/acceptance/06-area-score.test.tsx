@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { pressButton } from '../support/renderApp';
 import { openScoring } from '../support/scoring';
 
+jest.useFakeTimers();
+
 test('area 41 against 40 with komi 6.5 shows W+5.5 and explains it', async () => {
   await openScoring();
   expect(await screen.findByText('W+5.5')).toBeVisible();

@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, restartApp } from '../support/renderApp';
 import { openScoring } from '../support/scoring';
 
+jest.useFakeTimers();
+
 test('after 366 days Score is locked again and the saved result stays', async () => {
   const services = await openScoring();
   await screen.findByText('W+5.5');

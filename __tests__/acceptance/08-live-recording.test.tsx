@@ -1,13 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakeServices';
-import {
-  advanceTime,
-  formatMoves,
-  playBoard,
-  showRenderedBoard,
-  startLiveRecording,
-} from '../support/live';
-import { loadStoredRecords, pressButton } from '../support/renderApp';
+import { formatMoves } from '../go/notation';
+import { showRenderedBoard, startLiveRecording } from '../support/live';
+import { playBoard } from '../support/liveServices';
+import { loadOnlyRecord, pressButton } from '../support/renderApp';
+import { advanceTime } from '../support/timers';
 
 jest.useFakeTimers();
 
@@ -40,11 +37,11 @@ test('a move appears after two stable frames, and a white capture is counted', a
 
   await pressButton('Finish');
   await screen.findByLabelText('Edit Info');
-  const [record] = await loadStoredRecords(services);
+  const record = await loadOnlyRecord(services);
   expect(record).toMatchObject({
     type: 'game',
     boardSize: 19,
     info: { capturesBlack: 0, capturesWhite: 1 },
   });
-  expect(formatMoves(record)).toBe('B A1, W B1, B Q16, W A2');
+  expect(formatMoves(record.moves, 19)).toBe('B A1, W B1, B Q16, W A2');
 });

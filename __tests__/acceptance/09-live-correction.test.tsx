@@ -1,12 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeServices } from '../../dev/fakeServices';
+import { formatMoves } from '../go/notation';
 import {
-  formatMoves,
-  playBoard,
+  openCorrection,
   showRenderedBoard,
   startLiveRecording,
 } from '../support/live';
-import { loadStoredRecords, pressButton, tapPoint } from '../support/renderApp';
+import { playBoard } from '../support/liveServices';
+import { loadOnlyRecord, pressButton, tapPoint } from '../support/renderApp';
 
 jest.useFakeTimers();
 
@@ -20,8 +21,7 @@ test('two stones at once are unclear, and recording continues from the corrected
   expect(screen.getByText('Move 0')).toBeVisible();
 
   // The white stone was dropped by accident, so the player removes it.
-  await userEvent.press(screen.getAllByLabelText('Correct')[0]);
-  await screen.findByText('Correct the board');
+  await openCorrection();
   await tapPoint('C3');
   await showRenderedBoard(services, playBoard('E5'));
   await pressButton('Continue');
@@ -30,6 +30,6 @@ test('two stones at once are unclear, and recording continues from the corrected
 
   await showRenderedBoard(services, playBoard('E5 G7'));
   await screen.findByText('Move 2');
-  const [record] = await loadStoredRecords(services);
-  expect(formatMoves(record)).toBe('B E5, W G7');
+  const record = await loadOnlyRecord(services);
+  expect(formatMoves(record.moves)).toBe('B E5, W G7');
 });

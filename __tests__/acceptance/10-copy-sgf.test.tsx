@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { buildRecord } from '../../dev/samples/records';
 import { pressButton, renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 test('Copy SGF puts the names and ranks on the clipboard', async () => {
   const record = buildRecord({
     info: {

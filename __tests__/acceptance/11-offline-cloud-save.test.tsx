@@ -6,6 +6,8 @@ import {
   renderApp,
 } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 test('saving to cloud files offline shows an error and leaves the record unchanged', async () => {
   const record = buildRecord();
   const services = await renderApp({ records: [record] });

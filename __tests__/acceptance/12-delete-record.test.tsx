@@ -1,6 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildRecord } from '../../dev/samples/records';
-import { pressInDialog, renderApp, restartApp } from '../support/renderApp';
+import {
+  performAccessibilityAction,
+  pressInDialog,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
+
+jest.useFakeTimers();
 
 test('a deleted record leaves the Library and does not return after a restart', async () => {
   const record = buildRecord({
@@ -9,11 +16,7 @@ test('a deleted record leaves the Library and does not return after a restart', 
   const services = await renderApp({ records: [record] });
 
   // The swipe and this action share one handler; e2e/flows covers the real gesture.
-  fireEvent(
-    await screen.findByLabelText(/^Mina vs Tomas/),
-    'accessibilityAction',
-    { nativeEvent: { actionName: 'delete' } },
-  );
+  await performAccessibilityAction(/^Mina vs Tomas/, 'delete');
   await pressInDialog('Delete');
   expect(await screen.findByText('No records yet')).toBeVisible();
 

@@ -6,6 +6,8 @@ import { ServiceError } from '../../src/services/ServiceError';
 import { getKey } from '../../src/storage/recordKeys';
 import { pressButton, renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 const CLOUD_LABEL = /^Save to cloud files/;
 const START_DATE = new Date(2027, 0, 10, 1);
 

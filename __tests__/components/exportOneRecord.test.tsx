@@ -1,9 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { buildRecord } from '../../dev/samples/records';
+import { ToastView } from '../../src/components/ToastHost/ToastView';
 import { serializeSgf } from '../../src/go/sgf';
 import { ServiceError } from '../../src/services/ServiceError';
 import { pressButton, renderApp } from '../support/renderApp';
+
+jest.useFakeTimers();
 
 const RECORD = buildRecord({ info: { blackName: 'Mina', whiteName: 'Tomas' } });
 const FILE = {
@@ -26,7 +29,7 @@ function expectIdleSheet() {
   expect(screen.queryByLabelText('Loading')).toBeNull();
 }
 
-test('Open in another app hands over the file and closes the sheet', async () => {
+test('Open in another app shares the file and closes the sheet', async () => {
   const { sharing } = await openSheet();
 
   await pressButton('Open in another app');
@@ -46,7 +49,7 @@ test('E-mail opens a draft with the file attached and leaves the sheet open', as
   expectIdleSheet();
 });
 
-test('E-mail without a mail account points to another way', async () => {
+test('E-mail without a mail account explains the failure', async () => {
   const { sharing } = await openSheet();
   jest
     .spyOn(sharing, 'composeMail')
@@ -66,7 +69,7 @@ test.each(['E-mail', 'Open in another app', CLOUD_LABEL])(
 
     await pressButton(label);
 
-    expect(screen.queryByText(/shared|opened|Saved|try again/)).toBeNull();
+    expect(screen.UNSAFE_queryByType(ToastView)).toBeNull();
     expect(cloudFiles.files).toEqual([]);
     expectIdleSheet();
   },

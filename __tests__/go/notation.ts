@@ -21,6 +21,7 @@ export function setPoints(text, board = EMPTY_BOARD) {
   return applyChanges(board, changes);
 }
 
+/** Writes moves as `B E5, W pass`. */
 export function formatMoves(moves, boardSize = BOARD_SIZE) {
   return moves
     .map(

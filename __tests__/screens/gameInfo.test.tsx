@@ -1,13 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildRecord } from '../../dev/samples/records';
 import { createEmptyBoard } from '../../src/go/board';
-import { countScore } from '../../src/go/scoring';
 import {
-  loadStoredRecords,
+  loadOnlyRecord,
   pressButton,
   pressInDialog,
   renderApp,
 } from '../support/renderApp';
+import { countAreaScore } from '../support/scoring';
+
+jest.useFakeTimers();
 
 async function openEditor(fields = {}, otherRecords = []) {
   const records = [buildRecord(fields), ...otherRecords];
@@ -31,7 +33,7 @@ async function fillFields(textsByLabel) {
 async function saveRecord(services) {
   await pressButton('Save');
   await screen.findByText('Game info saved');
-  return (await loadStoredRecords(services))[0];
+  return loadOnlyRecord(services);
 }
 
 test('every field is saved in its normal form', async () => {
@@ -103,7 +105,7 @@ test.each([
   },
 );
 
-test('an error appears on leaving the field and goes once it is corrected', async () => {
+test('an error appears on leaving the field and disappears once it is corrected', async () => {
   await openEditor();
 
   await fillFields({ Komi: 'x' });
@@ -138,15 +140,7 @@ test('a suggested player fills in the name and the rank', async () => {
 });
 
 test('a new komi recounts the saved score and its result', async () => {
-  const { score } = countScore({
-    board: createEmptyBoard(19),
-    deadStones: [],
-    rules: 'area',
-    komi: 7.5,
-    captures: { B: 0, W: 0 },
-    excludesSekiEyes: false,
-    handicapCompensation: 0,
-  });
+  const score = countAreaScore(createEmptyBoard(19));
   const services = await openEditor({ score, info: { result: 'W+7.5' } });
 
   await fillFields({ Komi: '0.5' });
@@ -195,5 +189,5 @@ test('Discard leaves the record unchanged', async () => {
   await pressInDialog('Discard');
 
   expect(screen.queryByLabelText('Black name')).toBeNull();
-  expect((await loadStoredRecords(services))[0].info.event).toBe('');
+  expect((await loadOnlyRecord(services)).info.event).toBe('');
 });

@@ -10,6 +10,8 @@ import {
   restartApp,
 } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 async function openSettings(options = {}) {
   const services = await renderApp(options);
   await pressButton('Settings');
@@ -90,6 +92,19 @@ test('an abandoned sign-in leaves the account unlinked, without a spinner', asyn
 
   expect(screen.getByLabelText('Link')).toBeEnabled();
   expect(screen.queryByText('Dropbox linked')).toBeNull();
+});
+
+test('a failed write of cloudLinked leaves the account unlinked', async () => {
+  const services = await openSettings();
+  const link = jest.spyOn(services.cloudFiles, 'link');
+  services.failWrites(operation => operation === 'setMany');
+
+  await pressButton('Link');
+
+  await screen.findByText(/^Your phone is full/);
+  await expect(link.mock.results[0].value).resolves.toBe('linked');
+  expect(services.cloudFiles.hasToken()).toBe(false);
+  expect(screen.getByText('Dropbox · not linked')).toBeOnTheScreen();
 });
 
 test('linking is refused offline', async () => {

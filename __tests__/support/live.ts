@@ -1,34 +1,12 @@
-import { act, screen } from '@testing-library/react-native';
-import { createFakeServices } from '../../dev/fakeServices';
-import { parseMoves } from '../../dev/samples/games';
-import {
-  createSimulatedGrid,
-  createObservation,
-} from '../../dev/simulation/observation';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderBoardScene } from '../../dev/synthetic';
-import { createEmptyBoard } from '../../src/go/board';
-import { formatPoint } from '../../src/go/coordinates';
-import { applyMove } from '../../src/go/replay';
-import { interpretObservation } from '../../src/live/frameAnalysis';
+import { formatMoves as formatMoveList } from '../go/notation';
+import { createFrame, createLiveServices } from './liveServices';
 import { pressButton, renderApp } from './renderApp';
+import { advanceTime } from './timers';
 
-/** Covers the default interval and the confirming frames. */
-const SETTLE_TIME_MS = 6000;
-
-/** The position after `coordinates`, played in turn from Black. */
-export function playBoard(coordinates, boardSize = 9) {
-  const moves = coordinates === '' ? [] : parseMoves(boardSize, coordinates);
-  return moves.reduce(applyMove, createEmptyBoard(boardSize));
-}
-
-/** Writes moves as `B E5, W pass`. */
 export function formatMoves({ moves, boardSize }) {
-  return moves
-    .map(
-      ({ color, point }) =>
-        `${color} ${point ? formatPoint(point, boardSize) : 'pass'}`,
-    )
-    .join(', ');
+  return formatMoveList(moves, boardSize);
 }
 
 /** Puts a rendered board in front of the camera. */
@@ -41,53 +19,6 @@ export function showRenderedBoard(services, board, hand = undefined) {
     height: 640,
   });
   return act(async () => services.camera.store.setState({ scene: image }));
-}
-
-/** A frame without pixels: a board, or the status `boardLost` or `blackFrame`. */
-export function createFrame(content) {
-  return { width: 4, height: 3, data: new Uint8Array(48), content };
-}
-
-function createReading(board) {
-  return { board, confidences: board.map(row => row.map(() => 1)) };
-}
-
-const FAULTLESS_TASKS = {
-  recognizeBoard: ({ content }) =>
-    Array.isArray(content)
-      ? {
-          status: 'recognized',
-          grid: createSimulatedGrid(content.length),
-          reading: createReading(content),
-          region: null,
-        }
-      : { status: 'boardNotFound' },
-  readBoard: ({ image: { content }, grid }) =>
-    createReading(
-      Array.isArray(content) ? content : createEmptyBoard(grid.rowCount),
-    ),
-  analyzeLiveFrame: ({ image: { content }, ...context }) =>
-    interpretObservation(
-      context,
-      Array.isArray(content) ? createObservation(content) : { status: content },
-    ),
-};
-
-/** Services whose vision reads frames of `createFrame` without fault; the state machine is real. */
-export function createLiveServices(content = playBoard('')) {
-  const services = createFakeServices();
-  services.analyzer.runTask = async (name, input) =>
-    FAULTLESS_TASKS[name](input);
-  services.camera.store.setState({ scene: createFrame(content) });
-  return services;
-}
-
-/** Requires fake timers. */
-export async function advanceTime(durationMs = SETTLE_TIME_MS) {
-  // Short steps let React commit between two frames.
-  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 500) {
-    await act(() => jest.advanceTimersByTimeAsync(500));
-  }
 }
 
 /** Shows `content` to the camera for long enough to be confirmed. */
@@ -110,4 +41,9 @@ export async function startLiveRecording(services = createLiveServices()) {
   await pressButton('Start');
   await screen.findByText('Watching');
   return services;
+}
+
+export async function openCorrection() {
+  await userEvent.press(screen.getAllByLabelText('Correct')[0]);
+  await screen.findByText('Correct the board');
 }

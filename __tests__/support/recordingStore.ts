@@ -3,12 +3,8 @@ import { createSimulatedGrid } from '../../dev/simulation/observation';
 import { createLiveSession, startRecording } from '../../src/live';
 import { createAppScope } from '../../src/store';
 import { createRecordingStore } from '../../src/store/live/recordingStore';
-import {
-  createFrame,
-  createLiveServices,
-  formatMoves,
-  playBoard,
-} from './live';
+import { formatMoves } from '../go/notation';
+import { createFrame, createLiveServices, playBoard } from './liveServices';
 
 const RECORD_ID = 'game';
 export const INTERVAL_MS = 4000;
@@ -41,7 +37,7 @@ export async function openRecording(services) {
     await jest.advanceTimersByTimeAsync(INTERVAL_MS + 1000);
   }
   const getStoredMoves = async () =>
-    formatMoves((await loadStoredRecording(services)).record);
+    formatMoves((await loadStoredRecording(services)).record.moves);
   return {
     services,
     getState: store.getState,

@@ -1,4 +1,5 @@
 import {
+  act,
   fireEvent,
   render,
   screen,
@@ -10,7 +11,10 @@ import { createFakeServices } from '../../dev/fakeServices';
 import { storeRecords, storeUnlock } from '../../dev/samples/seedStorage';
 import { createAppScope } from '../../src/store';
 
-/** Starts the app on fakes and waits for the Library. */
+/**
+ * Starts the app on fakes and waits for the Library. Requires fake timers,
+ * because a real timer of a list or a toast can fire outside `act`.
+ */
 export async function renderApp({
   services = createFakeServices(),
   records = [],
@@ -41,12 +45,23 @@ export async function pressInDialog(label) {
   await userEvent.press(within(dialog).getByLabelText(label));
 }
 
+export async function performAccessibilityAction(label, actionName) {
+  const element = await screen.findByLabelText(label);
+  await act(async () =>
+    fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }),
+  );
+}
+
 /** Selects a board point by its coordinate, such as `D4`. */
-export async function tapPoint(coordinate) {
-  const point = await screen.findByLabelText(new RegExp(`^${coordinate}, `));
-  fireEvent(point, 'accessibilityAction', {
-    nativeEvent: { actionName: 'activate' },
-  });
+export function tapPoint(coordinate) {
+  return performAccessibilityAction(new RegExp(`^${coordinate}, `), 'activate');
+}
+
+/** Starts the app with `record` and opens it; `record` must have no player names. */
+export async function openRecord(record, options = {}) {
+  const services = await renderApp({ ...options, records: [record] });
+  await pressButton(/^Untitled/);
+  return services;
 }
 
 /** Reads every record from storage, as a restarted app would. */
@@ -57,4 +72,17 @@ export async function loadStoredRecords(services) {
     summaries.map(({ id }) => records.loadRecord(id)),
   );
   return stored.map(({ value }) => value);
+}
+
+/** Fails unless exactly one record is stored. */
+export async function loadOnlyRecord(services) {
+  const records = await loadStoredRecords(services);
+  expect(records).toHaveLength(1);
+  return records[0];
+}
+
+/** Waits until an editor has returned to the record, and reads that from storage. */
+export async function loadSavedRecord(services) {
+  await screen.findByLabelText('Export');
+  return loadOnlyRecord(services);
 }

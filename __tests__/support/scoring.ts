@@ -1,6 +1,7 @@
 import { buildRecord, getPositionFields } from '../../dev/samples/records';
 import { parseBoard } from '../../src/go/board';
-import { pressButton, renderApp } from './renderApp';
+import { countScore } from '../../src/go/scoring';
+import { openRecord, pressButton } from './renderApp';
 
 /** Black's area is 41 and White's 40. */
 export const FINISHED_BOARD = parseBoard(`
@@ -22,9 +23,21 @@ export function buildFinishedRecord(board = FINISHED_BOARD, info = {}) {
   });
 }
 
+/** The area score of `board` with komi 7.5 and no dead stones. */
+export function countAreaScore(board) {
+  return countScore({
+    board,
+    deadStones: [],
+    rules: 'area',
+    komi: 7.5,
+    captures: { B: 0, W: 0 },
+    excludesSekiEyes: false,
+    handicapCompensation: 0,
+  }).score;
+}
+
 export async function openScoring(record = buildFinishedRecord()) {
-  const services = await renderApp({ records: [record], unlock: 'scoring' });
-  await pressButton(/^Untitled/);
+  const services = await openRecord(record, { unlock: 'scoring' });
   await pressButton('Score');
   return services;
 }

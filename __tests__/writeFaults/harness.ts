@@ -12,8 +12,9 @@
 import { screen } from '@testing-library/react-native';
 import { createFakeScreenReader } from '../../dev/device.fake';
 import { buildRecord } from '../../dev/samples/records';
-import { advanceTime, createLiveServices } from '../support/live';
+import { createLiveServices } from '../support/liveServices';
 import { pressButton, renderApp } from '../support/renderApp';
+import { advanceTime } from '../support/timers';
 import { hasLabel, hasText, storeWithPhotos } from './flows/support';
 import {
   commitProposals,

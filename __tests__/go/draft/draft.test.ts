@@ -19,16 +19,13 @@ import {
 } from '../../../src/go/draft';
 import { CORNERS } from '../../../src/types/board';
 import { createGridProjection } from '../../../src/vision/gridProjection';
+import { createReading } from '../../support/reading';
 
 const CELL_SIZE = 0.04;
 const PROBLEM = parseBoard(`
   . X .
   O . X
 `);
-
-function createReading(board, confidence = 1) {
-  return { board, confidences: board.map(row => row.map(() => confidence)) };
-}
 
 function createProblemDraft(board = PROBLEM, corner = 'tl') {
   const cols = board[0].length;

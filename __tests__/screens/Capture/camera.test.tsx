@@ -1,12 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
+import { createAppScope } from '../../../src/store';
+import { changeAppState } from '../../support/appState';
 import {
   createScriptedServices,
   openCapture,
   takePhoto,
 } from '../../support/capture';
 import { pressButton, restartApp } from '../../support/renderApp';
-import { startScope } from '../../support/storage';
+
+jest.useFakeTimers();
 
 const TIP_TITLE = 'For the best reading';
 
@@ -16,19 +18,9 @@ function openWithCamera(cameraState) {
   return openCapture(services);
 }
 
-function changeAppState(appState) {
-  return act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener(appState),
-    ),
-  );
-}
-
-beforeEach(() => AppState.addEventListener.mockClear());
-
 test('starts with the default size from Settings', async () => {
   const services = createScriptedServices();
-  const { settingsStore } = await startScope(services);
+  const { settingsStore } = createAppScope(services);
   await settingsStore.getState().updateSettings({ defaultSize: 13 });
 
   await openCapture(services);
@@ -65,6 +57,7 @@ test('shows the framing tip until it is dismissed', async () => {
   await pressButton('Got it');
   await restartApp(services);
   await pressButton('New Capture');
+  await screen.findByLabelText('Take photo');
 
   expect(screen.queryByText(TIP_TITLE)).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { ToastView } from '../../../src/components/ToastHost/ToastView';
 import { ServiceError } from '../../../src/services/ServiceError';
 import {
   createBlankImage,
@@ -8,6 +9,8 @@ import {
   openCapture,
 } from '../../support/capture';
 import { pressButton } from '../../support/renderApp';
+
+jest.useFakeTimers();
 
 const PICKED_URI = 'picked.heic';
 const DECODED_URI = 'decoded.jpg';
@@ -27,12 +30,13 @@ test('opens an imported photo in Review and removes the picked copy', async () =
   expect(removedUris).toEqual([PICKED_URI]);
 });
 
-test('stays on the camera when the picker is canceled', async () => {
+test('stays on the camera without an error when the picker is canceled', async () => {
   await openCapture();
 
   await pressButton('Import');
 
   expect(screen.getByLabelText('Take photo')).toBeEnabled();
+  expect(screen.UNSAFE_queryByType(ToastView)).toBeNull();
 });
 
 test('explains an unreadable photo', async () => {

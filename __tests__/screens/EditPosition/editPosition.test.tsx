@@ -10,13 +10,15 @@ import {
   takePhoto,
 } from '../../support/capture';
 import {
-  loadStoredRecords,
+  loadSavedRecord,
+  openRecord,
   pressButton,
   pressInDialog,
-  renderApp,
   tapPoint,
 } from '../../support/renderApp';
 import { openScoring } from '../../support/scoring';
+
+jest.useFakeTimers();
 
 const SOLVED_PROBLEM = buildRecord({
   type: 'problem',
@@ -32,21 +34,12 @@ const SOLVED_PROBLEM = buildRecord({
 });
 
 async function openEditor(record) {
-  const services = await renderApp({
+  const services = await openRecord(record, {
     services: createScriptedServices(),
-    records: [record],
   });
-  await pressButton(/^Untitled/);
   await pressButton('Edit position');
   await screen.findByLabelText('Rotate');
   return services;
-}
-
-async function loadSavedRecord(services) {
-  await screen.findByLabelText('Export');
-  const records = await loadStoredRecords(services);
-  expect(records).toHaveLength(1);
-  return records[0];
 }
 
 test('updates the stones and keeps the game information', async () => {

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { parseMoves } from '../../../dev/samples/games';
 import { buildRecord } from '../../../dev/samples/records';
-import { formatMoves } from '../../support/live';
+import { formatMoves } from '../../go/notation';
 import {
-  loadStoredRecords,
+  loadOnlyRecord,
+  openRecord,
   pressButton,
   pressInDialog,
-  renderApp,
   tapPoint,
 } from '../../support/renderApp';
 
@@ -17,10 +17,9 @@ const MOVES = parseMoves(9, 'A1 B1 E5 A2 G7');
 
 async function openMove(moveNumber, { moves = MOVES, capturesWhite = 1 } = {}) {
   const info = { capturesWhite };
-  const services = await renderApp({
-    records: [buildRecord({ type: 'game', boardSize: 9, moves, info })],
-  });
-  await pressButton(/^Untitled/);
+  const services = await openRecord(
+    buildRecord({ type: 'game', boardSize: 9, moves, info }),
+  );
   await pressButton('Fix this move');
   await screen.findByText('Fix a move');
   for (let number = moves.length; number > moveNumber; number--) {
@@ -32,13 +31,25 @@ async function openMove(moveNumber, { moves = MOVES, capturesWhite = 1 } = {}) {
 async function saveRecord(services) {
   await pressButton('Save');
   await screen.findByText('Moves saved');
-  return (await loadStoredRecords(services))[0];
+  return loadOnlyRecord(services);
+}
+
+async function saveAndFormatMoves(services) {
+  return formatMoves((await saveRecord(services)).moves);
+}
+
+async function insertBeforeMove3() {
+  const services = await openMove(3);
+  await pressButton('Insert');
+  await pressButton('Before move 3');
+  await tapPoint('C7');
+  return services;
 }
 
 test('relocates a move and keeps the later ones', async () => {
   const services = await openMove(3);
   await tapPoint('E6');
-  expect(formatMoves(await saveRecord(services))).toBe(
+  expect(await saveAndFormatMoves(services)).toBe(
     'B A1, W B1, B E6, W A2, B G7',
   );
 });
@@ -46,23 +57,24 @@ test('relocates a move and keeps the later ones', async () => {
 test('turns a move into a pass', async () => {
   const services = await openMove(3);
   await pressButton('Pass');
-  expect(formatMoves(await saveRecord(services))).toBe(
+  expect(await saveAndFormatMoves(services)).toBe(
     'B A1, W B1, B pass, W A2, B G7',
   );
 });
 
-test('inserts a missing pair of moves with alternating colors', async () => {
-  const services = await openMove(3);
-  await pressButton('Insert');
-  await pressButton('Before move 3');
-  await tapPoint('C7');
+test('warns when an insertion makes one color play twice', async () => {
+  await insertBeforeMove3();
   expect(
     screen.getByText('Black plays twice in a row, at moves 3 and 4.'),
   ).toBeVisible();
+});
+
+test('inserts a missing pair of moves with alternating colors', async () => {
+  const services = await insertBeforeMove3();
   await pressButton('Insert');
   await pressButton('After move 3');
   await pressButton('Pass');
-  expect(formatMoves(await saveRecord(services))).toBe(
+  expect(await saveAndFormatMoves(services)).toBe(
     'B A1, W B1, B C7, W pass, B E5, W A2, B G7',
   );
 });
@@ -71,7 +83,7 @@ test('swaps with the previous move of the same color', async () => {
   const services = await openMove(5);
   await pressButton('Swap');
   await pressButton('Move 3, Black E5');
-  expect(formatMoves(await saveRecord(services))).toBe(
+  expect(await saveAndFormatMoves(services)).toBe(
     'B A1, W B1, B G7, W A2, B E5',
   );
 });
@@ -92,7 +104,7 @@ test('a game whose only move was deleted accepts a new one', async () => {
   await pressButton('White');
   await tapPoint('D4');
   const record = await saveRecord(services);
-  expect([formatMoves(record), record.toMove]).toEqual(['W D4', 'W']);
+  expect([formatMoves(record.moves), record.toMove]).toEqual(['W D4', 'W']);
 });
 
 test('confirms a guessed order', async () => {
@@ -113,18 +125,18 @@ test('refuses an occupied point', async () => {
   expect(screen.getByLabelText('Save')).toBeDisabled();
 });
 
-test('names a later move that is in the way and offers to swap with it', async () => {
+test('names a conflicting later move and offers to swap with it', async () => {
   const services = await openMove(3);
   await tapPoint('G7');
   await pressButton(
     /move 5, Black G7, would land on another stone.*Swap them$/,
   );
-  expect(formatMoves(await saveRecord(services))).toBe(
+  expect(await saveAndFormatMoves(services)).toBe(
     'B A1, W B1, B G7, W A2, B E5',
   );
 });
 
-test('a conflict after a deletion names the move by its present number', async () => {
+test('a conflict after a deletion names the move by its current number', async () => {
   await openMove(4, { moves: parseMoves(9, 'A1 B1 E5 A2 G7 A1') });
   await pressButton('Delete');
   expect(screen.getByText(/move 6, White A1, would land/)).toBeVisible();
@@ -155,5 +167,5 @@ test('leaving an edit asks first and stores nothing', async () => {
   await pressButton('Back');
   await pressInDialog('Discard');
   await screen.findByLabelText('Edit Info');
-  expect((await loadStoredRecords(services))[0].moves).toEqual(MOVES);
+  expect((await loadOnlyRecord(services)).moves).toEqual(MOVES);
 });

@@ -8,6 +8,8 @@ import {
   renderApp,
 } from '../../support/renderApp';
 
+jest.useFakeTimers();
+
 const records = createSampleRecords(new Date(2027, 0, 10, 19, 42));
 
 test('a row names the players, type, size, move count, date and event', async () => {
@@ -42,7 +44,7 @@ test('a search without matches offers all records again', async () => {
   expect(screen.getByText('Mina vs Tomas')).toBeVisible();
 });
 
-test('deleting all selected records spares those that the filter hides', async () => {
+test('deleting all selected records keeps those that the filter hides', async () => {
   const services = await renderApp({ records });
   await pressButton('Select');
   await pressButton('Select all');

@@ -5,7 +5,11 @@ import {
   createCorrection,
   createCorrectionDraft,
 } from '../../../src/screens/LiveRecording/correctionDraft';
-import { createFrame, createLiveServices, playBoard } from '../../support/live';
+import {
+  createFrame,
+  createLiveServices,
+  playBoard,
+} from '../../support/liveServices';
 
 const { analyzer } = createLiveServices();
 const board = playBoard('C3 G6 D7');

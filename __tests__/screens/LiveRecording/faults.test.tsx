@@ -1,19 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
 import { getKey } from '../../../src/storage/recordKeys';
+import { formatMoves } from '../../go/notation';
+import { changeAppState } from '../../support/appState';
+import { showFrame, startLiveRecording } from '../../support/live';
+import { playBoard } from '../../support/liveServices';
 import {
-  advanceTime,
-  formatMoves,
-  playBoard,
-  showFrame,
-  startLiveRecording,
-} from '../../support/live';
-import {
-  loadStoredRecords,
+  loadOnlyRecord,
   pressButton,
   pressInDialog,
   restartApp,
 } from '../../support/renderApp';
+import { advanceTime } from '../../support/timers';
 
 jest.useFakeTimers();
 
@@ -29,16 +26,6 @@ async function expectSecondMoveRecorded(services) {
   expect(screen.getByText('Watching')).toBeVisible();
 }
 
-function setAppState(appState) {
-  act(() =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener(appState),
-    ),
-  );
-}
-
-beforeEach(() => AppState.addEventListener.mockClear());
-
 test('the Library resumes a game after a crash', async () => {
   const services = await recordFirstMove();
   await restartApp(services);
@@ -48,11 +35,11 @@ test('the Library resumes a game after a crash', async () => {
 
 test('the background releases the camera, and the game continues afterwards', async () => {
   const services = await recordFirstMove();
-  setAppState('background');
+  await changeAppState('background');
   await showFrame(services, playBoard('E5 C3'));
   expect(services.camera.store.getState().activeViewCount).toBe(0);
 
-  setAppState('active');
+  await changeAppState('active');
   await expectSecondMoveRecorded(services);
 });
 
@@ -100,7 +87,7 @@ test('a game can be finished after camera access was withdrawn', async () => {
 
 test('a game with an unreadable session can still be finished', async () => {
   const services = await recordFirstMove();
-  const [{ id }] = await loadStoredRecords(services);
+  const { id } = await loadOnlyRecord(services);
   await restartApp(services);
   await services.keyValueStorage.setMany({ [getKey('live', id)]: '{' });
   await pressButton(/Resume$/);
@@ -108,7 +95,7 @@ test('a game with an unreadable session can still be finished', async () => {
   await pressButton('Finish');
 
   await screen.findByLabelText('Edit Info');
-  expect(formatMoves((await loadStoredRecords(services))[0])).toBe('B E5');
+  expect(formatMoves((await loadOnlyRecord(services)).moves)).toBe('B E5');
   expect(await services.keyValueStorage.getAllKeys()).not.toContain(
     getKey('live', id),
   );
@@ -149,12 +136,15 @@ test('a failed write is shown, and leaving warns about it', async () => {
   expect(await screen.findByText(/they may be lost/)).toBeVisible();
 });
 
-test('leaving asks first, then releases the camera and offers to resume', async () => {
+test('Stay in the leave dialog keeps the camera running', async () => {
   const services = await recordFirstMove();
   await pressButton('Back');
   await pressInDialog('Stay');
   expect(services.camera.store.getState().activeViewCount).toBe(1);
+});
 
+test('leaving releases the camera and offers to resume', async () => {
+  const services = await recordFirstMove();
   await pressButton('Back');
   await pressInDialog('Leave');
   expect(await screen.findByLabelText(/Resume$/)).toBeVisible();

@@ -1,19 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { applyChanges } from '../../../src/go/board';
 import { createAppScope } from '../../../src/store';
-import {
-  advanceTime,
-  createLiveServices,
-  formatMoves,
-  openLiveSetup,
-  playBoard,
-  showFrame,
-} from '../../support/live';
-import {
-  loadStoredRecords,
-  pressButton,
-  tapPoint,
-} from '../../support/renderApp';
+import { formatMoves } from '../../go/notation';
+import { openLiveSetup, showFrame } from '../../support/live';
+import { createLiveServices, playBoard } from '../../support/liveServices';
+import { loadOnlyRecord, pressButton, tapPoint } from '../../support/renderApp';
+import { advanceTime } from '../../support/timers';
 
 jest.useFakeTimers();
 
@@ -29,7 +21,14 @@ const HANDICAP_BOARD = applyChanges(
 async function startAndLoadRecord(services) {
   await pressButton('Start');
   await screen.findByText('Live Recording');
-  return (await loadStoredRecords(services))[0];
+  return loadOnlyRecord(services);
+}
+
+async function enterBlackName() {
+  await pressButton(/^Players/);
+  fireEvent.changeText(await screen.findByLabelText('Black name'), 'Mina');
+  await pressButton('Save');
+  await screen.findByText(/^Mina vs White/);
 }
 
 test('keeps looking until the board is in view, and adopts its size', async () => {
@@ -84,7 +83,7 @@ test('continues a game in progress', async () => {
   await screen.findByText(/2 black, 1 white/);
   await startAndLoadRecord(services);
   await showFrame(services, playBoard('E5 C3 G7 C7'));
-  expect(formatMoves((await loadStoredRecords(services))[0])).toBe('W C7');
+  expect(formatMoves((await loadOnlyRecord(services)).moves)).toBe('W C7');
 });
 
 test('starts on corners placed by hand when no board is found', async () => {
@@ -109,7 +108,7 @@ test('a misread stone that the player removed does not become a move', async () 
   await startAndLoadRecord(services);
   await advanceTime();
 
-  expect((await loadStoredRecords(services))[0]).toMatchObject({
+  expect(await loadOnlyRecord(services)).toMatchObject({
     setupBlack: [],
     moves: [],
   });
@@ -119,10 +118,7 @@ test('a misread stone that the player removed does not become a move', async () 
 test('stores the players and the interval', async () => {
   const services = await openLiveSetup(createLiveServices());
   await pressButton('Increase Photo every');
-  await pressButton(/^Players/);
-  fireEvent.changeText(await screen.findByLabelText('Black name'), 'Mina');
-  await pressButton('Save');
-  await screen.findByText(/^Mina vs White/);
+  await enterBlackName();
 
   const record = await startAndLoadRecord(services);
   const session = await createAppScope(services).records.loadLiveSession(
@@ -134,10 +130,7 @@ test('stores the players and the interval', async () => {
 
 test('leaving asks before the entered players are lost', async () => {
   await openLiveSetup(createLiveServices());
-  await pressButton(/^Players/);
-  fireEvent.changeText(await screen.findByLabelText('Black name'), 'Mina');
-  await pressButton('Save');
-  await screen.findByText(/^Mina vs White/);
+  await enterBlackName();
 
   await pressButton('Back');
 
@@ -169,4 +162,14 @@ test('recovers from a camera error by itself', async () => {
 
   act(() => services.camera.store.setState({ failure: null }));
   expect(await screen.findByText('Board found')).toBeVisible();
+});
+
+test('says No picture while the camera is failing', async () => {
+  const services = await openLiveSetup(createLiveServices());
+  await screen.findByText('Board found');
+
+  act(() => services.camera.store.setState({ failure: 'cameraError' }));
+
+  expect(await screen.findByText('No picture')).toBeVisible();
+  expect(screen.queryByText('Board found')).toBeNull();
 });

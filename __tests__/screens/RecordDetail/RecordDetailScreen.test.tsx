@@ -4,32 +4,34 @@ import { createFakeServices } from '../../../dev/fakeServices';
 import { parseMoves } from '../../../dev/samples/games';
 import { buildRecord } from '../../../dev/samples/records';
 import { storeRecords } from '../../../dev/samples/seedStorage';
-import { pressButton, pressInDialog, renderApp } from '../../support/renderApp';
+import {
+  openRecord,
+  pressButton,
+  pressInDialog,
+  renderApp,
+} from '../../support/renderApp';
+
+jest.useFakeTimers();
 
 // White's second move captures A9.
-const moves = parseMoves(9, 'A9 B9 E5 A8');
-const game = buildRecord({
+const MOVES = parseMoves(9, 'A9 B9 E5 A8');
+const GAME = buildRecord({
   id: 'game',
   type: 'game',
   boardSize: 9,
-  moves,
+  moves: MOVES,
   info: { capturesWhite: 1 },
 });
 
-async function openRecord(record) {
-  await renderApp({ records: [record] });
-  await pressButton(/^Untitled/);
-}
-
 test('a game opens at its last move', async () => {
-  await openRecord(game);
+  await openRecord(GAME);
 
   expect(await screen.findByText('Move 4 of 4')).toBeVisible();
   expect(screen.getByLabelText('A8, white, last move')).toBeVisible();
 });
 
 test('stepping back restores a captured stone and the capture count', async () => {
-  await openRecord(game);
+  await openRecord(GAME);
 
   await pressButton('Previous move');
 
@@ -40,7 +42,7 @@ test('stepping back restores a captured stone and the capture count', async () =
 test('VoiceOver announces a step, but not the move that a game opens at', async () => {
   const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
   announce.mockClear();
-  await openRecord(game);
+  await openRecord(GAME);
 
   await pressButton('Previous move');
 
@@ -48,7 +50,7 @@ test('VoiceOver announces a step, but not the move that a game opens at', async 
 });
 
 test('a screen reader can adjust the slider', async () => {
-  await openRecord(game);
+  await openRecord(GAME);
 
   fireEvent(await screen.findByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
@@ -58,7 +60,7 @@ test('a screen reader can adjust the slider', async () => {
 });
 
 test('First move shows the empty board', async () => {
-  await openRecord(game);
+  await openRecord(GAME);
 
   await pressButton('First move');
 
@@ -69,8 +71,8 @@ test('First move shows the empty board', async () => {
 
 test('the notice about guessed moves leads to the first of them', async () => {
   await openRecord({
-    ...game,
-    moves: moves.map(move => ({ ...move, isOrderGuessed: move.index === 1 })),
+    ...GAME,
+    moves: MOVES.map(move => ({ ...move, isOrderGuessed: move.index === 1 })),
   });
 
   await pressButton(/is a guess/);
@@ -79,7 +81,7 @@ test('the notice about guessed moves leads to the first of them', async () => {
 });
 
 test('deleting returns to the Library', async () => {
-  await openRecord(game);
+  await openRecord(GAME);
 
   await pressButton('Delete');
   await pressInDialog('Delete');
@@ -89,7 +91,7 @@ test('deleting returns to the Library', async () => {
 
 test('a damaged record explains that it stays unchanged', async () => {
   const services = createFakeServices();
-  await storeRecords(services, [game]);
+  await storeRecords(services, [GAME]);
   services.keyValueStorage.values.set('record:game', '{');
   await renderApp({ services });
 

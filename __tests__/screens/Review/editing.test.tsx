@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createEmptyBoard } from '../../../src/go/board';
 import { ServiceError } from '../../../src/services/ServiceError';
 import {
+  createGrid,
   createRecognition,
   createScriptedServices,
   moveHandle,
@@ -9,6 +10,8 @@ import {
   takePhoto,
 } from '../../support/capture';
 import { pressButton, tapPoint } from '../../support/renderApp';
+
+jest.useFakeTimers();
 
 const EMPTY_BOARD = createEmptyBoard(9);
 
@@ -84,7 +87,17 @@ describe('handles', () => {
     expect(screen.getByLabelText('Save')).toBeEnabled();
   });
 
-  test('a stale reading is ignored and only the newest grid is read next', async () => {
+  test('a stale reading is ignored', async () => {
+    const { readRequests } = await takePhoto();
+    await moveHandle();
+    await moveHandle();
+
+    await readRequests[0].resolveReading(EMPTY_BOARD);
+
+    expect(screen.getByLabelText('C7, black')).toBeVisible();
+  });
+
+  test('only the newest grid is read after a stale reading', async () => {
     const { readRequests } = await takePhoto();
     await moveHandle();
     await moveHandle();
@@ -92,8 +105,12 @@ describe('handles', () => {
 
     await readRequests[0].resolveReading(EMPTY_BOARD);
 
-    expect(screen.getByLabelText('C7, black')).toBeVisible();
-    expect(readRequests).toHaveLength(2);
+    const initialX = createGrid(NINE_STONES).corners[0].x;
+    const offsets = readRequests.map(
+      ({ grid }) => grid.corners[0].x - initialX,
+    );
+    expect(offsets).toHaveLength(2);
+    expect(offsets[1] / offsets[0]).toBeCloseTo(3);
   });
 
   test('a reading that finishes after Undo is ignored', async () => {

@@ -10,13 +10,16 @@ import {
   takePhoto,
 } from '../../support/capture';
 import {
+  loadSavedRecord,
   loadStoredRecords,
   pressButton,
   pressInDialog,
   tapPoint,
 } from '../../support/renderApp';
 
-async function saveRecord(services) {
+jest.useFakeTimers();
+
+async function saveAndLoadRecords(services) {
   await pressButton('Save');
   await screen.findByLabelText('Export');
   return loadStoredRecords(services);
@@ -27,7 +30,7 @@ describe('a full board', () => {
     const services = await takePhoto();
     await pressButton('White');
 
-    const [record] = await saveRecord(services);
+    const [record] = await saveAndLoadRecords(services);
 
     expect(getSetupBoard(record)).toEqual(NINE_STONES);
     expect(record).toMatchObject({
@@ -42,7 +45,7 @@ describe('a full board', () => {
     const services = await takePhoto();
     expect(services.removedUris).toEqual([]);
 
-    await saveRecord(services);
+    await saveAndLoadRecords(services);
 
     expect(services.removedUris).toEqual([
       ...services.fileSystem.files.values(),
@@ -50,7 +53,7 @@ describe('a full board', () => {
   });
 
   test('Back from the saved record leads to the Library', async () => {
-    await saveRecord(await takePhoto());
+    await saveAndLoadRecords(await takePhoto());
 
     await pressButton('Back');
 
@@ -80,7 +83,7 @@ describe('a full board', () => {
       await pressButton('Save');
       await screen.findByText(/Your phone is full/);
       services.failWrites(null);
-      const records = await saveRecord(services);
+      const records = await saveAndLoadRecords(services);
 
       expect(records).toHaveLength(1);
       expect(records[0].setupBlack).toContainEqual({ x: 0, y: 8 });
@@ -94,7 +97,7 @@ describe('a full board', () => {
     await screen.findByText(/Your phone is full/);
     services.failWrites(null);
 
-    await saveRecord(services);
+    await saveAndLoadRecords(services);
 
     expect(screen.queryByText(/Your phone is full/)).toBeNull();
   });
@@ -109,8 +112,7 @@ describe('a full board', () => {
     await pressButton('Save');
     await pressInDialog('Save anyway');
 
-    await screen.findByLabelText('Export');
-    const [record] = await loadStoredRecords(services);
+    const record = await loadSavedRecord(services);
     expect(record.setupWhite).toContainEqual({ x: 0, y: 8 });
   });
 
@@ -131,7 +133,7 @@ describe('a full board', () => {
     await pressButton('Enter a position by hand');
     await tapPoint('E5');
 
-    expect(await saveRecord(services)).toMatchObject([
+    expect(await saveAndLoadRecords(services)).toMatchObject([
       { photoUri: null, grid: null, setupBlack: [{ x: 4, y: 4 }] },
     ]);
   });
@@ -149,7 +151,7 @@ describe('a problem', () => {
     );
 
   test('stores 19×19 coordinates inside its region', async () => {
-    expect(await saveRecord(await takeProblemPhoto())).toMatchObject([
+    expect(await saveAndLoadRecords(await takeProblemPhoto())).toMatchObject([
       {
         boardSize: null,
         region: { cols: 3, rows: 2, corner: 'br' },
@@ -165,7 +167,7 @@ describe('a problem', () => {
     await pressButton('Top left');
     await pressButton('Done');
 
-    expect(await saveRecord(services)).toMatchObject([
+    expect(await saveAndLoadRecords(services)).toMatchObject([
       { region: { corner: 'tl' }, setupBlack: [{ x: 1, y: 1 }] },
     ]);
   });
@@ -189,7 +191,7 @@ describe('a problem', () => {
     await pressButton('Take photo');
     await screen.findByText('Check the problem');
 
-    expect(await saveRecord(services)).toMatchObject([
+    expect(await saveAndLoadRecords(services)).toMatchObject([
       { toMove: 'W' },
       { toMove: 'W' },
     ]);

@@ -4,16 +4,14 @@ import {
   createEmptyBoard,
   parseBoard,
 } from '../../../src/go/board';
-import {
-  loadStoredRecords,
-  pressButton,
-  tapPoint,
-} from '../../support/renderApp';
+import { loadOnlyRecord, pressButton, tapPoint } from '../../support/renderApp';
 import {
   buildFinishedRecord,
   FINISHED_BOARD,
   openScoring,
 } from '../../support/scoring';
+
+jest.useFakeTimers();
 
 const recordWithDeadStone = buildFinishedRecord(
   applyChanges(FINISHED_BOARD, [{ point: { x: 0, y: 0 }, state: 'W' }]),
@@ -55,7 +53,7 @@ test('prisoners entered under Territory rules are counted and saved', async () =
   await pressButton('Save result');
 
   await screen.findByText('Result saved');
-  const [{ info }] = await loadStoredRecords(services);
+  const { info } = await loadOnlyRecord(services);
   expect(info).toMatchObject({
     rules: 'territory',
     capturesBlack: 1,

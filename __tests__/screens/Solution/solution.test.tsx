@@ -2,11 +2,13 @@ import { screen } from '@testing-library/react-native';
 import { buildRecord, getPositionFields } from '../../../dev/samples/records';
 import { parseBoard } from '../../../src/go/board';
 import {
-  loadStoredRecords,
+  loadSavedRecord,
+  openRecord,
   pressButton,
-  renderApp,
   tapPoint,
 } from '../../support/renderApp';
+
+jest.useFakeTimers();
 
 /** White can take a ko at C19. */
 const KO_PROBLEM = buildRecord({
@@ -24,8 +26,7 @@ const KO_PROBLEM = buildRecord({
 });
 
 async function enterLine(coordinates) {
-  const services = await renderApp({ records: [KO_PROBLEM] });
-  await pressButton(/^Untitled/);
+  const services = await openRecord(KO_PROBLEM);
   await pressButton('Solution');
   await screen.findByLabelText('Clear');
   for (const coordinate of coordinates) {
@@ -36,9 +37,7 @@ async function enterLine(coordinates) {
 
 async function saveMoves(services) {
   await pressButton('Save');
-  await screen.findByLabelText('Export');
-  const [record] = await loadStoredRecords(services);
-  return record.moves;
+  return (await loadSavedRecord(services)).moves;
 }
 
 test('stores alternating moves with their captures', async () => {

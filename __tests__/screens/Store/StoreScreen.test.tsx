@@ -1,9 +1,11 @@
-import { act, screen, userEvent, within } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 import { createFakeServices } from '../../../dev/fakeServices';
 import { unavailableBilling } from '../../../src/services/native/billing';
-import { pressButton, renderApp } from '../../support/renderApp';
+import { changeAppState } from '../../support/appState';
+import { openRecord, pressButton, renderApp } from '../../support/renderApp';
 import { buildFinishedRecord } from '../../support/scoring';
+
+jest.useFakeTimers();
 
 const getCard = product => within(screen.getByTestId(`product-${product}`));
 
@@ -38,8 +40,7 @@ test('buying again adds a year', async () => {
 });
 
 test('after buying, the player continues to what they tapped', async () => {
-  await renderApp({ records: [buildFinishedRecord()] });
-  await pressButton(/^Untitled/);
+  await openRecord(buildFinishedRecord());
   await pressButton('Score, locked');
 
   await pressBuy('scoring');
@@ -125,11 +126,7 @@ test('an expiry is noticed while the app is open', async () => {
   const services = await renderApp({ unlock: 'recording' });
 
   services.clock.setOffsetDays(366);
-  await act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
-      listener('active'),
-    ),
-  );
+  await changeAppState('active');
 
   expect(screen.getByLabelText('Live Record, locked')).toBeVisible();
 });

@@ -4,7 +4,8 @@ import { buildRecord } from '../../../dev/samples/records';
 import { createSimulatedGrid } from '../../../dev/simulation/observation';
 import { createLiveSession, startRecording } from '../../../src/live';
 import { createAppScope } from '../../../src/store';
-import { createFrame, openLiveSetup, playBoard } from '../../support/live';
+import { openLiveSetup } from '../../support/live';
+import { createFrame, playBoard } from '../../support/liveServices';
 import {
   pressButton,
   pressInDialog,

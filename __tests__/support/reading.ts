@@ -1,0 +1,3 @@
+export function createReading(board, confidence = 1) {
+  return { board, confidences: board.map(row => row.map(() => confidence)) };
+}
