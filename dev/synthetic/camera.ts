@@ -1,4 +1,5 @@
-import type { Canvas, Size, Vector2 } from './raster/canvas';
+import type { ImageSize } from '../../src/vision/geometry';
+import type { Canvas, Vector2 } from './raster/canvas';
 import { listVertices, type Rectangle, type Surface } from './raster/shapes';
 
 /** A location in grid cells: x to the right, y toward the viewer, z up. */
@@ -137,7 +138,7 @@ function orientCamera(subject: Rectangle, viewpoint: Viewpoint): PinholeCamera {
 export function createCamera(
   subject: Rectangle,
   viewpoint: Viewpoint,
-  { width, height }: Size,
+  { width, height }: ImageSize,
 ): PinholeCamera {
   const camera = orientCamera(subject, viewpoint);
   const outline = listVertices(subject).map(vertex =>

@@ -1,9 +1,10 @@
 import type { RgbaImage } from '../../src/types/image';
+import type { ImageSize } from '../../src/vision/geometry';
 import { createTableMaterial, type Material } from './board/materials';
 import { drawTable } from './board/surroundings';
 import { createCamera, createPlane, type PinholeCamera } from './camera';
 import { createRandom, type Random } from './random';
-import { createCanvas, type Size } from './raster/canvas';
+import { createCanvas } from './raster/canvas';
 import { createRandomColor, jitterColor, type Rgb } from './raster/color';
 import { CLEAN_PHOTO_STYLE, photographCanvas } from './raster/photograph';
 import { drawLine, fillRectangle, type Surface } from './raster/shapes';
@@ -104,7 +105,7 @@ const DRAW_FUNCTIONS: Record<
 
 /** Renders an image that holds no Go board; `tableMaterial` defaults to a random one. */
 export function renderNegativeScene(
-  options: Size & {
+  options: ImageSize & {
     kind: NegativeKind;
     seed: number;
     tableMaterial?: Material;

@@ -1,11 +1,11 @@
 import type { Board } from '../../src/types/board';
 import type { Grid, ImagePoint } from '../../src/types/image';
-import type { Size } from './raster/canvas';
+import type { ImageSize } from '../../src/vision/geometry';
 import type { Surface } from './raster/shapes';
 
 export type Difficulty = 'clean' | 'varied';
 
-export interface SceneOptions extends Size {
+export interface SceneOptions extends ImageSize {
   seed: number;
   /** Defaults to 'clean'. */
   difficulty?: Difficulty;

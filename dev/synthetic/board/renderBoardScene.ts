@@ -68,7 +68,7 @@ const OCCLUSION_RADIUS = 0.25;
 /** The frames of a game share their table and empty board, which take half the time. */
 let lastBackground: { key: string; data: Float32Array } | null = null;
 
-/** Each point has its own random stream, so a stone stays put as the game goes on. */
+/** Each point has its own random stream, so a stone keeps its offset in later frames. */
 function createStones(
   board: Board,
   style: BoardStyle,

@@ -26,14 +26,14 @@ const COORDINATE_HEIGHT = 0.34;
 /** The grid's outline, grown by `margin` on every side. */
 export function getOutline(
   style: BoardStyle,
-  size: number,
+  boardSize: number,
   margin = style.margin,
 ): Rectangle {
   return {
     left: -margin,
     top: -margin,
-    right: size - 1 + margin,
-    bottom: (size - 1) * style.cellHeight + margin,
+    right: boardSize - 1 + margin,
+    bottom: (boardSize - 1) * style.cellHeight + margin,
   };
 }
 
@@ -83,17 +83,21 @@ function drawBody(
   });
 }
 
-function drawGridLines(plane: Surface, style: BoardStyle, size: number): void {
+function drawGridLines(
+  plane: Surface,
+  style: BoardStyle,
+  boardSize: number,
+): void {
   const { line, cellHeight, edgeLineWidth, starRadius } = style;
-  const { right, bottom } = getOutline(style, size, 0);
-  for (let index = 0; index < size; index++) {
-    const isEdge = index === 0 || index === size - 1;
+  const { right, bottom } = getOutline(style, boardSize, 0);
+  for (let index = 0; index < boardSize; index++) {
+    const isEdge = index === 0 || index === boardSize - 1;
     const pen = isEdge ? { ...line, width: edgeLineWidth } : line;
     const y = index * cellHeight;
     drawLine(plane, { x: index, y: 0 }, { x: index, y: bottom }, pen);
     drawLine(plane, { x: 0, y }, { x: right, y }, pen);
   }
-  for (const { x, y } of listStarPoints(size)) {
+  for (const { x, y } of listStarPoints(boardSize)) {
     const center = { x, y: y * cellHeight };
     drawDisc(plane, { ...line, center, radius: starRadius });
   }
@@ -102,20 +106,20 @@ function drawGridLines(plane: Surface, style: BoardStyle, size: number): void {
 function drawCoordinates(
   plane: Surface,
   style: BoardStyle,
-  size: number,
+  boardSize: number,
 ): void {
   const { left, top, right, bottom } = getOutline(
     style,
-    size,
+    boardSize,
     COORDINATE_DISTANCE,
   );
   const textStyle = { ...style.line, height: COORDINATE_HEIGHT };
-  for (let index = 0; index < size; index++) {
+  for (let index = 0; index < boardSize; index++) {
     const y = index * style.cellHeight;
     drawText(plane, getColumnLabel(index), { x: index, y: top }, textStyle);
     drawText(plane, getColumnLabel(index), { x: index, y: bottom }, textStyle);
-    drawText(plane, getRowLabel(index, size), { x: left, y }, textStyle);
-    drawText(plane, getRowLabel(index, size), { x: right, y }, textStyle);
+    drawText(plane, getRowLabel(index, boardSize), { x: left, y }, textStyle);
+    drawText(plane, getRowLabel(index, boardSize), { x: right, y }, textStyle);
   }
 }
 
@@ -123,14 +127,14 @@ function drawCoordinates(
 export function drawSlab(
   context: RenderContext,
   style: BoardStyle,
-  size: number,
+  boardSize: number,
 ): void {
-  const outline = getOutline(style, size);
+  const outline = getOutline(style, boardSize);
   const plane = createPlane(context.canvas, context.camera);
   drawBody(context, style, outline);
-  drawGridLines(plane, style, size);
+  drawGridLines(plane, style, boardSize);
   if (style.hasCoordinates) {
-    drawCoordinates(plane, style, size);
+    drawCoordinates(plane, style, boardSize);
   }
   drawText(
     plane,
@@ -139,7 +143,9 @@ export function drawSlab(
     { ...style.line, height: style.margin / 3 },
   );
   if (style.frameDistance !== null) {
-    const frame = listVertices(getOutline(style, size, style.frameDistance));
+    const frame = listVertices(
+      getOutline(style, boardSize, style.frameDistance),
+    );
     const width = style.frameWidth ?? style.line.width;
     drawPolyline(plane, [...frame, frame[0]], { ...style.line, width });
   }

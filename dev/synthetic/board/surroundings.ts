@@ -104,13 +104,13 @@ export function drawSurroundings(
   for (let index = 0; index < style.clutterCount; index++) {
     const center = pickOutsidePoint(random, outline, random.getFloat(1, 5));
     const color = createRandomColor(random);
-    const size = random.getFloat(0.2, 3);
+    const extent = random.getFloat(0.2, 3);
     if (random.getBoolean()) {
-      drawDisc(table, { center, color, radius: size });
+      drawDisc(table, { center, color, radius: extent });
     } else {
       const x = center.x + random.getFloat(-4, 4);
       const y = center.y + random.getFloat(-4, 4);
-      drawLine(table, center, { x, y }, { color, width: size });
+      drawLine(table, center, { x, y }, { color, width: extent });
     }
   }
   const distance = BOWL_RADIUS + 0.7;

@@ -31,7 +31,7 @@ function createSimilarDiagram(
   };
 }
 
-/** A block of strokes that passes for a Chinese, Japanese or Korean character. */
+/** A block of strokes that resembles a Chinese, Japanese or Korean character. */
 function drawIdeograph(sheet: Sheet, center: Vector2, size: number): void {
   const { random, style } = sheet;
   const pen = {

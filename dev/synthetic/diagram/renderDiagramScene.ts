@@ -5,10 +5,11 @@ import {
   type Point,
 } from '../../../src/types/board';
 import type { Grid, RgbaImage } from '../../../src/types/image';
+import type { ImageSize } from '../../../src/vision/geometry';
 import { createCamera, projectWorldPoint, type Viewpoint } from '../camera';
 import { createRandom, type Random } from '../random';
 import { binarizeCanvas } from '../raster/binarize';
-import { createCanvas, type Size } from '../raster/canvas';
+import { createCanvas } from '../raster/canvas';
 import {
   blurCanvas,
   CLEAN_PHOTO_STYLE,
@@ -138,7 +139,7 @@ function createMediumPhotoStyle(random: Random, medium: Medium): PhotoStyle {
 /** The page falls away toward the spine, which lies on the side of the sign of `curvature`. */
 function createPageProjection(
   subject: Rectangle,
-  view: Size & { viewpoint: Viewpoint; curvature: number },
+  view: ImageSize & { viewpoint: Viewpoint; curvature: number },
 ): Surface['toPixel'] {
   const { viewpoint, curvature } = view;
   const camera = createCamera(subject, viewpoint, view);

@@ -10,7 +10,7 @@ import {
 } from '../raster/color';
 import type { TextStyle } from '../raster/text';
 
-/** How the image came about; a bilevel scan has only black and white. */
+/** The source of the image; a bilevel scan has only black and white. */
 export type Medium = 'photo' | 'scan' | 'bilevelScan' | 'ebook' | 'screenshot';
 
 /** Lengths are in cell widths. */

@@ -1,3 +1,4 @@
+import type { ImageSize } from '../../../src/vision/geometry';
 import { BLACK_RGB, type Rgb } from './color';
 
 export interface Vector2 {
@@ -5,29 +6,22 @@ export interface Vector2 {
   y: number;
 }
 
-export interface Size {
-  width: number;
-  height: number;
-}
-
-export interface Canvas extends Size {
+export interface Canvas extends ImageSize {
   /** Interleaved red, green and blue. */
   data: Float32Array;
 }
 
 export function createCanvas(
-  { width, height }: Size,
+  { width, height }: ImageSize,
   color = BLACK_RGB,
 ): Canvas {
   const data = new Float32Array(width * height * 3);
-  for (
-    let offset = 0;
-    color !== BLACK_RGB && offset < data.length;
-    offset += 3
-  ) {
-    data[offset] = color[0];
-    data[offset + 1] = color[1];
-    data[offset + 2] = color[2];
+  if (color !== BLACK_RGB) {
+    for (let offset = 0; offset < data.length; offset += 3) {
+      data[offset] = color[0];
+      data[offset + 1] = color[1];
+      data[offset + 2] = color[2];
+    }
   }
   return { width, height, data };
 }
@@ -58,7 +52,7 @@ interface PixelBounds {
 
 /** The whole pixels of `canvas` within `radius` of `center`. */
 export function getPixelBounds(
-  canvas: Size,
+  canvas: ImageSize,
   center: Vector2,
   radius: Vector2,
 ): PixelBounds {
@@ -72,7 +66,7 @@ export function getPixelBounds(
 
 /** The whole pixels of `canvas` in the box of the segment, grown by `margin`. */
 export function getSegmentBounds(
-  canvas: Size,
+  canvas: ImageSize,
   { from, to }: { from: Vector2; to: Vector2 },
   margin: number,
 ): PixelBounds {
