@@ -1,10 +1,6 @@
 import { expect, test } from '@playwright/test';
-import {
-  getCenter,
-  getPoint,
-  openPreview,
-  pressButton,
-} from '../support/preview';
+import { openScoring } from '../support/navigation';
+import { getCenter, getPoint } from '../support/preview';
 
 const LONG_PRESS_MS = 600;
 
@@ -31,9 +27,7 @@ async function pinchOpen(page, center) {
 test.use({ hasTouch: true });
 
 test.beforeEach(async ({ page }) => {
-  await openPreview(page, { library: 'sample', unlock: 'scoring' });
-  await pressButton(page, /^Ada vs Jun/);
-  await pressButton(page, 'Score');
+  await openScoring(page);
   await expect(getPoint(page, 'D6')).toHaveAccessibleName(/dead/);
 });
 

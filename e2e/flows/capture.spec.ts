@@ -9,11 +9,12 @@ import {
   photographScene,
 } from '../support/capture';
 import {
-  selectOption,
   dragBy,
+  getBoard,
   getCenter,
   getPoint,
   pressButton,
+  selectOption,
   startDrag,
 } from '../support/preview';
 
@@ -38,11 +39,8 @@ function createPhoto() {
     .toBuffer();
 }
 
-async function getStoneSummary(page: Page) {
+async function waitForReading(page: Page) {
   await expect(page.getByRole('button', { name: 'Save' })).toBeEnabled();
-  return page
-    .getByRole('group', { name: /^Go board/ })
-    .getAttribute('aria-label');
 }
 
 test('an imported photo survives a reload and is copied as SGF', async ({
@@ -88,7 +86,8 @@ test.describe('in Review', () => {
   test('the stones follow a handle off the corner and back', async ({
     page,
   }) => {
-    const expectedSummary = await getStoneSummary(page);
+    await waitForReading(page);
+    const expectedSummary = await getBoard(page).getAttribute('aria-label');
 
     await dragBy(getHandle(page, 'Top-left'), 50, 50);
     await expect(page.getByLabel(expectedSummary)).toBeHidden();
@@ -101,7 +100,7 @@ test.describe('in Review', () => {
     page,
   }) => {
     const handle = getHandle(page, 'Top-left');
-    await getStoneSummary(page);
+    await waitForReading(page);
     const source = await getCenter(handle);
     const target = await getCenter(getHandle(page, 'Bottom-right'));
 

@@ -1,29 +1,25 @@
-import { expect, test, type Locator, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import {
-  selectOption,
+  openGameInfo,
+  openRecord,
+  openScoring,
+  openSettings,
+  SAMPLE_GAME_TITLE,
+} from '../support/navigation';
+import {
+  getBox,
   getCenter,
-  openPreview,
   pressButton,
+  selectOption,
 } from '../support/preview';
 import { doubleTextSize } from '../support/textSize';
-
-const SMALL_VIEWPORT = { width: 320, height: 568 };
-
-async function getBox(locator: Locator) {
-  return (await locator.last().boundingBox())!;
-}
-
-async function openSampleGame(page: Page) {
-  await openPreview(page, { library: 'sample' });
-  await pressButton(page, /^Mina vs Tomas/);
-}
+import { VIEWPORTS } from '../support/viewports';
 
 test('the board size picker stays beside its title on a small phone', async ({
   page,
 }) => {
-  await page.setViewportSize(SMALL_VIEWPORT);
-  await openPreview(page);
-  await pressButton(page, 'Settings');
+  await page.setViewportSize(VIEWPORTS.small);
+  await openSettings(page);
 
   const title = await getCenter(page.getByText('Board size'));
   const picker = await getCenter(
@@ -34,8 +30,7 @@ test('the board size picker stays beside its title on a small phone', async ({
 });
 
 test('a name and its rank stack at 200% text', async ({ page }) => {
-  await openSampleGame(page);
-  await pressButton(page, 'Edit Info');
+  await openGameInfo(page);
   const rank = page.getByLabel('Black rank');
   const name = page.getByLabel('Black name');
   expect((await getBox(rank)).y).toBe((await getBox(name)).y);
@@ -52,7 +47,7 @@ test('a name and its rank stack at 200% text', async ({ page }) => {
 test('action bar labels stay inside their buttons at 200% text', async ({
   page,
 }) => {
-  await openSampleGame(page);
+  await openRecord(page, SAMPLE_GAME_TITLE);
   await pressButton(page, 'Fix this move');
   await page.getByText('Fix a move').last().waitFor();
 
@@ -69,13 +64,23 @@ test('action bar labels stay inside their buttons at 200% text', async ({
 test('Territory rules ask for prisoners without scrolling', async ({
   page,
 }) => {
-  await openPreview(page, { library: 'sample', unlock: 'scoring' });
-  await pressButton(page, /^Ada vs Jun/);
-  await pressButton(page, 'Score');
+  await openScoring(page);
 
   await selectOption(page, 'Territory');
 
   await expect(page.getByText(/^A photo shows no prisoners/)).toBeInViewport({
     ratio: 1,
   });
+});
+
+test('the focused field stays in view when a keyboard shrinks the screen', async ({
+  page,
+}) => {
+  await openGameInfo(page);
+  const eventField = page.getByRole('textbox', { name: 'Event' });
+  await eventField.click();
+
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await expect(eventField).toBeInViewport({ ratio: 1 });
 });

@@ -4,9 +4,13 @@ import {
   playMoves,
   recordMove,
   startRecording,
-  waitForText,
 } from '../support/live';
-import { getCenter, getPoint, pressButton } from '../support/preview';
+import {
+  getPoint,
+  pressButton,
+  tapPoints,
+  waitForText,
+} from '../support/preview';
 
 test('a game that the camera plays by itself is recorded without a tap', async ({
   page,
@@ -55,8 +59,7 @@ test('a move of the finished game is relocated with a tap', async ({
   await pressButton(page, 'Fix this move');
   await waitForText(page, 'Black F5');
 
-  const { x, y } = await getCenter(getPoint(page, 'C3'));
-  await page.mouse.click(x, y);
+  await tapPoints(page, ['C3']);
   await waitForText(page, 'Black C3');
   await pressButton(page, 'Save');
 

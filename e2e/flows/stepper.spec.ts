@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
-import { openPreview, pressButton } from '../support/preview';
+import { openSettings } from '../support/navigation';
+import { pressButton } from '../support/preview';
 
 /** Several repeat intervals. */
 const IDLE_DELAY_MS = 600;
@@ -10,8 +11,7 @@ async function holdButton(page: Page, name: string) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await openPreview(page);
-  await pressButton(page, 'Settings');
+  await openSettings(page);
 });
 
 test('a held stepper button repeats until it is released', async ({ page }) => {

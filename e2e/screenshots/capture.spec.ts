@@ -1,11 +1,15 @@
 import { importFile, openCamera } from '../support/capture';
-import { selectOption, pressButton } from '../support/preview';
+import { pressButton, selectOption } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
-captureState('capture', async page => {
-  await openCamera(page);
-  await pressButton(page, 'Got it');
-}, { isMainScreen: true });
+captureState(
+  'capture',
+  async page => {
+    await openCamera(page);
+    await pressButton(page, 'Got it');
+  },
+  { isMainScreen: true },
+);
 
 captureState('capture-tip', async page => {
   await openCamera(page);
@@ -28,11 +32,17 @@ captureState('capture-reading', async page => {
   await page.getByText('Reading the board…').waitFor();
 });
 
-captureState('capture-denied', page => openCamera(page, { camera: 'denied' }), { isMainScreen: true });
+captureState('capture-denied', page => openCamera(page, { camera: 'denied' }), {
+  isMainScreen: true,
+});
 
-captureState('capture-no-camera', page => openCamera(page, { camera: 'noCamera' }));
+captureState('capture-no-camera', page =>
+  openCamera(page, { camera: 'noCamera' }),
+);
 
-captureState('capture-camera-error', page => openCamera(page, { camera: 'cameraError' }));
+captureState('capture-camera-error', page =>
+  openCamera(page, { camera: 'cameraError' }),
+);
 
 captureState('capture-unreadable-photo', async page => {
   await openCamera(page);

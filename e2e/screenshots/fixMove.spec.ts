@@ -1,30 +1,33 @@
 import type { Page } from '@playwright/test';
-import { playMoves, startRecording, waitForText } from '../support/live';
-import { getCenter, getPoint, openPreview, pressButton } from '../support/preview';
+import { playMoves, startRecording } from '../support/live';
+import { openRecord, SAMPLE_GAME_TITLE } from '../support/navigation';
+import { pressButton, tapPoints, waitForText } from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 async function openSampleMove(page: Page) {
-  await openPreview(page, { library: 'sample' });
-  await pressButton(page, /^Mina vs Tomas/);
+  await openRecord(page, SAMPLE_GAME_TITLE);
   await pressButton(page, 'Fix this move');
   await waitForText(page, 'Fix a move');
   await pressButton(page, 'Previous move');
   await pressButton(page, 'Previous move');
 }
 
-captureState('fix-move', async page => {
-  await startRecording(page, { liveGame: 'inProgress' });
-  await playMoves(page, 4);
-  await pressButton(page, 'Add 4 moves');
-  await pressButton(page, 'Finish');
-  await pressButton(page, 'Fix this move');
-  await waitForText(page, 'Fix a move');
-}, { isMainScreen: true });
+captureState(
+  'fix-move',
+  async page => {
+    await startRecording(page, { liveGame: 'inProgress' });
+    await playMoves(page, 4);
+    await pressButton(page, 'Add 4 moves');
+    await pressButton(page, 'Finish');
+    await pressButton(page, 'Fix this move');
+    await waitForText(page, 'Fix a move');
+  },
+  { isMainScreen: true },
+);
 
 captureState('fix-move-conflict', async page => {
   await openSampleMove(page);
-  const { x, y } = await getCenter(getPoint(page, 'L9'));
-  await page.mouse.click(x, y);
+  await tapPoints(page, ['L9']);
   await waitForText(page, 'Swap them');
 });
 

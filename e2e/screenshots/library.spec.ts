@@ -1,11 +1,20 @@
-import { dragBy, openPreview, pressButton, startDrag } from '../support/preview';
+import {
+  dragBy,
+  openPreview,
+  pressButton,
+  startDrag,
+} from '../support/preview';
 import { captureState } from '../support/screenshots';
 
-captureState('library', page => openPreview(page, { library: 'sample' }), { isMainScreen: true });
+captureState('library', page => openPreview(page, { library: 'sample' }), {
+  isMainScreen: true,
+});
 
 captureState('library-empty', page => openPreview(page));
 
-captureState('library-unreadable-record', page => openPreview(page, { library: 'damaged' }));
+captureState('library-unreadable-record', page =>
+  openPreview(page, { library: 'damaged' }),
+);
 
 captureState('library-search', async page => {
   await openPreview(page, { library: 'sample', unlock: 'recording' });
@@ -36,9 +45,13 @@ captureState('library-delete', async page => {
   await page.getByText('Delete this record?').waitFor();
 });
 
-captureState('library-loading', page => openPreview(page, { reads: 'slowLibrary' }));
+captureState('library-loading', page =>
+  openPreview(page, { reads: 'slowLibrary' }),
+);
 
-captureState('library-failed', page => openPreview(page, { reads: 'failLibrary' }));
+captureState('library-failed', page =>
+  openPreview(page, { reads: 'failLibrary' }),
+);
 
 captureState('app-failure', async page => {
   await page.goto('/?frame=off&reads=failAll');

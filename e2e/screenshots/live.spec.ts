@@ -1,7 +1,18 @@
 import type { Page } from '@playwright/test';
-import type { ControlValues } from '../../dev/preview/controls';
-import { openLiveSetup, playMoves, pressStart, recordMove, startRecording, waitForText } from '../support/live';
-import { selectOption, pressButton, setControls } from '../support/preview';
+import {
+  openLiveSetup,
+  playMoves,
+  pressStart,
+  recordMove,
+  startRecording,
+} from '../support/live';
+import {
+  pressButton,
+  selectOption,
+  setControls,
+  waitForText,
+  type Controls,
+} from '../support/preview';
 import { captureState } from '../support/screenshots';
 
 async function enterPlayers(page: Page) {
@@ -22,14 +33,19 @@ async function reachTwoStones(page: Page) {
   await waitForText(page, 'Two new stones appeared');
 }
 
-function captureSetup(name: string, controls: Partial<ControlValues>, text: string | RegExp) {
+function captureSetup(name: string, controls: Controls, text: string | RegExp) {
   captureState(`live-setup-${name}`, async page => {
     await openLiveSetup(page, controls);
     await waitForText(page, text);
   });
 }
 
-function captureRecording(name: string, controls: Partial<ControlValues>, text: string | RegExp, moveCount = 0) {
+function captureRecording(
+  name: string,
+  controls: Controls,
+  text: string | RegExp,
+  moveCount = 0,
+) {
   captureState(`live-${name}`, async page => {
     await startMiddleGame(page);
     await setControls(page, controls);
@@ -38,12 +54,16 @@ function captureRecording(name: string, controls: Partial<ControlValues>, text: 
   });
 }
 
-captureState('live-setup', async page => {
-  await openLiveSetup(page);
-  await enterPlayers(page);
-  await pressButton(page, 'Save');
-  await waitForText(page, 'Board found');
-}, { isMainScreen: true });
+captureState(
+  'live-setup',
+  async page => {
+    await openLiveSetup(page);
+    await enterPlayers(page);
+    await pressButton(page, 'Save');
+    await waitForText(page, 'Board found');
+  },
+  { isMainScreen: true },
+);
 
 captureState('live-setup-players', async page => {
   await openLiveSetup(page);
@@ -70,21 +90,33 @@ captureState('live-setup-corners', async page => {
   await waitForText(page, 'Starting position');
 });
 
-captureState('live-watching', async page => {
-  await openLiveSetup(page, { liveGame: 'inProgress' });
-  await enterPlayers(page);
-  await pressButton(page, 'Save');
-  await waitForText(page, 'Board found');
-  await pressStart(page);
-  await recordMove(page, 1);
-}, { isMainScreen: true });
+captureState(
+  'live-watching',
+  async page => {
+    await openLiveSetup(page, { liveGame: 'inProgress' });
+    await enterPlayers(page);
+    await pressButton(page, 'Save');
+    await waitForText(page, 'Board found');
+    await pressStart(page);
+    await recordMove(page, 1);
+  },
+  { isMainScreen: true },
+);
 
 captureState('live-unclear', reachTwoStones, { isMainScreen: true });
 
 captureRecording('hand', { liveView: 'hand' }, 'Hand over board');
-captureRecording('offered-pass', { liveView: 'sameColorTwice' }, 'Add the pass');
+captureRecording(
+  'offered-pass',
+  { liveView: 'sameColorTwice' },
+  'Add the pass',
+);
 captureRecording('long-proposal', {}, 'Add 5 moves', 5);
-captureRecording('stone-missing', { liveView: 'missingStone' }, 'Unclear — check board');
+captureRecording(
+  'stone-missing',
+  { liveView: 'missingStone' },
+  'Unclear — check board',
+);
 captureRecording('rearranged', { liveView: 'clearedBoard' }, /rearranged$/);
 captureRecording('board-lost', { liveView: 'noBoard' }, /out of view$/);
 captureRecording('black-picture', { liveView: 'blackPicture' }, 'No picture');

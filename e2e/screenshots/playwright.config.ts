@@ -5,5 +5,9 @@ export default defineConfig({
   ...baseConfig,
   testDir: '.',
   outputDir: '../../test-results',
-  use: { ...baseConfig.use, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+  use: {
+    ...baseConfig.use,
+    deviceScaleFactor: 2,
+    contextOptions: { reducedMotion: 'reduce' },
+  },
 });

@@ -1,12 +1,6 @@
-import { selectOption, openPreview, pressButton } from '../support/preview';
+import { openScoring } from '../support/navigation';
+import { pressButton, selectOption } from '../support/preview';
 import { captureState } from '../support/screenshots';
-
-async function openScoring(page, title = /^Ada vs Jun/) {
-  await openPreview(page, { library: 'sample', unlock: 'scoring' });
-  await pressButton(page, title);
-  await pressButton(page, 'Score');
-  await page.getByText('How?').waitFor();
-}
 
 captureState('scoring', page => openScoring(page), { isMainScreen: true });
 

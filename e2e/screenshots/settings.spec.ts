@@ -1,10 +1,6 @@
-import { selectOption, openPreview, pressButton } from '../support/preview';
+import { openSettings } from '../support/navigation';
+import { pressButton, selectOption } from '../support/preview';
 import { captureState } from '../support/screenshots';
-
-async function openSettings(page, controls = {}) {
-  await openPreview(page, controls);
-  await pressButton(page, 'Settings');
-}
 
 async function openAbout(page) {
   await openSettings(page);

@@ -1,11 +1,12 @@
 import type { Locator, Page } from '@playwright/test';
-import type { ControlValues } from '../../dev/preview/controls';
-import { selectOption, openPreview, pressButton } from './preview';
+import {
+  openPreview,
+  pressButton,
+  selectOption,
+  type Controls,
+} from './preview';
 
-export async function openCamera(
-  page: Page,
-  controls: Partial<ControlValues> = {},
-) {
+export async function openCamera(page: Page, controls: Controls = {}) {
   await openPreview(page, controls);
   await pressButton(page, 'New Capture');
 }
@@ -13,7 +14,7 @@ export async function openCamera(
 /** Photographs the scene of `controls`, after choosing the size or mode `option`. */
 export async function photographScene(
   page: Page,
-  controls: Partial<ControlValues>,
+  controls: Controls,
   option: string,
 ) {
   await openCamera(page, controls);

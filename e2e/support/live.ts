@@ -1,8 +1,10 @@
 import type { Page } from '@playwright/test';
-import type { ControlValues } from '../../dev/preview/controls';
-import { openPreview, pressButton } from './preview';
-
-type Controls = Partial<ControlValues>;
+import {
+  openPreview,
+  pressButton,
+  waitForText,
+  type Controls,
+} from './preview';
 
 /** The players wait for `playMoves` unless `controls` set another pace. */
 export async function openLiveSetup(page: Page, controls: Controls = {}) {
@@ -12,14 +14,6 @@ export async function openLiveSetup(page: Page, controls: Controls = {}) {
     ...controls,
   });
   await pressButton(page, 'Live Record');
-}
-
-export async function waitForText(page: Page, text: string | RegExp) {
-  await page
-    .getByText(text, { exact: true })
-    .filter({ visible: true })
-    .last()
-    .waitFor();
 }
 
 /** Starts at the shortest photo interval. */
@@ -36,9 +30,9 @@ export async function startRecording(page: Page, controls: Controls = {}) {
   await pressStart(page);
 }
 
-/** Plays `count` moves between two frames; a negative count takes moves back. */
-export async function playMoves(page: Page, count: number) {
-  await page.evaluate(value => window.playLiveMoves?.(value), count);
+/** Plays `moveCount` moves between two frames; a negative count takes moves back. */
+export async function playMoves(page: Page, moveCount: number) {
+  await page.evaluate(value => window.playLiveMoves?.(value), moveCount);
 }
 
 /** Plays one move and waits until it is recorded as `moveNumber`. */

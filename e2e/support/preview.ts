@@ -1,15 +1,16 @@
 import type { Locator, Page } from '@playwright/test';
 import type { ControlValues } from '../../dev/preview/controls';
 
-export async function openPreview(
-  page: Page,
-  controls: Partial<ControlValues> = {},
-) {
+export type Controls = Partial<ControlValues>;
+
+const LAYOUT_DELAY_MS = 250;
+
+export async function openPreview(page: Page, controls: Controls = {}) {
   await page.goto(`/?${new URLSearchParams({ ...controls, frame: 'off' })}`);
   await page.getByRole('heading', { name: 'Kifulight' }).waitFor();
 }
 
-export async function setControls(page: Page, changes: Partial<ControlValues>) {
+export async function setControls(page: Page, changes: Controls) {
   await page.evaluate(values => window.setPreviewControls?.(values), changes);
 }
 
@@ -22,6 +23,23 @@ export async function selectOption(page: Page, name: string | RegExp) {
   await page.getByRole('radio', { name, exact: true }).click();
 }
 
+export async function waitForText(page: Page, text: string | RegExp) {
+  await page
+    .getByText(text, { exact: true })
+    .filter({ visible: true })
+    .last()
+    .waitFor();
+}
+
+/** Lets the app measure and render again after a change of viewport, theme or text size. */
+export async function waitForLayout(page: Page) {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+}
+
+export function getBoard(page: Page): Locator {
+  return page.getByRole('group', { name: /^Go board/ });
+}
+
 /** The board point with this coordinate, such as `D4`. */
 export function getPoint(page: Page, coordinate: string): Locator {
   return page
@@ -29,10 +47,21 @@ export function getPoint(page: Page, coordinate: string): Locator {
     .filter({ visible: true });
 }
 
-export async function getCenter(locator: Locator) {
+export async function getBox(locator: Locator) {
   await locator.waitFor();
-  const box = await locator.boundingBox();
-  return { x: box!.x + box!.width / 2, y: box!.y + box!.height / 2 };
+  return (await locator.boundingBox())!;
+}
+
+export async function getCenter(locator: Locator) {
+  const { x, y, width, height } = await getBox(locator);
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+export async function tapPoints(page: Page, coordinates: string[]) {
+  for (const coordinate of coordinates) {
+    const { x, y } = await getCenter(getPoint(page, coordinate));
+    await page.mouse.click(x, y);
+  }
 }
 
 /** Presses the mouse on `locator` and moves it; the caller releases it. */

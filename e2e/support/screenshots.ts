@@ -1,19 +1,14 @@
 import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
+import { waitForLayout } from './preview';
 import { doubleTextSize } from './textSize';
+import { VIEWPORTS } from './viewports';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
-const SETTLE_DELAY_MS = 250;
-const PHONE_VIEWPORT = { width: 390, height: 844 };
-const EXTRA_VIEWPORTS = {
-  small: { width: 320, height: 568 },
-  landscape: { width: 844, height: 390 },
-  tablet: { width: 820, height: 1180 },
-};
 
 async function saveScreenshot(page: Page, name: string) {
-  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await waitForLayout(page);
   await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
 }
 
@@ -53,12 +48,12 @@ export function captureState(
     }
 
     await page.emulateMedia({ colorScheme: 'light' });
-    for (const [sizeName, viewport] of Object.entries(EXTRA_VIEWPORTS)) {
-      await page.setViewportSize(viewport);
+    for (const sizeName of ['small', 'landscape', 'tablet'] as const) {
+      await page.setViewportSize(VIEWPORTS[sizeName]);
       await saveScreenshot(page, `${name}-${sizeName}`);
     }
-    await page.setViewportSize(PHONE_VIEWPORT);
-    await page.waitForTimeout(SETTLE_DELAY_MS);
+    await page.setViewportSize(VIEWPORTS.phone);
+    await waitForLayout(page);
     await doubleTextSize(page);
     await saveScreenshot(page, `${name}-large-text`);
   });
