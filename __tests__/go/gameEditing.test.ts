@@ -43,6 +43,7 @@ describe('replaceSetup', () => {
   test('updates a handicap that matched the stones', () => {
     const game = buildGame('E5', {
       setupBlack: STAR_POINTS.slice(0, 2),
+      toMove: 'W',
       info: { handicap: 2 },
     });
 
@@ -51,10 +52,19 @@ describe('replaceSetup', () => {
     expect(record.info.handicap).toBe(3);
   });
 
+  test('keeps handicap 0 when Black moves first', () => {
+    const game = buildGame('E5', { toMove: 'B' });
+
+    const { record } = replaceSetup(game, createSetup(STAR_POINTS));
+
+    expect(record.info.handicap).toBe(0);
+  });
+
   test('keeps the handicap of a game that was joined in progress', () => {
     const game = buildGame('E5', {
       setupBlack: STAR_POINTS,
       setupWhite: [A1],
+      toMove: 'W',
       info: { handicap: 2 },
     });
 

@@ -73,6 +73,14 @@ test('every field is saved in its normal form', async () => {
   });
 });
 
+test('a full-width rank is saved in half-width characters', async () => {
+  const services = await openEditor();
+
+  await fillFields({ 'Black rank': '１ｄ' });
+
+  expect((await saveRecord(services)).info.blackRank).toBe('1d');
+});
+
 test('saving returns to the record, which shows the change', async () => {
   const services = await openEditor();
   await fillFields({ Event: 'Club night' });

@@ -6,11 +6,15 @@ import {
   startRecording,
 } from '../support/live';
 import {
+  getCenter,
   getPoint,
   pressButton,
   tapPoints,
+  waitForLayout,
   waitForText,
 } from '../support/preview';
+
+const DOUBLE_TAP_INTERVAL_MS = 120;
 
 test('a game that the camera plays by itself is recorded without a tap', async ({
   page,
@@ -65,4 +69,30 @@ test('a move of the finished game is relocated with a tap', async ({
 
   await waitForText(page, 'Moves saved');
   await expect(getPoint(page, 'C3')).toHaveAccessibleName(/black/);
+});
+
+test('a double tap on Finish leaves the sheet about the proposal open', async ({
+  page,
+}) => {
+  // Without its fade, a closed sheet is gone at once.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await page.clock.install();
+  await startRecording(page, { liveGame: 'even9' });
+  await playMoves(page, 2);
+  await waitForText(page, 'Two new stones appeared');
+  const { x, y } = await getCenter(
+    page.getByRole('button', { name: 'Finish' }),
+  );
+  const acceptButton = page.getByRole('button', { name: 'Accept and finish' });
+
+  // A paused clock keeps the interval exact on a slow machine.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
+  await page.mouse.click(x, y);
+  await acceptButton.waitFor();
+  await page.clock.runFor(DOUBLE_TAP_INTERVAL_MS);
+  await page.mouse.click(x, y);
+  await page.clock.resume();
+  await waitForLayout(page);
+
+  await expect(acceptButton).toBeVisible();
 });

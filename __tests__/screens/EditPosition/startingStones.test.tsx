@@ -40,6 +40,14 @@ test('adds a starting stone and keeps the moves', async () => {
   expect(formatMoves(record.moves)).toBe('B E5, W C3');
 });
 
+test('a game without moves opens the same editor', async () => {
+  await openRecord({ ...GAME, moves: [] });
+
+  await pressButton('Edit the starting stones');
+
+  expect(await screen.findByText('Starting stones')).toBeVisible();
+});
+
 test('names a move that a starting stone blocks, and refuses to save', async () => {
   await openStartingStones();
 

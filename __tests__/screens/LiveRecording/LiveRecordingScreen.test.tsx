@@ -92,6 +92,16 @@ describe('controls', () => {
     expect(await getStoredMoves(services)).toBe('B E5, W C4');
   });
 
+  test('Correct flags the point of an undone stone and leaves it empty', async () => {
+    await recordPositions('E5', 'E5 C3');
+    await pressButton('Undo last move');
+    await advanceTime();
+
+    await openCorrection();
+
+    expect(screen.getByLabelText('C3, empty, needs a look')).toBeVisible();
+  });
+
   test('leaving an edited correction asks first and changes nothing', async () => {
     const services = await recordPositions('E5');
     await openCorrection();

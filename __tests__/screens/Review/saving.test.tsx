@@ -9,6 +9,7 @@ import {
   openCapture,
   takePhoto,
 } from '../../support/capture';
+import { deferNextWrite } from '../../support/deferWrite';
 import {
   loadSavedRecord,
   loadStoredRecords,
@@ -125,6 +126,19 @@ describe('a full board', () => {
 
     expect(screen.getByLabelText('Take photo')).toBeVisible();
     expect(services.removedUris).toHaveLength(1);
+  });
+
+  test('a save that ends after the user has left does not navigate', async () => {
+    const services = await takePhoto();
+    const finishWrite = deferNextWrite(services);
+    await pressButton('Save');
+    await pressButton('Back');
+    await pressInDialog('Discard');
+
+    await finishWrite();
+
+    expect(await loadStoredRecords(services)).toHaveLength(1);
+    expect(screen.getByLabelText('Take photo')).toBeVisible();
   });
 
   test('a position entered by hand has no photo', async () => {

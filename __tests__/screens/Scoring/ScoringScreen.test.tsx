@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   applyChanges,
   createEmptyBoard,
   parseBoard,
 } from '../../../src/go/board';
+import { deferNextWrite } from '../../support/deferWrite';
 import { loadOnlyRecord, pressButton, tapPoint } from '../../support/renderApp';
 import {
   buildFinishedRecord,
@@ -118,16 +119,13 @@ test.each([
 });
 
 test('leaving during a save stays on the record', async () => {
-  const { keyValueStorage } = await openScoring();
+  const services = await openScoring();
   await screen.findByText('W+5.5');
-  let finishWrite;
-  jest
-    .spyOn(keyValueStorage, 'setMany')
-    .mockReturnValueOnce(new Promise(resolve => (finishWrite = resolve)));
+  const finishWrite = deferNextWrite(services);
   await pressButton('Save result');
   await pressButton('Back');
 
-  await act(async () => finishWrite());
+  await finishWrite();
 
   await screen.findByText('Result saved');
   expect(screen.getByLabelText('Edit Info')).toBeVisible();
