@@ -7,11 +7,15 @@ const JPEG_QUALITY = 0.88;
 function drawReducedImage(
   bitmap: ImageBitmap,
   maxSize: number,
-): OffscreenCanvasRenderingContext2D {
+): CanvasRenderingContext2D {
   const scale = Math.min(1, maxSize / Math.max(bitmap.width, bitmap.height));
   const width = Math.max(1, Math.round(bitmap.width * scale));
   const height = Math.max(1, Math.round(bitmap.height * scale));
-  const context = new OffscreenCanvas(width, height).getContext('2d');
+  const canvas = Object.assign(document.createElement('canvas'), {
+    width,
+    height,
+  });
+  const context = canvas.getContext('2d');
   if (context === null) {
     throw new Error(`no 2d context for a ${width}×${height} canvas`);
   }
@@ -30,9 +34,9 @@ async function writeJpeg(
 ): Promise<string> {
   const { canvas } = drawReducedImage(bitmap, maxSize);
   bitmap.close();
-  return URL.createObjectURL(
-    await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY }),
-  );
+  // Chromium runs `toBlob` in idle time, which can delay it by seconds.
+  const response = await fetch(canvas.toDataURL('image/jpeg', JPEG_QUALITY));
+  return URL.createObjectURL(await response.blob());
 }
 
 async function loadBitmap(uri: string): Promise<ImageBitmap> {
