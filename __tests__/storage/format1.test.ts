@@ -1,7 +1,7 @@
 import { createFakeServices } from '../../dev/fakeServices';
 import { summarizeRecord } from '../../src/storage/summarizeRecord';
 import { createRecordingStore } from '../../src/store/live/recordingStore';
-import { formatMoves } from '../support/live';
+import { formatMoves } from '../go/notation';
 import { startScope } from '../support/storage';
 // Data that users have on their phones. Never edit it; see docs/storage.md.
 import { files, values } from './format1.json';
@@ -61,9 +61,8 @@ test('the unfinished recording resumes with its proposal', async () => {
 
   await recording.getState().finishGame({ isProposalAccepted: true });
 
-  expect(formatMoves(await scope.getLibrary().loadRecord('live'))).toBe(
-    'B E5, W C3, B G7',
-  );
+  const { moves, boardSize } = await scope.getLibrary().loadRecord('live');
+  expect(formatMoves(moves, boardSize)).toBe('B E5, W C3, B G7');
 });
 
 test('the settings load', () => {

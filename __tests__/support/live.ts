@@ -1,13 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderBoardScene } from '../../dev/synthetic';
-import { formatMoves as formatMoveList } from '../go/notation';
 import { createFrame, createLiveServices } from './liveServices';
 import { pressButton, renderApp } from './renderApp';
 import { advanceTime } from './timers';
-
-export function formatMoves({ moves, boardSize }) {
-  return formatMoveList(moves, boardSize);
-}
 
 /** Puts a rendered board in front of the camera. */
 export function showRenderedBoard(services, board, hand = undefined) {
