@@ -1,42 +1,22 @@
+import { transfer, wrap } from 'comlink';
 import { STORED_PHOTO_SIZE, type ImageCodec } from '../../src/services/images';
 import { ServiceError } from '../../src/services/ServiceError';
 import { WORKING_IMAGE_SIZE } from '../../src/vision/types';
+import { drawReducedImage } from './drawReducedImage';
+import type { encodeBitmap } from './jpeg.worker';
 
-const JPEG_QUALITY = 0.88;
+const encodeRemotely = wrap<typeof encodeBitmap>(
+  new Worker(new URL('./jpeg.worker.ts', import.meta.url), { type: 'module' }),
+);
 
-function drawReducedImage(
-  bitmap: ImageBitmap,
-  maxSize: number,
-): CanvasRenderingContext2D {
-  const scale = Math.min(1, maxSize / Math.max(bitmap.width, bitmap.height));
-  const width = Math.max(1, Math.round(bitmap.width * scale));
-  const height = Math.max(1, Math.round(bitmap.height * scale));
-  const canvas = Object.assign(document.createElement('canvas'), {
-    width,
-    height,
-  });
-  const context = canvas.getContext('2d');
-  if (context === null) {
-    throw new Error(`no 2d context for a ${width}×${height} canvas`);
-  }
-  // Transparent screenshots of diagrams read as ink on white paper.
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'high';
-  context.drawImage(bitmap, 0, 0, width, height);
-  return context;
-}
-
-/** Closes `bitmap`. */
+/** Hands `bitmap` over to the worker. */
 async function writeJpeg(
   bitmap: ImageBitmap,
   maxSize: number,
 ): Promise<string> {
-  const { canvas } = drawReducedImage(bitmap, maxSize);
-  bitmap.close();
-  // Chromium runs `toBlob` in idle time, which can delay it by seconds.
-  const response = await fetch(canvas.toDataURL('image/jpeg', JPEG_QUALITY));
-  return URL.createObjectURL(await response.blob());
+  return URL.createObjectURL(
+    await encodeRemotely(transfer(bitmap, [bitmap]), maxSize),
+  );
 }
 
 async function loadBitmap(uri: string): Promise<ImageBitmap> {
