@@ -4,7 +4,7 @@ import {
   type ReactNode,
 } from 'react';
 
-/** Mounts `children` after the screen's first frame, so that a tap opens the screen at once. */
+/** Mounts `children` after the first frame, so that a tap opens their screen or sheet at once. */
 export function DeferredContent({ children }: PropsWithChildren): ReactNode {
   return useDeferredValue(true, false) && children;
 }

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLibraryStore } from '../../store';
 import { BottomSheet } from '../BottomSheet';
+import { DeferredContent } from '../DeferredContent';
 import { ExportOptions } from './ExportOptions';
 import { ExportSkeleton } from './ExportSkeleton';
 import { loadEntries, type LoadedEntries } from './loadEntries';
@@ -50,7 +51,11 @@ function SheetContent({ recordIds, onClose }: ExportSheetProps): ReactElement {
   }, [initialIds, loadRecord]);
 
   if (loaded === null) {
-    return <ExportSkeleton loadedFraction={loadedCount / initialIds.length} />;
+    return (
+      <DeferredContent>
+        <ExportSkeleton loadedFraction={loadedCount / initialIds.length} />
+      </DeferredContent>
+    );
   }
   const { entries, unreadableIds } = loaded;
   return (
