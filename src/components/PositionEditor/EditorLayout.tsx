@@ -110,8 +110,11 @@ export function EditorLayout({
 
   function renderUprightTablet(): ReactElement {
     const side = (width - 2 * SCREEN_MARGIN - space.lg) / 2;
-    const pane = { width: side, height: side };
-    const boardWidth = fitWidth(pane, boardAspectRatio);
+    const boardWidth = fitWidth(
+      { width: side, height: side },
+      boardAspectRatio,
+    );
+    const photoHeight = Math.max(side / 2, boardWidth / boardAspectRatio);
     return (
       <ScrollView
         alwaysBounceVertical={false}
@@ -119,7 +122,7 @@ export function EditorLayout({
       >
         {notice}
         <View style={styles.tabletPanes}>
-          <View style={pane}>{photo}</View>
+          <View style={{ width: side, height: photoHeight }}>{photo}</View>
           <View style={{ width: boardWidth }}>{board}</View>
         </View>
         {controls}
