@@ -23,10 +23,10 @@ captureState('capture-corner', async page => {
 });
 
 captureState('capture-reading', async page => {
-  // A worker that never receives its task holds the screen in this state.
-  await page.addInitScript(() => {
-    Worker.prototype.postMessage = () => undefined;
-  });
+  // An analysis worker that never answers holds the screen in this state.
+  await page.route('**/analysis.worker*', route =>
+    route.fulfill({ contentType: 'text/javascript', body: '' }),
+  );
   await openCamera(page);
   await pressButton(page, 'Take photo');
   await page.getByText('Reading the board…').waitFor();
