@@ -1,6 +1,6 @@
 import {
   countMatchingStones,
-  listStones,
+  listPlayedStones,
 } from '../../scripts/evaluate/sequences/compareMoves';
 
 const createStones = columns => columns.map(x => ({ color: 'B', x, y: 0 }));
@@ -17,7 +17,7 @@ test.each([
 
 test('leaves out passes', () => {
   expect(
-    listStones([
+    listPlayedStones([
       { color: 'W', point: null },
       { color: 'B', point: { x: 1, y: 0 } },
     ]),
