@@ -71,3 +71,13 @@ export function reconcileScore(
   }
   return edited;
 }
+
+/** Whether saving `edited` would remove the score of `original`. */
+export function isScoreRemoved(
+  original: GameRecord,
+  edited: GameRecord,
+): boolean {
+  return (
+    original.score !== null && reconcileScore(original, edited).score === null
+  );
+}

@@ -6,7 +6,7 @@ import {
   useDraftEditor,
 } from '../../components/PositionEditor';
 import { applyDraft, createRecordDraft } from '../../go/draft';
-import { reconcileScore } from '../../go/reconcileScore';
+import { isScoreRemoved } from '../../go/reconcileScore';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLibraryStore } from '../../store';
 import type { PhotoFile, PositionDraft } from '../../types/position';
@@ -29,12 +29,12 @@ export function RecordEditor({
   const guard = useLeaveGuard(editor.isEdited);
 
   function listWarnings(draft: PositionDraft): string[] {
-    const edited = reconcileScore(record, applyDraft(record, draft));
+    const edited = applyDraft(record, draft);
     const warnings = [];
     if (edited.moves.length < record.moves.length) {
       warnings.push(t('review.warning.solutionRemoved'));
     }
-    if (edited.score === null && record.score !== null) {
+    if (isScoreRemoved(record, edited)) {
       warnings.push(t('review.warning.scoreRemoved'));
     }
     return warnings;

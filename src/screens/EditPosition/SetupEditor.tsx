@@ -7,7 +7,7 @@ import {
 } from '../../components/PositionEditor';
 import { createDraft } from '../../go/draft';
 import { replaceSetup } from '../../go/gameEditing';
-import { reconcileScore } from '../../go/reconcileScore';
+import { isScoreRemoved } from '../../go/reconcileScore';
 import { getSetupBoard } from '../../go/replay';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useLibraryStore } from '../../store';
@@ -46,10 +46,9 @@ export function SetupEditor({ record }: { record: GameRecord }): ReactElement {
       : undefined;
 
   function listWarnings(): string[] {
-    const removesScore =
-      record.score !== null &&
-      reconcileScore(record, applySetup(record, board)).score === null;
-    return removesScore ? [t('review.warning.scoreRemoved')] : [];
+    return isScoreRemoved(record, applySetup(record, board))
+      ? [t('review.warning.scoreRemoved')]
+      : [];
   }
 
   async function saveSetup(): Promise<void> {
