@@ -6,6 +6,7 @@ import { useToastStore } from '../store';
 
 interface ToastActions {
   showSuccess(text: string): void;
+  showErrorText(text: string): void;
   /** Shows the message that belongs to a rejected operation. */
   showError(error: unknown): void;
 }
@@ -16,6 +17,7 @@ export function useToastActions(): ToastActions {
   return useMemo(
     () => ({
       showSuccess: text => showToast({ kind: 'success', text }),
+      showErrorText: text => showToast({ kind: 'error', text }),
       showError(error) {
         if (!(error instanceof ServiceError)) {
           console.warn('Unexpected error', error);

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useToastStore } from '../../store';
+import { useToastActions } from '../../hooks/useToastActions';
 import { brandColors, radius } from '../../theme';
 import type { Corner, Point } from '../../types/board';
 import type { Grid } from '../../types/image';
@@ -47,7 +47,7 @@ export function GridPhoto({
   children,
 }: GridPhotoProps): ReactElement {
   const { t } = useTranslation();
-  const showToast = useToastStore(state => state.showToast);
+  const { showErrorText } = useToastActions();
   const [measuredSize, handleLayout] = useLayoutSize();
   const [drag, setDrag] = useState<CornerMove | null>(null);
   const viewSize = measuredSize ?? UNMEASURED_VIEW_SIZE;
@@ -67,7 +67,7 @@ export function GridPhoto({
     if (isValidGrid(movedGrid)) {
       onChangeGrid(movedGrid);
     } else {
-      showToast({ kind: 'error', text: t('review.handle.crossed') });
+      showErrorText(t('review.handle.crossed'));
     }
   }
 

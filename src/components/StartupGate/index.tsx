@@ -5,6 +5,7 @@ import {
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToastActions } from '../../hooks/useToastActions';
 import { useAppScope } from '../../store';
 import { Backdrop } from '../Backdrop';
 import { FailureScreen } from '../FailureScreen';
@@ -12,13 +13,9 @@ import { FailureScreen } from '../FailureScreen';
 /** Loads stored data and renders `children` once settings and unlocks are known. */
 export function StartupGate({ children }: PropsWithChildren): ReactNode {
   const { t } = useTranslation();
-  const {
-    services,
-    entitlementStore,
-    libraryStore,
-    settingsStore,
-    toastStore,
-  } = useAppScope();
+  const { services, entitlementStore, libraryStore, settingsStore } =
+    useAppScope();
+  const { showErrorText } = useToastActions();
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>(
     'loading',
   );
@@ -46,12 +43,10 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
           .addPurchases([purchase])
           .catch(error => {
             console.warn(`Storing purchase ${purchase.source} failed`, error);
-            toastStore
-              .getState()
-              .showToast({ kind: 'error', text: t('store.notStored') });
+            showErrorText(t('store.notStored'));
           });
       }),
-    [services, entitlementStore, toastStore, t],
+    [services, entitlementStore, showErrorText, t],
   );
 
   if (status === 'failed') {

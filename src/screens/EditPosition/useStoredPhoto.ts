@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhotoFiles } from '../../hooks/usePhotoFiles';
-import { useServices, useToastStore } from '../../store';
+import { useToastActions } from '../../hooks/useToastActions';
+import { useServices } from '../../store';
 import type { PhotoFile } from '../../types/position';
 
 interface StoredPhoto {
@@ -15,7 +16,7 @@ export function useStoredPhoto(path: string | null): StoredPhoto {
   const { t } = useTranslation();
   const { fileSystem } = useServices();
   const { loadImage } = usePhotoFiles();
-  const showToast = useToastStore(state => state.showToast);
+  const { showErrorText } = useToastActions();
   const [state, setState] = useState<StoredPhoto>({
     isLoading: path !== null,
     photo: null,
@@ -31,10 +32,10 @@ export function useStoredPhoto(path: string | null): StoredPhoto {
         setState({ isLoading: false, photo: { uri, width, height } }),
       () => {
         setState({ isLoading: false, photo: null });
-        showToast({ kind: 'error', text: t('review.photoMissing') });
+        showErrorText(t('review.photoMissing'));
       },
     );
-  }, [fileSystem, loadImage, path, showToast, t]);
+  }, [fileSystem, loadImage, path, showErrorText, t]);
 
   return state;
 }

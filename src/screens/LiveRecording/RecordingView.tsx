@@ -8,7 +8,8 @@ import { TitleBar } from '../../components/TitleBar';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useServices, useToastStore } from '../../store';
+import { useToastActions } from '../../hooks/useToastActions';
+import { useServices } from '../../store';
 import type {
   FinishOptions,
   RecordingStore,
@@ -34,7 +35,7 @@ export function RecordingView({
 }: RecordingViewProps): ReactElement {
   const { t } = useTranslation();
   const { analyzer } = useServices();
-  const showToast = useToastStore(state => state.showToast);
+  const { showErrorText } = useToastActions();
   const recording = useStore(store);
   const camera = useFrameCamera();
   const { frame, openReview, closeReview } = useFrameReview();
@@ -56,7 +57,7 @@ export function RecordingView({
     await recording.finishGame(options);
     // The screen's own notice is gone once the record opens.
     if (store.getState().hasPhotoFailure) {
-      showToast({ kind: 'error', text: t('live.notice.photoFailed') });
+      showErrorText(t('live.notice.photoFailed'));
     }
     guard.allowLeave();
     onFinished();
